@@ -1,0 +1,19 @@
+"""The external dependencies that an entry point passes to `create_app`."""
+
+from dataclasses import dataclass
+from typing import cast
+
+from flask import current_app
+
+from dawr_server.clock import Clock
+from dawr_server.mailer import Mailer
+
+
+@dataclass(frozen=True)
+class Services:
+    clock: Clock
+    mailer: Mailer
+
+
+def get_services() -> Services:
+    return cast(Services, current_app.extensions["services"])
