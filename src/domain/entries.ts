@@ -27,6 +27,8 @@ export interface RevisionEntry {
   mistakes: Mistake[];
 }
 
+export type PageRating = Pick<RevisionEntry, 'page' | 'rating'>;
+
 /** The fields of an entry that affect the schedule. */
 export type Revision = Pick<RevisionEntry, 'page' | 'date' | 'rating'>;
 

@@ -1,0 +1,37 @@
+import type { LocalDate } from '../../domain/dates';
+import { buildPlan } from '../../domain/schedule/buildPlan';
+import type { Plan } from '../../domain/schedule/plan';
+import type { Settings } from '../../domain/settings';
+import { listMemorizedPages } from '../repositories/memorizedPages';
+import { listPauses } from '../repositories/pauses';
+import { listEntries } from '../repositories/revisionEntries';
+import { findEarliestDay, findLatestFreshDay } from '../repositories/scheduleDays';
+import { getSettings } from '../repositories/settings';
+import type { ReadScope } from '../scope';
+
+export interface ReadPlanResult {
+  plan: Plan;
+  settings: Settings;
+  /** True if the plan's day is stored and not stale. */
+  isDayStored: boolean;
+}
+
+/** Computes the plan of `date`, which is `today` or earlier, from the nearest stored day. */
+export async function readPlan(
+  scope: ReadScope,
+  date: LocalDate,
+  today: LocalDate,
+): Promise<ReadPlanResult> {
+  const settings = await getSettings(scope);
+  const { cycleDays, continueFrom } = settings;
+  const rules = { cycleDays, continueFrom, pauses: await listPauses(scope) };
+
+  const freshDay = await findLatestFreshDay(scope, date);
+  const storedDay = freshDay ?? (await findEarliestDay(scope, date));
+  const firstDate = storedDay?.date ?? date;
+  const pages = await listMemorizedPages(scope, firstDate);
+  const entries = await listEntries(scope, { firstDate, lastDate: date });
+
+  const plan = buildPlan({ date, today, storedDay, pages, entries, rules });
+  return { plan, settings, isDayStored: freshDay?.date === date };
+}

@@ -1,0 +1,49 @@
+import type { LocalDate } from '../dates';
+import type { RevisionEntry } from '../entries';
+import type { MemorizedPage } from '../memorizedPages';
+import { isPausedOn } from './pauses';
+import { getEntryPages, type Plan } from './plan';
+import { correctQueueStartDates, listQueuedPages } from './queue';
+import { planStateDate, replaySchedule, type ScheduleRules, type ScheduleState } from './replay';
+import { filterDay } from './scheduleDay';
+import type { ScheduleDay } from './types';
+
+export interface PlanHistory {
+  /** The date to plan: `today` or earlier. */
+  date: LocalDate;
+  today: LocalDate;
+  /** The day to replay from. If there is none, its date below means `date`. */
+  storedDay: ScheduleDay | null;
+  /** As of the start of the stored day's date. */
+  pages: MemorizedPage[];
+  /** From the stored day's date through `date`, in chronological order. */
+  entries: RevisionEntry[];
+  rules: ScheduleRules;
+}
+
+export function buildPlan({ date, today, storedDay, pages, entries, rules }: PlanHistory): Plan {
+  const storedState: ScheduleState = {
+    date: storedDay?.date ?? date,
+    latestDay: storedDay,
+    revisedPages: [],
+    pages: correctQueueStartDates(pages, today),
+  };
+  const state = replaySchedule(storedState, entries, rules, date).pop() ?? storedState;
+  const plan = { ...state, rules, entries: entries.filter((entry) => entry.date === date) };
+
+  if (storedDay?.date === date) return { ...plan, latestDay: dropRemovedPages(storedDay, plan) };
+
+  const isFirstDay = !storedDay && date === today && !isPausedOn(rules.pauses, date);
+  return isFirstDay ? { ...plan, latestDay: planFirstDay(plan) } : plan;
+}
+
+/** Plans `plan.date` as if there were no earlier day. */
+export function planFirstDay(plan: Plan): ScheduleDay {
+  return planStateDate({ ...plan, latestDay: null, revisedPages: [] }, plan.rules);
+}
+
+/** A page that is no longer queued stays in a stored day only if it was revised on that day. */
+function dropRemovedPages(day: ScheduleDay, plan: Plan): ScheduleDay {
+  const queuedPages = listQueuedPages(plan.pages, plan.date).map(({ page }) => page);
+  return filterDay(day, new Set([...queuedPages, ...getEntryPages(plan)]));
+}

@@ -1,0 +1,42 @@
+import { addDays, type LocalDate } from '../dates';
+import { carryOver, type PlanningContext } from './carryOver';
+import { fillSlots } from './fillSlots';
+import { correctQueueStartDates, getAgeStartDate, listQueuedPages } from './queue';
+import { getQuota } from './quota';
+import { createEmptyDay } from './scheduleDay';
+import type { ScheduleDay, SchedulePage } from './types';
+
+export interface PlanNextDayInput {
+  date: LocalDate;
+  /** `null` on the first day. */
+  previousDay: ScheduleDay | null;
+  /** The pages with an entry from `previousDay.date` up to, but not including, `date`. */
+  revisedPages: number[];
+  /** As of the start of `date`. */
+  memorizedPages: SchedulePage[];
+  cycleDays: number;
+}
+
+/** Plans one day from the day before it. docs/schedule.md describes the algorithm. */
+export function planNextDay({
+  date,
+  previousDay,
+  revisedPages,
+  memorizedPages,
+  cycleDays,
+}: PlanNextDayInput): ScheduleDay {
+  const pages = listQueuedPages(correctQueueStartDates(memorizedPages, date), date);
+  const cycleStartDate = addDays(date, -cycleDays);
+  const overduePages = pages.filter((page) => getAgeStartDate(page) < cycleStartDate);
+  const context: PlanningContext = {
+    date,
+    pages,
+    overduePages: new Set(overduePages.map(({ page }) => page)),
+    quota: getQuota(pages.length, cycleDays),
+  };
+
+  const unfilledDay = previousDay
+    ? carryOver(previousDay, new Set(revisedPages), context)
+    : createEmptyDay(date);
+  return fillSlots(unfilledDay, context);
+}

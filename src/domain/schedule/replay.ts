@@ -1,0 +1,95 @@
+import { addDays, listDates, type LocalDate } from '../dates';
+import type { Revision } from '../entries';
+import { applyRevisions, type MemorizedPage } from '../memorizedPages';
+import type { Settings } from '../settings';
+import { isPausedOn, type Pause } from './pauses';
+import { planNextDay } from './planNextDay';
+import { listQueuedPages } from './queue';
+import { createEmptyDay } from './scheduleDay';
+import type { ScheduleDay } from './types';
+
+export interface ScheduleRules extends Pick<Settings, 'cycleDays' | 'continueFrom'> {
+  pauses: Pause[];
+}
+
+/** The schedule at the start of `date`: all that later days need from the history. */
+export interface ScheduleState {
+  date: LocalDate;
+  /** The day of `date`. If `date` is paused, the last day before it, or `null` if there is none. */
+  latestDay: ScheduleDay | null;
+  /** The pages with an entry from `latestDay.date` up to, but not including, `date`. */
+  revisedPages: number[];
+  pages: MemorizedPage[];
+}
+
+/** Plans `state.date`, whose `latestDay` must still be an earlier day or `null`. */
+export function planStateDate(state: ScheduleState, rules: ScheduleRules): ScheduleDay {
+  const { date, latestDay, revisedPages } = state;
+  const { cycleDays, continueFrom } = rules;
+  const input = { date, cycleDays, memorizedPages: listQueuedPages(state.pages, date) };
+
+  if (
+    continueFrom &&
+    continueFrom.date <= date &&
+    (!latestDay || latestDay.date < continueFrom.date)
+  ) {
+    const previousDay = createEmptyDay(addDays(date, -1), continueFrom.page - 1);
+    return planNextDay({ ...input, previousDay, revisedPages: [] });
+  }
+  return planNextDay({ ...input, previousDay: latestDay, revisedPages });
+}
+
+/**
+ * Returns the state of each date after `initialState.date`, through `lastDate`.
+ * `revisions` are those from `initialState.date` on, in chronological order.
+ */
+export function replaySchedule(
+  initialState: ScheduleState,
+  revisions: Revision[],
+  rules: ScheduleRules,
+  lastDate: LocalDate,
+): ScheduleState[] {
+  const revisionsByDate = groupByDate(revisions);
+  const queueChangeDates = new Set(initialState.pages.map((page) => page.queueStartDate));
+  if (rules.continueFrom) queueChangeDates.add(rules.continueFrom.date);
+
+  const states: ScheduleState[] = [];
+  let state = initialState;
+  // A fully carried day repeats until an input changes, so a long absence is cheap to replay.
+  let repeatingDay: ScheduleDay | null = null;
+
+  for (const date of listDates({ firstDate: addDays(initialState.date, 1), lastDate })) {
+    const previousRevisions = revisionsByDate.get(state.date) ?? [];
+    if (previousRevisions.length > 0 || queueChangeDates.has(date)) repeatingDay = null;
+    state = {
+      date,
+      latestDay: state.latestDay,
+      revisedPages: state.revisedPages.concat(previousRevisions.map(({ page }) => page)),
+      pages: applyRevisions(state.pages, previousRevisions),
+    };
+    if (!isPausedOn(rules.pauses, date)) {
+      const day: ScheduleDay = repeatingDay
+        ? { ...repeatingDay, date }
+        : planStateDate(state, rules);
+      repeatingDay = isRepeating(day) ? day : null;
+      state = { ...state, latestDay: day, revisedPages: [] };
+    }
+    states.push(state);
+  }
+  return states;
+}
+
+/** True if planning added no page to `day`, and no skip is left to expire. */
+function isRepeating(day: ScheduleDay): boolean {
+  return day.assignedPages.length === day.carriedPages.length && day.pagesToSkip.length === 0;
+}
+
+function groupByDate(revisions: Revision[]): Map<LocalDate, Revision[]> {
+  const groups = new Map<LocalDate, Revision[]>();
+  for (const revision of revisions) {
+    const group = groups.get(revision.date) ?? [];
+    group.push(revision);
+    groups.set(revision.date, group);
+  }
+  return groups;
+}

@@ -1,0 +1,60 @@
+import { commitPlanChange } from './commit';
+import { storeDay } from '../../db/plan/storeDay';
+import { replaceMemorizedPages } from '../../db/repositories/memorizedPages';
+import { getSettings, saveSettings } from '../../db/repositories/settings';
+import { addDays } from '../../domain/dates';
+import type { MarkedPage } from '../../domain/memorizedPages';
+import { planFirstDay } from '../../domain/schedule/buildPlan';
+import { fitDayToCycle } from '../../domain/schedule/plan';
+import { assertCycleDays, type Settings } from '../../domain/settings';
+import type { AppThunk } from '../types';
+
+export interface Setup extends Pick<Settings, 'cycleDays' | 'reminderTime'> {
+  pages: MarkedPage[];
+  /** The page at which the first round starts. The default is the first marked page. */
+  continueFromPage?: number | null;
+}
+
+/** Saves the first pages and settings, and plans today from them. */
+export function saveSetup(setup: Setup): AppThunk<Promise<void>> {
+  const { pages, cycleDays, reminderTime, continueFromPage } = setup;
+  return commitPlanChange(async (scope, today) => {
+    assertHasPages(pages);
+    assertCycleDays(cycleDays);
+
+    // A default that the user left alone is not stored, or it would override an account's value.
+    const settings = await getSettings(scope);
+    await saveSettings(scope, {
+      ...(cycleDays !== settings.cycleDays && { cycleDays }),
+      ...(reminderTime !== settings.reminderTime && { reminderTime }),
+      ...(continueFromPage && { continueFrom: { page: continueFromPage, date: today } }),
+    });
+    await replaceMemorizedPages(scope, pages, { addedAt: today, queueStartDate: today });
+    await storeDay(scope, today, (_day, plan) => planFirstDay(plan));
+  });
+}
+
+/** Makes `pages` the memorized pages. An added page is queued from tomorrow. */
+export function saveMemorizedPages(pages: MarkedPage[]): AppThunk<Promise<void>> {
+  return commitPlanChange(async (scope, today) => {
+    assertHasPages(pages);
+    await storeDay(scope, today);
+    await replaceMemorizedPages(scope, pages, {
+      addedAt: today,
+      queueStartDate: addDays(today, 1),
+    });
+  });
+}
+
+/** A longer cycle can trim today. A shorter one applies from tomorrow. */
+export function changeCycleDays(cycleDays: number): AppThunk<Promise<void>> {
+  return commitPlanChange(async (scope, today) => {
+    assertCycleDays(cycleDays);
+    await storeDay(scope, today, (day, plan) => fitDayToCycle(day, plan, cycleDays));
+    await saveSettings(scope, { cycleDays });
+  });
+}
+
+function assertHasPages(pages: MarkedPage[]): void {
+  if (pages.length === 0) throw new RangeError('pages must contain at least one page');
+}

@@ -1,0 +1,49 @@
+import { createSlice, isAnyOf } from '@reduxjs/toolkit';
+
+import { planChanged, planCleared, planLoaded, revisionFinished } from './events';
+import type { WorkingSet } from '../../db/plan/readWorkingSet';
+import { DEFAULT_SETTINGS } from '../../domain/settings';
+
+export interface PlanState extends Omit<WorkingSet, 'settings' | 'userId'> {
+  /** The user whose plan this is, or `null` while none is loaded. */
+  userId: string | null;
+  /** Increases whenever the stored history may have changed. */
+  historyVersion: number;
+}
+
+const initialState: PlanState = {
+  userId: null,
+  historyVersion: 0,
+  plan: {
+    date: '1970-01-01',
+    latestDay: null,
+    revisedPages: [],
+    pages: [],
+    entries: [],
+    rules: { cycleDays: DEFAULT_SETTINGS.cycleDays, continueFrom: null, pauses: [] },
+  },
+  isDayStored: false,
+  watermark: { lastEntryDate: null, lastEntryCount: 0 },
+  streakBeforeToday: { current: 0, longest: 0 },
+  recentAverageDurationSec: null,
+};
+
+export const planSlice = createSlice({
+  name: 'plan',
+  initialState,
+  reducers: {},
+  extraReducers: (builder) => {
+    builder
+      .addCase(planCleared, ({ historyVersion }) => ({ ...initialState, historyVersion }))
+      .addCase(revisionFinished, (state, { payload: entry }) => {
+        state.plan.entries.push(entry);
+        state.plan.entries.sort((first, second) => first.startedAt - second.startedAt);
+        state.isDayStored = true;
+        state.historyVersion += 1;
+      })
+      .addMatcher(isAnyOf(planLoaded, planChanged), (state, { payload }) => {
+        const { settings, ...workingSet } = payload;
+        return { ...workingSet, historyVersion: state.historyVersion + 1 };
+      });
+  },
+});
