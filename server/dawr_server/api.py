@@ -40,7 +40,7 @@ def get_operation_id(*, name: str, path: str, method: str) -> str:
 def create_blueprint(name: str, *, security_scheme: str | None = None) -> APIBlueprint:
     return APIBlueprint(
         name,
-        f"dawr_server.{name}",
+        __name__,
         abp_tags=[{"name": name}],
         abp_security=[{security_scheme: []}] if security_scheme else None,
         abp_responses={422: ErrorBody, "4XX": ErrorBody, "5XX": ErrorBody},

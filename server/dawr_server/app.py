@@ -1,16 +1,30 @@
 from flask import Flask
 from werkzeug.middleware.proxy_fix import ProxyFix
 
+from dawr_server.account import routes as account_routes
 from dawr_server.api import ApiApp
+from dawr_server.auth import routes as auth_routes
 from dawr_server.database import init_database
 from dawr_server.errors import register_error_handlers
 from dawr_server.health import routes as health_routes
 from dawr_server.rate_limits import init_rate_limits
+from dawr_server.recordings import routes as recording_routes
 from dawr_server.services import Services
 from dawr_server.settings import MEBIBYTE, Settings
+from dawr_server.sync import commands as sync_commands
+from dawr_server.sync import routes as sync_routes
+from dawr_server.sync.events import init_events
 from dawr_server.task_queue import init_task_queue
 
-BLUEPRINTS = (health_routes.blueprint,)
+BLUEPRINTS = (
+    account_routes.blueprint,
+    auth_routes.sign_in_blueprint,
+    auth_routes.session_blueprint,
+    health_routes.blueprint,
+    recording_routes.blueprint,
+    sync_routes.blueprint,
+)
+COMMAND_GROUPS = (sync_commands.command_group,)
 
 
 def create_app(settings: Settings, services: Services) -> Flask:
@@ -24,9 +38,12 @@ def create_app(settings: Settings, services: Services) -> Flask:
     init_database(app, settings)
     init_rate_limits(app, settings)
     init_task_queue(app, settings)
+    init_events(app, settings)
     register_error_handlers(app)
     for blueprint in BLUEPRINTS:
         app.register_api(blueprint)
+    for command_group in COMMAND_GROUPS:
+        app.cli.add_command(command_group)
 
     app.wsgi_app = ProxyFix(  # type: ignore[method-assign]
         app.wsgi_app, x_for=settings.trusted_proxy_count, x_proto=settings.trusted_proxy_count

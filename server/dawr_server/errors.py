@@ -4,10 +4,11 @@ import errno
 import logging
 from http import HTTPStatus
 
-from flask import Flask, Response, jsonify
+from flask import Flask, Response, request
+from kombu.exceptions import OperationalError as BrokerError
 from pydantic import ValidationError
 from sqlalchemy import exc as sqlalchemy_errors
-from werkzeug.exceptions import HTTPException
+from werkzeug.exceptions import HTTPException, RequestEntityTooLarge
 
 from dawr_server.schemas import ErrorBody
 
@@ -28,8 +29,8 @@ class ApiError(Exception):
 
 
 def create_error_response(status: int, code: str, message: str) -> Response:
-    response = jsonify(ErrorBody(code=code, message=message).model_dump())
-    response.status_code = status
+    body = ErrorBody(code=code, message=message)
+    response = Response(body.model_dump_json(), status, mimetype="application/json")
     if status == HTTPStatus.UNAUTHORIZED:
         response.headers["WWW-Authenticate"] = "Bearer"
     return response
@@ -59,6 +60,11 @@ def handle_http_error(error: HTTPException) -> Response:
     return response
 
 
+def handle_oversized_body(_error: RequestEntityTooLarge) -> Response:
+    message = f"body: must have at most {request.max_content_length} bytes"
+    return create_error_response(413, "body_too_large", message)
+
+
 def handle_recursion_error(_error: RecursionError) -> Response:
     return create_error_response(422, "invalid_request", "body: JSON is nested too deeply")
 
@@ -66,6 +72,11 @@ def handle_recursion_error(_error: RecursionError) -> Response:
 def handle_database_error(error: Exception) -> Response:
     logger.error("The database is unavailable: %s", error)
     return create_error_response(503, "service_unavailable", "The database is unavailable.")
+
+
+def handle_broker_error(error: BrokerError) -> Response:
+    logger.error("The task queue is unavailable: %s", error)
+    return create_error_response(503, "service_unavailable", "The task queue is unavailable.")
 
 
 def handle_os_error(error: OSError) -> Response:
@@ -78,7 +89,9 @@ def handle_os_error(error: OSError) -> Response:
 def register_error_handlers(app: Flask) -> None:
     app.register_error_handler(ApiError, handle_api_error)
     app.register_error_handler(HTTPException, handle_http_error)
+    app.register_error_handler(RequestEntityTooLarge, handle_oversized_body)
     app.register_error_handler(RecursionError, handle_recursion_error)
     app.register_error_handler(sqlalchemy_errors.OperationalError, handle_database_error)
     app.register_error_handler(sqlalchemy_errors.TimeoutError, handle_database_error)
+    app.register_error_handler(BrokerError, handle_broker_error)
     app.register_error_handler(OSError, handle_os_error)

@@ -17,3 +17,7 @@ class Services:
 
 def get_services() -> Services:
     return cast(Services, current_app.extensions["services"])
+
+
+def get_epoch_ms() -> int:
+    return get_services().clock.get_epoch_ms()

@@ -1,4 +1,5 @@
 import os
+from functools import partial
 
 import flask_migrate
 import pytest
@@ -11,6 +12,7 @@ from dawr_server.task_queue import get_celery
 from dev.fake_mailer import FakeMailer
 from tests.support.fake_clock import FakeClock
 from tests.support.postgresql import create_temporary_schema
+from tests.support.sign_in import create_signed_in_client
 
 
 @pytest.fixture(autouse=True)
@@ -71,3 +73,14 @@ def app(settings, services):
 @pytest.fixture
 def client(app):
     return app.test_client()
+
+
+@pytest.fixture
+def sign_in(app, mailer):
+    """A function that signs in one more device, and optionally takes an e-mail address."""
+    return partial(create_signed_in_client, app, mailer)
+
+
+@pytest.fixture
+def signed_in_client(sign_in):
+    return sign_in()

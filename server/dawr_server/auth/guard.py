@@ -1,0 +1,35 @@
+"""Bearer authentication for whole blueprints."""
+
+from typing import cast
+
+from flask import g, request
+from flask_openapi import APIBlueprint
+
+from dawr_server.api import BEARER_SCHEME_NAME, create_blueprint
+from dawr_server.auth.sessions import Identity, InvalidTokenError, authenticate_token
+from dawr_server.database import db
+
+
+def authenticate_request() -> None:
+    if request.method == "OPTIONS":
+        return
+    if request.authorization is None or request.authorization.type != "bearer":
+        raise InvalidTokenError
+    g.identity = authenticate_token(request.authorization.token)
+    # An upload or a model call takes seconds, and must not hold a pooled connection meanwhile.
+    db.session.close()
+
+
+def create_authenticated_blueprint(name: str) -> APIBlueprint:
+    """Create a blueprint that checks the token before it reads a request's body."""
+    blueprint = create_blueprint(name, security_scheme=BEARER_SCHEME_NAME)
+    blueprint.before_request(authenticate_request)
+    return blueprint
+
+
+def get_current_identity() -> Identity:
+    return cast(Identity, g.identity)
+
+
+def get_current_user_id() -> str:
+    return get_current_identity().user_id

@@ -1,0 +1,66 @@
+import uuid
+from collections.abc import Sequence
+from dataclasses import dataclass
+
+import jwt
+from sqlalchemy import delete, select
+
+from dawr_server.auth.models import UserSession
+from dawr_server.auth.users import AccountDeletedError, is_user_deleted
+from dawr_server.database import db
+from dawr_server.errors import ApiError
+from dawr_server.services import get_epoch_ms
+from dawr_server.settings import get_settings
+
+JWT_ALGORITHM = "HS256"
+
+
+@dataclass(frozen=True)
+class Identity:
+    user_id: str
+    session_id: str
+
+
+class InvalidTokenError(ApiError):
+    def __init__(self) -> None:
+        super().__init__(
+            401, "invalid_token", "Authorization: the bearer token is missing, invalid or revoked"
+        )
+
+
+def load_signing_key() -> jwt.Key:
+    return jwt.Key.load(get_settings().secret_key.get_secret_value(), JWT_ALGORITHM)
+
+
+def create_session(user_id: str) -> str:
+    """Add a session to the caller's transaction, and return its token."""
+    session_id = str(uuid.uuid4())
+    db.session.add(UserSession(id=session_id, user_id=user_id, created_at=get_epoch_ms()))
+    return jwt.encode({"sub": user_id, "sid": session_id}, load_signing_key(), JWT_ALGORITHM)
+
+
+def authenticate_token(token: object) -> Identity:
+    if not isinstance(token, str) or not token.isascii():
+        raise InvalidTokenError
+    try:
+        claims = jwt.decode(token, load_signing_key(), [JWT_ALGORITHM], {"require": ["sub", "sid"]})
+    except jwt.InvalidTokenError as error:
+        raise InvalidTokenError from error
+
+    user_id = db.session.scalar(select(UserSession.user_id).where(UserSession.id == claims["sid"]))
+    if user_id is None:
+        raise AccountDeletedError if is_user_deleted(claims["sub"]) else InvalidTokenError
+    return Identity(user_id=user_id, session_id=claims["sid"])
+
+
+def list_other_session_ids(identity: Identity) -> Sequence[str]:
+    return db.session.scalars(
+        select(UserSession.id).where(
+            UserSession.user_id == identity.user_id, UserSession.id != identity.session_id
+        )
+    ).all()
+
+
+def revoke_session(session_id: str) -> None:
+    db.session.execute(delete(UserSession).where(UserSession.id == session_id))
+    db.session.commit()

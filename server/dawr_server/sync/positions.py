@@ -1,0 +1,49 @@
+"""A user's sync epoch and version counter."""
+
+import uuid
+from typing import NamedTuple
+
+from sqlalchemy import select, update
+
+from dawr_server.auth.models import User
+from dawr_server.auth.users import AccountDeletedError
+from dawr_server.database import db
+
+
+class SyncPosition(NamedTuple):
+    epoch: str
+    counter: int
+
+
+def reserve_versions(user_id: str, version_count: int) -> SyncPosition:
+    """Advance the user's counter by `version_count`, and return the position before it.
+
+    The UPDATE locks the user until the commit, so versions become visible in order and a pull
+    cannot skip one. A count of 0 takes no lock.
+    """
+    if version_count == 0:
+        result = db.session.execute(
+            select(User.sync_epoch, User.sync_counter).where(User.id == user_id)
+        )
+    else:
+        result = db.session.execute(
+            update(User)
+            .where(User.id == user_id)
+            .values(sync_counter=User.sync_counter + version_count)
+            .returning(User.sync_epoch, User.sync_counter)
+        )
+    user = result.one_or_none()
+    if user is None:
+        raise AccountDeletedError
+    return SyncPosition(user.sync_epoch, user.sync_counter - version_count)
+
+
+def reset_epoch(user_id: str) -> str:
+    epoch = str(uuid.uuid4())
+    db.session.execute(update(User).where(User.id == user_id).values(sync_epoch=epoch))
+    return epoch
+
+
+def reset_all_epochs() -> None:
+    db.session.execute(update(User).values(sync_epoch=str(uuid.uuid4())))
+    db.session.commit()
