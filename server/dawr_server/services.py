@@ -6,6 +6,7 @@ from typing import cast
 from flask import current_app
 
 from dawr_server.clock import Clock
+from dawr_server.coach.model import CoachModel
 from dawr_server.mailer import Mailer
 
 
@@ -13,6 +14,7 @@ from dawr_server.mailer import Mailer
 class Services:
     clock: Clock
     mailer: Mailer
+    coach_model: CoachModel | None
 
 
 def get_services() -> Services:

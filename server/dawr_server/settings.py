@@ -5,10 +5,11 @@ from typing import Annotated, cast
 
 import limits
 from flask import current_app
-from pydantic import AfterValidator, Field, NonNegativeInt, PositiveInt, SecretStr
+from pydantic import AfterValidator, Field, NonNegativeInt, PositiveInt, SecretStr, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 MEBIBYTE = 1024 * 1024
+MIN_DISTINCT_KEY_CHARACTERS = 10
 
 
 def require_absolute_path(path: Path) -> Path:
@@ -50,6 +51,18 @@ class Settings(BaseSettings):
     coach_model_url: str | None = None
     coach_model_name: str | None = None
     coach_model_api_key: SecretStr | None = None
+    coach_context_tokens: int = Field(default=4096, ge=4096)
+
+
+class ProductionSettings(Settings):
+    redis_url: str = Field(pattern=r"^rediss?://")
+
+    @field_validator("secret_key")
+    @classmethod
+    def require_random_key(cls, secret_key: SecretStr) -> SecretStr:
+        if len(set(secret_key.get_secret_value())) < MIN_DISTINCT_KEY_CHARACTERS:
+            raise ValueError("must be random, such as the output of `openssl rand -hex 32`")
+        return secret_key
 
 
 def get_settings() -> Settings:

@@ -11,7 +11,8 @@ RELAXED_RATE_LIMIT = "10000 per minute"
 class DevSettings(Settings):
     """Defaults that need no environment variable. A variable still overrides each one."""
 
-    secret_key: SecretStr = SecretStr("development-only-secret-key-0123456789")
+    # Too repetitive for the production entry point to accept.
+    secret_key: SecretStr = SecretStr("dev-" * 8)
     data_directory: AbsolutePath = Path(__file__).resolve().parents[1] / ".data"
     code_rate_limit_per_address: RateLimit = RELAXED_RATE_LIMIT
     code_rate_limit_per_ip: RateLimit = RELAXED_RATE_LIMIT

@@ -9,6 +9,7 @@ from dawr_server.database import db
 from dawr_server.services import Services
 from dawr_server.settings import Settings
 from dawr_server.task_queue import get_celery
+from dev.fake_coach_model import FakeCoachModel
 from dev.fake_mailer import FakeMailer
 from tests.support.fake_clock import FakeClock
 from tests.support.postgresql import create_temporary_schema
@@ -56,7 +57,7 @@ def mailer():
 
 @pytest.fixture
 def services(clock, mailer):
-    return Services(clock=clock, mailer=mailer)
+    return Services(clock=clock, mailer=mailer, coach_model=FakeCoachModel())
 
 
 @pytest.fixture

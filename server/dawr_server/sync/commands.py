@@ -3,10 +3,10 @@ from flask.cli import AppGroup
 
 from dawr_server.sync.positions import reset_all_epochs
 
-command_group = AppGroup("sync", help="Manage sync.")
+sync_cli = AppGroup("sync", help="Manage sync.")
 
 
-@command_group.command("reset-epoch")
+@sync_cli.command("reset-epoch")
 def reset_epoch() -> None:
     """Make every device upload its data again. Run this after restoring a backup."""
     reset_all_epochs()

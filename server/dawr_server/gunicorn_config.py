@@ -1,0 +1,16 @@
+"""Used as `gunicorn --config python:dawr_server.gunicorn_config`.
+
+`preload_app` must stay off: workers forked from one Socket.IO server ignore each other's events.
+"""
+
+from dawr_server.settings import ProductionSettings
+
+HTTP_THREAD_COUNT = 64
+
+wsgi_app = "dawr_server.production:app"
+workers = 2
+worker_class = "gthread"
+# Each open socket holds a thread.
+threads = ProductionSettings().max_sockets_per_worker + HTTP_THREAD_COUNT
+worker_connections = threads + 1000
+control_socket_disable = True
