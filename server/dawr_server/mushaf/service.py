@@ -60,12 +60,19 @@ def _build_lines(page: Page) -> list[PageLine]:
     for line in page.lines:
         surah = line.surahs[0]
         if line.start == surah.start:
-            title = f"{_BANNER_PREFIX} {surah.name_ar}"
-            lines.append(BannerLine(kind="banner", surah=surah.number, title=title))
+            lines.append(_build_banner_line(surah))
             if has_opening_basmala(surah):
                 lines.append(_build_basmala_line(surah))
         lines.append(_build_text_line(line, row_number=len(lines) + 1))
     return lines
+
+
+def _build_banner_line(surah: Surah) -> BannerLine:
+    # The font has no glyph for the precomposed letter, which a phone would draw in another font.
+    name = surah.name_ar.replace(
+        "\N{ARABIC LETTER ALEF WITH MADDA ABOVE}", "\N{ARABIC LETTER ALEF}\N{ARABIC MADDAH ABOVE}"
+    )
+    return BannerLine(kind="banner", surah=surah.number, title=f"{_BANNER_PREFIX} {name}")
 
 
 def _build_basmala_line(surah: Surah) -> BasmalaLine:

@@ -1,6 +1,8 @@
 from hashlib import sha256
 
-from dawr_server.mushaf.source import load_mushaf
+import uharfbuzz as harfbuzz
+
+from dawr_server.mushaf.source import FONT_FILE, load_mushaf
 
 
 def test_pages_hold_114_surahs(verses):
@@ -31,3 +33,10 @@ def test_a_no_break_space_joins_each_hizb_sign_to_its_word(verses):
     joined_sign = "\N{ARABIC START OF RUB EL HIZB}\N{NO-BREAK SPACE}"
 
     assert sum(verse.text.count(joined_sign) for verse in verses) == 199
+
+
+def test_the_font_has_every_character_of_the_verses_and_banners(pages, verses):
+    titles = [line.title for page in pages for line in page.lines if line.kind == "banner"]
+    characters = set("".join([*titles, *(verse.text for verse in verses)]))
+
+    assert characters <= set(map(chr, harfbuzz.Face(FONT_FILE.read_bytes()).unicodes))
