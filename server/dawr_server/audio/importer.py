@@ -2,10 +2,11 @@
 
 import hashlib
 from dataclasses import dataclass
+from functools import partial
 from pathlib import Path
 
-from dawr_server.audio.library import ReciterLibrary
-from dawr_server.audio.mp3 import JoinedAudio, join_mp3_files
+from dawr_server.audio.library import ReciterDirectory, ReciterLibrary
+from dawr_server.audio.mp3 import Mp3File, join_mp3_files
 from dawr_server.audio.parallel import run_in_parallel
 from dawr_server.audio.source_files import find_source_paths, probe_source_files
 from dawr_server.audio.tracks import Track, build_timings, list_page_tracks
@@ -38,21 +39,25 @@ def import_reciter(
     ]
     files = probe_source_files({path for source in pending_sources for path in source.paths})
 
-    def join_page(source: _PageSource) -> JoinedAudio:
-        return join_mp3_files([files[path] for path in source.paths])
-
     directory = directory or library.create_directory(name)
     manifest = directory.read_manifest()
-    with run_in_parallel(join_page, pending_sources, label="Joining pages") as results:
+    write_page = partial(_write_page, directory, files)
+    with run_in_parallel(write_page, pending_sources, label="Joining pages") as results:
         for source, future in results:
-            audio = future.result()
-            timings = build_timings(source.tracks, audio.durations_ms)
-            directory.write_page(source.page, audio.content, timings)
+            future.result()
             # Saved after every page, so that an interrupted import resumes from here.
             manifest.source_fingerprints[source.page] = source.fingerprint
             directory.write_manifest(manifest)
     directory.write_manifest(manifest.model_copy(update={"is_published": True}))
     return ImportResult(directory.reciter_id, len(pending_sources))
+
+
+def _write_page(
+    directory: ReciterDirectory, files: dict[Path, Mp3File], source: _PageSource
+) -> None:
+    audio = join_mp3_files([files[path] for path in source.paths])
+    timings = build_timings(source.tracks, audio.durations_ms)
+    directory.write_page(source.page, audio.content, timings)
 
 
 def _find_page_sources(source_directory: Path, pages: range) -> list[_PageSource]:
