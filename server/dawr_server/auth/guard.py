@@ -2,7 +2,7 @@
 
 from typing import cast
 
-from flask import g, request
+from flask import Response, current_app, g, request
 from flask_openapi import APIBlueprint
 
 from dawr_server.api import BEARER_SCHEME_NAME, create_blueprint
@@ -10,14 +10,16 @@ from dawr_server.auth.sessions import Identity, InvalidTokenError, authenticate_
 from dawr_server.database import db
 
 
-def authenticate_request() -> None:
+def authenticate_request() -> Response | None:
     if request.method == "OPTIONS":
-        return
+        # A preflight has no token. Answering here skips the hooks that need an identity.
+        return current_app.make_default_options_response()
     if request.authorization is None or request.authorization.type != "bearer":
         raise InvalidTokenError
     g.identity = authenticate_token(request.authorization.token)
     # An upload or a model call takes seconds, and must not hold a pooled connection meanwhile.
     db.session.close()
+    return None
 
 
 def create_authenticated_blueprint(name: str) -> APIBlueprint:
