@@ -80,7 +80,7 @@ def handle_broker_error(error: BrokerError) -> Response:
 
 
 def handle_os_error(error: OSError) -> Response:
-    if error.errno not in (errno.ENOSPC, errno.EDQUOT, errno.EFBIG):
+    if error.errno not in (errno.ENOSPC, errno.EDQUOT):
         raise error
     logger.error("The data directory is full: %s", error.strerror)
     return create_error_response(507, "insufficient_storage", "The server's disk is full.")

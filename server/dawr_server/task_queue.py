@@ -26,6 +26,7 @@ def init_task_queue(app: Flask, settings: Settings) -> None:
         broker_transport_options={**REDIS_TIMEOUT_OPTIONS, "max_retries": 0},
         task_publish_retry=False,
         task_ignore_result=True,
+        imports=[name.rpartition(".")[0] for name in PERIODIC_TASK_NAMES],
         beat_schedule={
             name: {"task": name, "schedule": PERIODIC_TASK_INTERVAL_SECONDS}
             for name in PERIODIC_TASK_NAMES

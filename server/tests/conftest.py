@@ -1,4 +1,3 @@
-import os
 from functools import partial
 
 import flask_migrate
@@ -11,8 +10,8 @@ from dawr_server.settings import Settings
 from dawr_server.task_queue import get_celery
 from dev.fake_coach_model import FakeCoachModel
 from dev.fake_mailer import FakeMailer
+from tests.support.databases import create_temporary_database
 from tests.support.fake_clock import FakeClock
-from tests.support.postgresql import create_temporary_schema
 from tests.support.sign_in import create_signed_in_client
 
 
@@ -26,10 +25,7 @@ def clear_settings_environment(monkeypatch):
 @pytest.fixture
 def database_url():
     """None, which selects SQLite, unless TEST_DATABASE_URL names a PostgreSQL database."""
-    if not os.environ.get("TEST_DATABASE_URL"):
-        yield None
-        return
-    with create_temporary_schema(os.environ["TEST_DATABASE_URL"]) as url:
+    with create_temporary_database() as url:
         yield url
 
 
