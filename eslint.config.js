@@ -7,11 +7,11 @@ const typescriptEslint = require('typescript-eslint');
 const LAYER_DEPENDENCIES = {
   domain: [],
   theme: [],
-  i18n: ['domain'],
+  i18n: ['domain', 'mushaf'],
   api: ['domain'],
   mushaf: ['domain', 'api'],
   widgets: ['domain', 'i18n', 'mushaf', 'theme'],
-  services: ['domain', 'widgets'],
+  services: ['domain', 'widgets', 'components', 'i18n'],
   db: ['domain', 'mushaf', 'services'],
   sync: ['domain', 'mushaf', 'services', 'api', 'db'],
   store: ['domain', 'mushaf', 'services', 'api', 'db', 'sync', 'widgets', 'i18n', 'theme'],
@@ -53,7 +53,10 @@ module.exports = defineConfig([
       'import/order': [
         'error',
         {
-          groups: [['builtin', 'external'], ['parent', 'sibling', 'index']],
+          groups: [
+            ['builtin', 'external'],
+            ['parent', 'sibling', 'index'],
+          ],
           'newlines-between': 'always',
           alphabetize: { order: 'asc', caseInsensitive: true },
         },

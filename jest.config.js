@@ -1,4 +1,5 @@
-const expoPreset = require('jest-expo/ios/jest-preset');
+// `watchPlugins` is not valid in a project's configuration.
+const { watchPlugins, ...expoPreset } = require('jest-expo/ios/jest-preset');
 
 const roots = ['<rootDir>'];
 const modulePathIgnorePatterns = ['<rootDir>/server/', '<rootDir>/dist/', '<rootDir>/dev/dist/'];
