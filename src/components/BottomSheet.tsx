@@ -1,0 +1,108 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import Modal from 'react-native-modal';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+import { useIsReduceMotionEnabled } from './ReduceMotionProvider';
+import { Title } from './Title';
+import { createThemedStyles } from '../theme/createThemedStyles';
+import { radii, sizes, spacing } from '../theme/tokens';
+
+const ANIMATION_DURATION_MS = 200;
+
+export interface BottomSheetProps {
+  isVisible: boolean;
+  title: string;
+  subtitle?: string;
+  /** Called for the close button, a backdrop tap, Android back and the screen reader's escape. */
+  onClose: () => void;
+  /** Called after the closing animation. iOS can present another modal only from then on. */
+  onHidden?: () => void;
+  children: ReactNode;
+}
+
+/** A modal sheet. `children` mount each time it opens, and scroll if they do not fit. */
+export function BottomSheet({
+  isVisible,
+  title,
+  subtitle,
+  onClose,
+  onHidden,
+  children,
+}: BottomSheetProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const frame = useSafeAreaFrame();
+  const isReduceMotionEnabled = useIsReduceMotionEnabled();
+  return (
+    <Modal
+      aria-label={title}
+      isVisible={isVisible}
+      onBackdropPress={onClose}
+      onBackButtonPress={onClose}
+      onModalHide={onHidden}
+      animationIn={isReduceMotionEnabled ? 'fadeIn' : 'slideInUp'}
+      animationOut={isReduceMotionEnabled ? 'fadeOut' : 'slideOutDown'}
+      animationInTiming={ANIMATION_DURATION_MS}
+      animationOutTiming={ANIMATION_DURATION_MS}
+      backdropTransitionInTiming={ANIMATION_DURATION_MS}
+      backdropTransitionOutTiming={ANIMATION_DURATION_MS}
+      backdropOpacity={0.55}
+      deviceHeight={frame.height}
+      statusBarTranslucent
+      useNativeDriver
+      style={styles.modal}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.container, { paddingTop: insets.top + spacing.lg }]}
+      >
+        <View style={styles.sheet} onAccessibilityEscape={onClose}>
+          <View style={styles.header}>
+            <Title isCentered style={styles.title}>
+              {title}
+            </Title>
+            <IconButton
+              icon="close"
+              iconSize={20}
+              color="textMuted"
+              label={t('common.close')}
+              onPress={() => onClose()}
+            />
+          </View>
+          <ScrollView
+            alwaysBounceVertical={false}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
+          >
+            {subtitle !== undefined && (
+              <AppText variant="caption" color="textMuted" isCentered style={styles.subtitle}>
+                {subtitle}
+              </AppText>
+            )}
+            {children}
+          </ScrollView>
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  modal: { margin: 0 },
+  container: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  sheet: {
+    flexShrink: 1,
+    borderTopStartRadius: radii.sheet,
+    borderTopEndRadius: radii.sheet,
+    backgroundColor: colors.sheetBackground,
+  },
+  header: { flexDirection: 'row', paddingTop: spacing.lg, paddingHorizontal: spacing.sm },
+  title: { flex: 1, alignSelf: 'center', marginStart: sizes.touchTarget },
+  subtitle: { marginBottom: spacing.xs },
+  content: { gap: spacing.md, paddingHorizontal: spacing.gutter },
+}));

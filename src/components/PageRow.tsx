@@ -1,0 +1,69 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from './AppText';
+import { Chip, type ChipProps } from './Chip';
+import { StarBadge } from './StarBadge';
+import { Touchable } from './Touchable';
+import { formatList } from '../i18n/format';
+import { formatArabicSurahName, formatSurahNames } from '../i18n/surahNames';
+import { getPagePortion } from '../mushaf/pageIndex';
+import { sizes, spacing } from '../theme/tokens';
+
+interface PageRowProps {
+  page: number;
+  /** The surahs to name. The default is every surah on the page. */
+  surahNumbers?: readonly number[];
+  status: ChipProps;
+  /** Text after the status chip. */
+  detail?: string;
+  isDone?: boolean;
+  onPress: () => void;
+}
+
+export function PageRow({
+  page,
+  surahNumbers = getPagePortion(page).surahNumbers,
+  status,
+  detail,
+  isDone,
+  onPress,
+}: PageRowProps) {
+  const { t } = useTranslation();
+  const surahNames = formatSurahNames(surahNumbers);
+  const lastSurahNumber = surahNumbers.at(-1);
+  const labelParts = [t('common.page', { page }), surahNames, status.label].concat(detail ?? []);
+  return (
+    <Touchable aria-label={formatList(labelParts)} onPress={() => onPress()} style={styles.row}>
+      <StarBadge value={page} isFilled={isDone} />
+      <View style={styles.texts}>
+        <AppText variant="bodyBold" numberOfLines={2}>
+          {surahNames}
+        </AppText>
+        <View style={styles.status}>
+          <Chip {...status} />
+          {detail !== undefined && (
+            <AppText variant="caption" color="textMuted">
+              {detail}
+            </AppText>
+          )}
+        </View>
+      </View>
+      {lastSurahNumber !== undefined && (
+        <AppText variant="arabicName">{formatArabicSurahName(lastSurahNumber)}</AppText>
+      )}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: sizes.row,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.sm,
+  },
+  texts: { flex: 1, gap: spacing.xxs },
+  status: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
+});

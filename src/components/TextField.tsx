@@ -1,0 +1,102 @@
+import { type ComponentPropsWithRef, type ReactNode, useState } from 'react';
+import { TextInput, View } from 'react-native';
+
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { isRtl } from '../i18n/i18n';
+import { createThemedStyles } from '../theme/createThemedStyles';
+import { useColors } from '../theme/ThemeContext';
+import { radii, sizes, spacing, typography } from '../theme/tokens';
+
+interface TextFieldProps extends ComponentPropsWithRef<typeof TextInput> {
+  label: string;
+  /** Gives `label` to screen readers only. */
+  isLabelHidden?: boolean;
+  errorMessage?: string;
+  icon?: IconName;
+  /** An icon button at the end edge. */
+  action?: ReactNode;
+}
+
+export function TextField({
+  label,
+  isLabelHidden,
+  errorMessage,
+  icon,
+  action,
+  style,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: TextFieldProps) {
+  const colors = useColors();
+  const styles = useStyles();
+  const [isFocused, setIsFocused] = useState(false);
+  const hasError = errorMessage !== undefined;
+  return (
+    <View style={styles.field}>
+      {!isLabelHidden && (
+        <AppText aria-hidden variant="caption" color="textMuted">
+          {label}
+        </AppText>
+      )}
+      <View
+        style={[styles.frame, isFocused && styles.focusedFrame, hasError && styles.invalidFrame]}
+      >
+        {icon && <Icon name={icon} size={18} color="textMuted" />}
+        <TextInput
+          aria-label={label}
+          keyboardAppearance="dark"
+          placeholderTextColor={colors.textMuted}
+          selectionColor={colors.accent}
+          {...inputProps}
+          onFocus={(event) => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+          style={[styles.input, isRtl() && styles.rtlInput, style]}
+        />
+        <View style={styles.action}>{action}</View>
+      </View>
+      {hasError && (
+        <AppText role="alert" aria-live="polite" variant="caption" color="weak">
+          {errorMessage}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  field: { gap: 6 },
+  frame: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingStart: spacing.lg,
+    borderRadius: radii.button,
+    borderWidth: 1,
+    borderColor: colors.divider,
+    backgroundColor: colors.controlBackground,
+  },
+  focusedFrame: { borderColor: colors.accent },
+  invalidFrame: { borderColor: colors.weak },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: sizes.button - 2,
+    fontFamily: typography.body.fontFamily,
+    fontSize: typography.body.fontSize,
+    color: colors.text,
+    // The frame shows the focus.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  // Unlike Text, TextInput does not mirror its alignment.
+  rtlInput: { textAlign: 'right' },
+  action: { minWidth: spacing.sm },
+}));

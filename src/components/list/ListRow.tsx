@@ -1,0 +1,43 @@
+import { StyleSheet } from 'react-native';
+
+import { formatList } from '../../i18n/format';
+import { useIsCompact } from '../../theme/useIsCompact';
+import { AppText } from '../AppText';
+import { Icon } from '../Icon';
+import { Touchable } from '../Touchable';
+import { ListRowContent, type ListRowContentProps } from './ListRowContent';
+
+interface ListRowProps extends ListRowContentProps {
+  /** The current value. A compact screen shows it below `label`, if there is no `description`. */
+  value?: string;
+  isDisabled?: boolean;
+  onPress: () => void;
+}
+
+export function ListRow({
+  value,
+  description,
+  isDisabled,
+  onPress,
+  ...contentProps
+}: ListRowProps) {
+  const isValueBelowLabel = useIsCompact() && description === undefined;
+  return (
+    <Touchable
+      aria-label={formatList([contentProps.label].concat(value ?? [], description ?? []))}
+      disabled={isDisabled}
+      onPress={() => onPress()}
+    >
+      <ListRowContent {...contentProps} description={isValueBelowLabel ? value : description}>
+        {value !== undefined && !isValueBelowLabel && (
+          <AppText variant="caption" color="textMuted" numberOfLines={1} style={styles.value}>
+            {value}
+          </AppText>
+        )}
+        <Icon name="chevron-forward" size={16} color="textMuted" />
+      </ListRowContent>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({ value: { maxWidth: '50%' } });

@@ -1,0 +1,45 @@
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfigParams } from 'react-native-toast-message';
+
+import { Notice, type NoticeProps } from './Notice';
+import { spacing } from '../theme/tokens';
+
+const VISIBILITY_MS = 5000;
+/** Clears the tab bar and the reader's dock. */
+const BOTTOM_OFFSET = 84;
+
+/** A toast is drawn below an open `BottomSheet`, so a sheet shows its errors in a `Notice`. */
+export function showToast(notice: NoticeProps): void {
+  Toast.show({ type: 'notice', props: notice });
+  AccessibilityInfo.announceForAccessibility(notice.message);
+}
+
+export function ToastHost() {
+  const insets = useSafeAreaInsets();
+  return (
+    <Toast
+      config={{ notice: renderNotice }}
+      position="bottom"
+      bottomOffset={insets.bottom + BOTTOM_OFFSET}
+      visibilityTime={VISIBILITY_MS}
+    />
+  );
+}
+
+function renderNotice({ isVisible, props: { action, ...notice } }: ToastConfigParams<NoticeProps>) {
+  // The library moves a hidden toast off screen, where a screen reader would still reach it.
+  if (!isVisible) return null;
+
+  const runAction = () => {
+    Toast.hide();
+    action?.onPress();
+  };
+  return (
+    <View style={styles.toast}>
+      <Notice {...notice} action={action && { label: action.label, onPress: runAction }} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ toast: { width: '100%', paddingHorizontal: spacing.md } });

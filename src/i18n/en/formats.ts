@@ -1,0 +1,17 @@
+export const formats = {
+  // date-fns patterns.
+  date: {
+    weekdayDayMonth: 'EEEE, d MMMM',
+    shortWeekdayDayMonth: 'EEE, d MMMM',
+    dayMonth: 'd MMM',
+    dayMonthYear: 'd MMM yyyy',
+    monthYear: 'LLLL yyyy',
+    weekday: 'EEEE',
+    weekdayInitial: 'EEEEE',
+    time: 'HH:mm',
+  },
+  listSeparator: ', ',
+  seconds: '{{seconds, number}} s',
+  minutes: '{{minutes, number}} min',
+  hours: '{{hours, number}} h',
+} as const;

@@ -1,0 +1,45 @@
+import { about } from './about';
+import { account } from './account';
+import { coach } from './coach';
+import { common } from './common';
+import { cycle } from './cycle';
+import { dataTransfer } from './dataTransfer';
+import { formats } from './formats';
+import { memorized } from './memorized';
+import { pageGrid } from './pageGrid';
+import { prayer } from './prayer';
+import { progress } from './progress';
+import { reader } from './reader';
+import { reciter } from './reciter';
+import { recordings } from './recordings';
+import { reminders } from './reminders';
+import { routines } from './routines';
+import { settings } from './settings';
+import { setup } from './setup';
+import { today } from './today';
+import { welcome } from './welcome';
+import { widgets } from './widgets';
+
+export const en = {
+  about,
+  account,
+  coach,
+  common,
+  cycle,
+  dataTransfer,
+  formats,
+  memorized,
+  pageGrid,
+  prayer,
+  progress,
+  reader,
+  reciter,
+  recordings,
+  reminders,
+  routines,
+  settings,
+  setup,
+  today,
+  welcome,
+  widgets,
+};

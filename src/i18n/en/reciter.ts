@@ -1,0 +1,1 @@
+export const reciter = {} as const;

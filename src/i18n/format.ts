@@ -1,0 +1,65 @@
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+
+import type { formats } from './en/formats';
+import { i18n } from './i18n';
+
+type DatePattern = keyof typeof formats.date;
+
+export function formatNumber(value: number): string {
+  return String(value);
+}
+
+/** Formats a `YYYY-MM-DD` date. */
+export function formatDate(date: string, pattern: DatePattern): string {
+  return formatInstant(parseISO(date), pattern);
+}
+
+/** Formats epoch milliseconds or a `Date` in the device's time zone. */
+export function formatInstant(instant: number | Date, pattern: DatePattern): string {
+  return format(instant, i18n.t(`formats.date.${pattern}`));
+}
+
+/** Formats an `HH:mm` time. */
+export function formatTimeOfDay(time: string): string {
+  return formatInstant(parseISO(`2000-01-01T${time}`), 'time');
+}
+
+/** Formats as a stopwatch does: `1:52` or `1:04:09`. */
+export function formatElapsedTime(durationSec: number): string {
+  const { hours, minutes, seconds } = splitDuration(durationSec);
+  const parts = hours > 0 ? [hours, minutes, seconds] : [minutes, seconds];
+  return parts
+    .map((part, index) => formatNumber(part).padStart(index === 0 ? 1 : 2, formatNumber(0)))
+    .join(':');
+}
+
+/** Formats with at most two units: `45 s`, `1 min 52 s` or `1 h 4 min`. */
+export function formatDuration(durationSec: number): string {
+  const { hours, minutes, seconds } = splitDuration(durationSec);
+  const parts: string[] = [];
+  if (hours > 0) parts.push(i18n.t('formats.hours', { hours }));
+  if (minutes > 0) parts.push(i18n.t('formats.minutes', { minutes }));
+  if (hours === 0 && (seconds > 0 || minutes === 0)) {
+    parts.push(i18n.t('formats.seconds', { seconds }));
+  }
+  return parts.join(' ');
+}
+
+export function formatList(items: readonly string[]): string {
+  return items.join(i18n.t('formats.listSeparator'));
+}
+
+/** Joins the facts of one line, such as `Page 590 · Juz 30`, and omits the falsy ones. */
+export function joinDetails(...details: (string | false | null | undefined)[]): string {
+  return details.filter(Boolean).join(' · ');
+}
+
+function splitDuration(durationSec: number) {
+  const totalSeconds = Math.max(0, Math.floor(durationSec));
+  return {
+    hours: Math.floor(totalSeconds / 3600),
+    minutes: Math.floor(totalSeconds / 60) % 60,
+    seconds: totalSeconds % 60,
+  };
+}

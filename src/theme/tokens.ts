@@ -1,0 +1,33 @@
+export const spacing = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, gutter: 20, xl: 24, xxl: 32 };
+
+export const radii = { cell: 12, input: 16, card: 20, button: 24, sheet: 32 };
+
+export const sizes = { touchTarget: 44, button: 48, row: 70 };
+
+export const opacities = { pressed: 0.65, disabled: 0.45 };
+
+/** Width in points below which screens use their compact layout. */
+export const COMPACT_WIDTH = 360;
+
+export const fontFamilies = {
+  regular: 'ReadexPro_400Regular',
+  semiBold: 'ReadexPro_600SemiBold',
+  title: 'Amiri_700Bold',
+  mushaf: 'UthmanicHafs',
+};
+
+export const typography = {
+  display: { fontFamily: fontFamilies.title, fontSize: 46, lineHeight: 72 },
+  title: { fontFamily: fontFamilies.title, fontSize: 27, lineHeight: 44 },
+  compactTitle: { fontFamily: fontFamilies.title, fontSize: 22, lineHeight: 36 },
+  arabicName: { fontFamily: fontFamilies.title, fontSize: 20, lineHeight: 36 },
+  figure: { fontFamily: fontFamilies.semiBold, fontSize: 30, lineHeight: 38 },
+  heading: { fontFamily: fontFamilies.semiBold, fontSize: 19, lineHeight: 26 },
+  body: { fontFamily: fontFamilies.regular, fontSize: 15, lineHeight: 22 },
+  bodyBold: { fontFamily: fontFamilies.semiBold, fontSize: 15, lineHeight: 22 },
+  caption: { fontFamily: fontFamilies.regular, fontSize: 13, lineHeight: 19 },
+  captionBold: { fontFamily: fontFamilies.semiBold, fontSize: 13, lineHeight: 19 },
+  label: { fontFamily: fontFamilies.regular, fontSize: 11, lineHeight: 16 },
+};
+
+export type TextVariant = keyof typeof typography;
