@@ -1,0 +1,29 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { randomUUID } from 'expo-crypto';
+import * as SplashScreen from 'expo-splash-screen';
+import { Linking } from 'react-native';
+
+import { deviceClock } from './clock';
+import { createDeviceConnectivity } from './connectivity';
+import { deviceHaptics } from './haptics';
+import type { Services } from './services';
+import { openDeviceSqlConnection } from './sqlConnection';
+import { DeviceTimePicker } from './TimePicker';
+import { deviceWakeLock } from './wakeLock';
+
+export function createDeviceServices(apiUrl: string): Services {
+  return {
+    apiUrl,
+    clock: deviceClock,
+    connectivity: createDeviceConnectivity(),
+    createId: randomUUID,
+    fetch: (input, init) => fetch(input, init),
+    haptics: deviceHaptics,
+    hideSplashScreen: SplashScreen.hide,
+    openSqlConnection: openDeviceSqlConnection,
+    openSystemSettings: () => void Linking.openSettings(),
+    preferenceStorage: AsyncStorage,
+    TimePicker: DeviceTimePicker,
+    wakeLock: deviceWakeLock,
+  };
+}

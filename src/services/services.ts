@@ -1,0 +1,28 @@
+import type { ComponentType } from 'react';
+import type { Storage } from 'redux-persist';
+
+import type { Clock } from './clock';
+import type { Connectivity } from './connectivity';
+import type { Haptics } from './haptics';
+import type { SqlConnection } from './sqlConnection';
+import type { TimePickerProps } from './TimePicker';
+import type { WakeLock } from './wakeLock';
+
+/** Every device capability. An entry point passes them to `App`. */
+export interface Services {
+  /** The server's base URL, without a trailing slash. */
+  apiUrl: string;
+  clock: Clock;
+  connectivity: Connectivity;
+  /** Returns a random UUID. */
+  createId: () => string;
+  fetch: typeof fetch;
+  haptics: Haptics;
+  hideSplashScreen: () => void;
+  openSqlConnection: () => Promise<SqlConnection>;
+  /** Opens Dawr's page in the phone's settings. */
+  openSystemSettings: () => void;
+  preferenceStorage: Storage;
+  TimePicker: ComponentType<TimePickerProps>;
+  wakeLock: WakeLock;
+}

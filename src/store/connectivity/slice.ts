@@ -1,0 +1,13 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+export const connectivitySlice = createSlice({
+  name: 'connectivity',
+  initialState: { isOnline: true },
+  reducers: {
+    connectivityChanged: (_state, action: PayloadAction<{ isOnline: boolean }>) => action.payload,
+  },
+  selectors: { selectIsOnline: (state) => state.isOnline },
+});
+
+export const { connectivityChanged } = connectivitySlice.actions;
+export const { selectIsOnline } = connectivitySlice.selectors;

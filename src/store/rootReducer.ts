@@ -1,0 +1,20 @@
+import { combineSlices } from '@reduxjs/toolkit';
+
+import { appearanceSlice } from './appearance/slice';
+import { connectivitySlice } from './connectivity/slice';
+import { planSlice } from './plan/slice';
+import { queryApi } from './queryApi';
+import { sessionSlice } from './session/slice';
+import { settingsSlice } from './settings/slice';
+
+/** Preferences of this device. All other state comes from SQLite. */
+export const persistedSlices = [appearanceSlice] as const;
+
+export const rootReducer = combineSlices(
+  ...persistedSlices,
+  connectivitySlice,
+  planSlice,
+  queryApi,
+  sessionSlice,
+  settingsSlice,
+);

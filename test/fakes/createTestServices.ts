@@ -1,0 +1,30 @@
+import { randomUUID } from 'node:crypto';
+
+import { FakeClock } from './FakeClock';
+import { FakeConnectivity } from './FakeConnectivity';
+import { InMemoryStorage } from './InMemoryStorage';
+import { openInMemorySqlConnection } from './openInMemorySqlConnection';
+import type { Services } from '../../src/services/services';
+import type { SqlConnection } from '../../src/services/sqlConnection';
+
+export type TestServices = ReturnType<typeof createTestServices>;
+
+/** The fakes of one device. Stores that share them share its database, as after a restart. */
+export function createTestServices() {
+  let connection: Promise<SqlConnection> | undefined;
+  const rejectRequest: typeof fetch = () => Promise.reject(new TypeError('Network request failed'));
+  return {
+    apiUrl: 'http://localhost',
+    clock: new FakeClock(),
+    connectivity: new FakeConnectivity(),
+    createId: (): string => randomUUID(),
+    fetch: jest.fn(rejectRequest),
+    haptics: { playSuccess: jest.fn(), playSelection: jest.fn() },
+    hideSplashScreen: jest.fn(),
+    openSqlConnection: () => (connection ??= openInMemorySqlConnection()),
+    openSystemSettings: jest.fn(),
+    preferenceStorage: new InMemoryStorage(),
+    TimePicker: () => null,
+    wakeLock: { acquire: jest.fn(() => jest.fn()) },
+  } satisfies Services;
+}
