@@ -1,0 +1,37 @@
+import { screen, userEvent } from '@testing-library/react-native';
+
+import { AppRoot } from './AppRoot';
+import { createGuestStore, createTestStore } from '../../test/createTestStore';
+import { renderWithProviders } from '../../test/renderWithProviders';
+
+afterEach(() => jest.restoreAllMocks());
+
+async function restartWithFailingDatabase() {
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+  const { services } = await createGuestStore();
+  const openSqlConnection = jest
+    .fn(services.openSqlConnection)
+    .mockRejectedValueOnce(new Error('database is locked'));
+  return renderWithProviders(<AppRoot />, createTestStore({ ...services, openSqlConnection }));
+}
+
+test('a fresh install opens Welcome', async () => {
+  await renderWithProviders(<AppRoot />);
+
+  expect(await screen.findByRole('button', { name: 'Continue as guest' })).toBeOnTheScreen();
+});
+
+test('a failed start hides the splash screen and shows the error screen', async () => {
+  const { services } = await restartWithFailingDatabase();
+
+  expect(await screen.findByText('Something went wrong')).toBeOnTheScreen();
+  expect(services.hideSplashScreen).toHaveBeenCalled();
+});
+
+test('a retry after a failed start opens Today with the saved plan', async () => {
+  await restartWithFailingDatabase();
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Try again' }));
+
+  expect(await screen.findByText('4 pages to go')).toBeOnTheScreen();
+});

@@ -1,0 +1,49 @@
+import { DarkTheme, NavigationContainer } from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+import { useMemo } from 'react';
+
+import { linking } from './linking';
+import type { RootStackParams } from './routes';
+import { TabNavigator } from './TabNavigator';
+import { useIsReduceMotionEnabled } from '../components/ReduceMotionProvider';
+import { isRtl } from '../i18n/i18n';
+import { ExtraPageScreen } from '../screens/extraPage/ExtraPageScreen';
+import { SetupScreen } from '../screens/setup/SetupScreen';
+import { WelcomeScreen } from '../screens/welcome/WelcomeScreen';
+import { useAppSelector } from '../store/hooks';
+import { selectHasMemorizedPages, selectIsPlanLoaded } from '../store/plan/selectors';
+import { useColors } from '../theme/ThemeContext';
+
+const Stack = createStackNavigator<RootStackParams>();
+
+export function RootNavigator() {
+  const { primary } = useColors();
+  const isReduceMotionEnabled = useIsReduceMotionEnabled();
+  const hasUser = useAppSelector(selectIsPlanLoaded);
+  const hasMemorizedPages = useAppSelector(selectHasMemorizedPages);
+  const theme = useMemo(
+    () => ({ ...DarkTheme, colors: { ...DarkTheme.colors, background: primary, card: primary } }),
+    [primary],
+  );
+
+  return (
+    <NavigationContainer theme={theme} linking={linking} direction={isRtl() ? 'rtl' : 'ltr'}>
+      <Stack.Navigator
+        screenOptions={{
+          headerShown: false,
+          cardStyle: { flex: 1 },
+          animation: isReduceMotionEnabled ? 'none' : undefined,
+        }}
+      >
+        {!hasUser && <Stack.Screen name="Welcome" component={WelcomeScreen} />}
+        {hasUser && !hasMemorizedPages && <Stack.Screen name="Setup" component={SetupScreen} />}
+        {hasUser && hasMemorizedPages && (
+          <>
+            <Stack.Screen name="Tabs" component={TabNavigator} />
+            <Stack.Screen name="ExtraPage" component={ExtraPageScreen} />
+          </>
+        )}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,84 @@
+import { FlashList } from '@shopify/flash-list';
+import type { TFunction } from 'i18next';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import type { ChipProps } from '../../components/Chip';
+import { Divider } from '../../components/Divider';
+import { PageRow } from '../../components/PageRow';
+import { getRatingChip, getStrengthChip } from '../../components/strengthChips';
+import { TextButton } from '../../components/TextButton';
+import type { PageCard } from '../../domain/schedule/pageCards';
+import { useRootNavigation } from '../../navigation/routes';
+import { useAppSelector } from '../../store/hooks';
+import { selectTodayCards } from '../../store/plan/selectors';
+import { spacing } from '../../theme/tokens';
+
+export function TodayPageList() {
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  const cards = useAppSelector(selectTodayCards);
+  return (
+    <>
+      <View style={styles.header}>
+        <AppText role="heading" variant="bodyBold" style={styles.title}>
+          {t('today.listTitle')}
+        </AppText>
+        <TextButton
+          icon="add"
+          label={t('today.extraPage.title')}
+          color="textMuted"
+          onPress={() => navigation.navigate('ExtraPage')}
+        />
+      </View>
+      <FlashList
+        data={cards}
+        keyExtractor={(card) => String(card.page)}
+        renderItem={({ item: { page, surahNumbers, status, isExtra } }) => (
+          <PageRow
+            page={page}
+            surahNumbers={surahNumbers}
+            status={getStatusChip(status, t)}
+            detail={isExtra ? t('today.status.extra') : undefined}
+            isDone={status.kind === 'revised'}
+            onPress={() => navigation.navigate('Reader', { page })}
+          />
+        )}
+        ItemSeparatorComponent={Divider}
+        ListEmptyComponent={
+          <AppText color="textMuted" isCentered style={styles.emptyText}>
+            {t('today.noPages')}
+          </AppText>
+        }
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={styles.list}
+      />
+    </>
+  );
+}
+
+function getStatusChip(status: PageCard['status'], t: TFunction): ChipProps {
+  switch (status.kind) {
+    case 'revised':
+      return getRatingChip(status.rating);
+    case 'weak':
+      return getStrengthChip('weak', t('common.daysAgo', { count: status.ageDays }));
+    case 'carried':
+      return { label: t('today.status.carried'), color: 'text', icon: 'time-outline' };
+    case 'due':
+      return { label: t('today.status.due') };
+  }
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: spacing.gutter,
+    paddingTop: 6,
+  },
+  title: { flex: 1 },
+  list: { paddingHorizontal: spacing.gutter },
+  emptyText: { padding: spacing.xl },
+});
