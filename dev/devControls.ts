@@ -1,0 +1,16 @@
+import { advanceDays, advanceSeconds, setClock } from './clock';
+import { updateDevSettings } from './devSettings';
+import type { Services } from '../src/services/services';
+
+function createDevControls(services: Services) {
+  return { services, advanceDays, advanceSeconds, setClock, updateDevSettings };
+}
+
+declare global {
+  var devControls: ReturnType<typeof createDevControls>;
+}
+
+/** Gives browser tests and the console the dev menu's actions, as the global `devControls`. */
+export function exposeDevControls(services: Services): void {
+  globalThis.devControls = createDevControls(services);
+}

@@ -1,0 +1,31 @@
+import { registerRootComponent } from 'expo';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+import { useEffect, useState } from 'react';
+
+import { createDevServices } from './createDevServices';
+import { exposeDevControls } from './devControls';
+import { DevMenu } from './DevMenu';
+import { loadDevSettings } from './devSettings';
+import { App } from '../src/App';
+import type { Services } from '../src/services/services';
+
+async function loadServices(): Promise<Services> {
+  await loadDevSettings();
+  const services = createDevServices();
+  exposeDevControls(services);
+  return services;
+}
+
+function DevApp() {
+  const [services, setServices] = useState<Services>();
+  useEffect(() => void loadServices().then(setServices), []);
+  if (!services) return null;
+  return (
+    <App services={services}>
+      <DevMenu />
+    </App>
+  );
+}
+
+void preventAutoHideAsync();
+registerRootComponent(DevApp);
