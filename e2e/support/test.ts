@@ -1,0 +1,18 @@
+import { test as baseTest, expect } from '@playwright/test';
+
+export { expect };
+
+/** Playwright's `test`, which here also fails on an uncaught exception or a console error. */
+export const test = baseTest.extend({
+  page: async ({ page }, runTest) => {
+    const errors: string[] = [];
+    page.on('pageerror', (error) => errors.push(error.message));
+    page.on('console', (message) => {
+      // Chromium itself logs each failed request, including those that a test causes on purpose.
+      const isRequestLog = message.text().startsWith('Failed to load resource');
+      if (message.type() === 'error' && !isRequestLog) errors.push(message.text());
+    });
+    await runTest(page);
+    expect(errors).toEqual([]);
+  },
+});

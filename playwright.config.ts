@@ -1,0 +1,42 @@
+import { defineConfig } from '@playwright/test';
+import path from 'node:path';
+
+import { chromiumLaunchOptions } from './e2e/support/chromium';
+import { PREVIEW_PORT, SERVER_PORT, SERVER_URL } from './e2e/support/ports';
+
+export default defineConfig({
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  timeout: 120_000,
+  expect: { timeout: 15_000 },
+  use: {
+    baseURL: `http://localhost:${PREVIEW_PORT}`,
+    launchOptions: chromiumLaunchOptions,
+    actionTimeout: 20_000,
+    viewport: { width: 390, height: 844 },
+    locale: 'en-GB',
+    timezoneId: 'Europe/London',
+    screenshot: 'only-on-failure',
+  },
+  projects: [
+    { name: 'e2e', testDir: 'e2e', testIgnore: 'screenshots/**' },
+    { name: 'screenshots', testDir: 'e2e/screenshots', use: { deviceScaleFactor: 2 } },
+    { name: 'bench', testDir: 'bench', testMatch: '*.bench.ts', timeout: 900_000 },
+  ],
+  webServer: [
+    {
+      command: `npm run export:web -w dev && expo serve dev/dist --port ${PREVIEW_PORT}`,
+      port: PREVIEW_PORT,
+      timeout: 600_000,
+    },
+    {
+      command: `poetry -C server run flask --app dev.app run --port ${SERVER_PORT}`,
+      url: `${SERVER_URL}/health`,
+      // Playwright empties test-results before each run.
+      env: { DATA_DIRECTORY: path.resolve('test-results/server-data') },
+      stderr: 'ignore',
+      timeout: 120_000,
+    },
+  ],
+});
