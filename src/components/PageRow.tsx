@@ -37,9 +37,15 @@ export function PageRow({
     <Touchable aria-label={formatList(labelParts)} onPress={() => onPress()} style={styles.row}>
       <StarBadge value={page} isFilled={isDone} />
       <View style={styles.texts}>
-        <AppText variant="bodyBold" numberOfLines={2}>
-          {surahNames}
-        </AppText>
+        {/* One node per name, so that a line breaks between names and not at a hyphen. */}
+        <View style={styles.names}>
+          {surahNumbers.map((surahNumber) => (
+            <AppText key={surahNumber} variant="bodyBold">
+              {formatSurahName(surahNumber)}
+              {surahNumber !== lastSurahNumber && t('formats.listSeparator')}
+            </AppText>
+          ))}
+        </View>
         <View style={styles.status}>
           <Chip {...status} />
           {detail !== undefined && (
@@ -65,5 +71,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   texts: { flex: 1, gap: spacing.xxs },
+  names: { flexDirection: 'row', flexWrap: 'wrap' },
   status: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
 });

@@ -18,12 +18,14 @@ export function showToast(notice: NoticeProps): void {
 export function ToastHost() {
   const insets = useSafeAreaInsets();
   return (
-    <Toast
-      config={{ notice: renderNotice }}
-      position="bottom"
-      bottomOffset={insets.bottom + BOTTOM_OFFSET}
-      visibilityTime={VISIBILITY_MS}
-    />
+    <View style={styles.host}>
+      <Toast
+        config={{ notice: renderNotice }}
+        position="bottom"
+        bottomOffset={insets.bottom + BOTTOM_OFFSET}
+        visibilityTime={VISIBILITY_MS}
+      />
+    </View>
   );
 }
 
@@ -42,4 +44,7 @@ function renderNotice({ isVisible, props: { action, ...notice } }: ToastConfigPa
   );
 }
 
-const styles = StyleSheet.create({ toast: { width: '100%', paddingHorizontal: spacing.md } });
+const styles = StyleSheet.create({
+  host: { position: 'absolute', inset: 0, overflow: 'hidden', pointerEvents: 'box-none' },
+  toast: { width: '100%', paddingHorizontal: spacing.md },
+});

@@ -1,6 +1,6 @@
 export const cycle = {
   title: 'Cycle length',
-  description: 'The days it takes to revise all your pages once',
+  description: 'Days to revise all your pages once',
   every_one: 'Every day',
   every_other: 'Every {{count, number}} days',
   decrease: 'One day shorter',
