@@ -1,9 +1,5 @@
 import type { MemorizedPage } from '../../src/domain/memorizedPages';
 
-export function listPageRange(firstPage: number, lastPage: number): number[] {
-  return Array.from({ length: lastPage - firstPage + 1 }, (_, index) => firstPage + index);
-}
-
 export function buildMemorizedPages(
   pages: number[],
   overrides: Partial<MemorizedPage> = {},

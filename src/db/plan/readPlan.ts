@@ -1,5 +1,5 @@
 import type { LocalDate } from '../../domain/dates';
-import { buildPlan } from '../../domain/schedule/buildPlan';
+import { computePlan } from '../../domain/schedule/computePlan';
 import type { Plan } from '../../domain/schedule/plan';
 import type { Settings } from '../../domain/settings';
 import { listMemorizedPages } from '../repositories/memorizedPages';
@@ -32,6 +32,6 @@ export async function readPlan(
   const pages = await listMemorizedPages(scope, firstDate);
   const entries = await listEntries(scope, { firstDate, lastDate: date });
 
-  const plan = buildPlan({ date, today, storedDay, pages, entries, rules });
+  const plan = computePlan({ date, today, storedDay, pages, entries, rules });
   return { plan, settings, isDayStored: freshDay?.date === date };
 }

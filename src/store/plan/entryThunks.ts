@@ -11,7 +11,6 @@ import { saveScheduleDay } from '../../db/repositories/scheduleDays';
 import { getEntryDate, type Rating, type RevisionEntry } from '../../domain/entries';
 import { getPlannedDay } from '../../domain/schedule/plan';
 import type { AppThunk } from '../types';
-import { writeUserData } from '../userData/thunks';
 
 export type FinishedRevision = Omit<RevisionEntry, 'id' | 'date'>;
 

@@ -4,7 +4,7 @@ import { replaceMemorizedPages } from '../../db/repositories/memorizedPages';
 import { getSettings, saveSettings } from '../../db/repositories/settings';
 import { addDays } from '../../domain/dates';
 import type { MarkedPage } from '../../domain/memorizedPages';
-import { planFirstDay } from '../../domain/schedule/buildPlan';
+import { planFirstDay } from '../../domain/schedule/computePlan';
 import { fitDayToCycle } from '../../domain/schedule/plan';
 import { assertCycleDays, type Settings } from '../../domain/settings';
 import type { AppThunk } from '../types';

@@ -12,16 +12,16 @@ export interface PlanHistory {
   /** The date to plan: `today` or earlier. */
   date: LocalDate;
   today: LocalDate;
-  /** The day to replay from. If there is none, its date below means `date`. */
+  /** The day at which the history starts. With `null`, it starts at `date`. */
   storedDay: ScheduleDay | null;
-  /** As of the start of the stored day's date. */
+  /** As of the start of the history. */
   pages: MemorizedPage[];
-  /** From the stored day's date through `date`, in chronological order. */
+  /** From the start of the history through `date`, in chronological order. */
   entries: RevisionEntry[];
   rules: ScheduleRules;
 }
 
-export function buildPlan({ date, today, storedDay, pages, entries, rules }: PlanHistory): Plan {
+export function computePlan({ date, today, storedDay, pages, entries, rules }: PlanHistory): Plan {
   const storedState: ScheduleState = {
     date: storedDay?.date ?? date,
     latestDay: storedDay,
