@@ -5,7 +5,7 @@ import { readWorkingSet } from '../../db/plan/readWorkingSet';
 import { type LocalDate, toLocalDate } from '../../domain/dates';
 import type { RevisionEntry } from '../../domain/entries';
 import { type DayStatus, getDayStatus } from '../../domain/schedule/dayStatus';
-import { getPlannedDay } from '../../domain/schedule/plan';
+import { getPlannedDay, listRemainingPages } from '../../domain/schedule/plan';
 import type { ScheduleDay } from '../../domain/schedule/types';
 import { selectUserId } from '../session/selectors';
 import type { AppThunk } from '../types';
@@ -30,6 +30,8 @@ export interface DayDetails {
   status: DayStatus;
   /** `null` if the status is `paused` or `unplanned`. */
   day: ScheduleDay | null;
+  /** The assigned pages that have no entry on that date. */
+  remainingPages: number[];
   /** In chronological order. */
   entries: RevisionEntry[];
 }
@@ -37,15 +39,21 @@ export interface DayDetails {
 /** Returns what was planned and revised on `date`. A future date is `unplanned` and empty. */
 export function loadDayDetails(date: LocalDate): AppThunk<Promise<DayDetails>> {
   return async (dispatch, getState) => {
-    let plan = selectPlan(getState());
-    const today = plan.date;
-    if (date > today) return { date, status: 'unplanned', day: null, entries: [] };
-    if (date < today)
-      ({ plan } = await dispatch(readUserData((scope) => readPlan(scope, date, today))));
+    const todayPlan = selectPlan(getState());
+    const today = todayPlan.date;
+    if (date > today) {
+      return { date, status: 'unplanned', day: null, remainingPages: [], entries: [] };
+    }
+
+    const plan =
+      date === today
+        ? todayPlan
+        : (await dispatch(readUserData((scope) => readPlan(scope, date, today)))).plan;
     return {
       date,
       status: getDayStatus(plan, today),
       day: getPlannedDay(plan),
+      remainingPages: listRemainingPages(plan),
       entries: plan.entries,
     };
   };

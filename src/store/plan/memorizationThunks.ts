@@ -11,7 +11,7 @@ import type { AppThunk } from '../types';
 
 export interface Setup extends Pick<Settings, 'cycleDays' | 'reminderTime'> {
   pages: MarkedPage[];
-  /** The page at which the first round starts. The default is the first marked page. */
+  /** The page at which the first round starts. It is ignored unless it is one of `pages`. */
   continueFromPage?: number | null;
 }
 
@@ -22,12 +22,13 @@ export function saveSetup(setup: Setup): AppThunk<Promise<void>> {
     assertHasPages(pages);
     assertCycleDays(cycleDays);
 
+    const startPage = pages.find(({ page }) => page === continueFromPage);
     // A default that the user left alone is not stored, or it would override an account's value.
     const settings = await getSettings(scope);
     await saveSettings(scope, {
       ...(cycleDays !== settings.cycleDays && { cycleDays }),
       ...(reminderTime !== settings.reminderTime && { reminderTime }),
-      ...(continueFromPage && { continueFrom: { page: continueFromPage, date: today } }),
+      ...(startPage && { continueFrom: { page: startPage.page, date: today } }),
     });
     await replaceMemorizedPages(scope, pages, { addedAt: today, queueStartDate: today });
     await storeDay(scope, today, (_day, plan) => planFirstDay(plan));

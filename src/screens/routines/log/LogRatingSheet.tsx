@@ -1,0 +1,58 @@
+import { useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { RatingExceptionGrid } from './RatingExceptionGrid';
+import { BottomSheet } from '../../../components/BottomSheet';
+import { ListSection } from '../../../components/list/ListSection';
+import { SwitchRow } from '../../../components/list/SwitchRow';
+import { Notice } from '../../../components/Notice';
+import { RatingPicker } from '../../../components/RatingPicker';
+import type { PageRating } from '../../../domain/entries';
+import { cycleException, listPageRatings, type RatingExceptions } from '../../../domain/pageLog';
+import { formatPageRanges } from '../../../i18n/formatPageRanges';
+
+interface LogRatingFormProps {
+  pages: number[];
+  errorMessage?: string;
+  onSubmit: (ratings: PageRating[]) => void;
+}
+
+interface LogRatingSheetProps extends LogRatingFormProps {
+  isVisible: boolean;
+  onClose: () => void;
+}
+
+export function LogRatingSheet({ isVisible, onClose, ...formProps }: LogRatingSheetProps) {
+  const { t } = useTranslation();
+  const count = formProps.pages.length;
+  return (
+    <BottomSheet
+      isVisible={isVisible}
+      title={t('routines.rating.title', { count })}
+      subtitle={t('routines.rating.pages', { count, pages: formatPageRanges(formProps.pages) })}
+      onClose={onClose}
+    >
+      <LogRatingForm {...formProps} />
+    </BottomSheet>
+  );
+}
+
+function LogRatingForm({ pages, errorMessage, onSubmit }: LogRatingFormProps) {
+  const { t } = useTranslation();
+  const [hasExceptions, setHasExceptions] = useState(false);
+  const [exceptions, setExceptions] = useState<RatingExceptions>({});
+  const cyclePage = useCallback((page: number) => setExceptions((current) => cycleException(current, page)), []);
+
+  return (
+    <>
+      {pages.length > 1 && (
+        <ListSection>
+          <SwitchRow label={t('routines.rating.hasExceptions')} isOn={hasExceptions} onChange={setHasExceptions} />
+        </ListSection>
+      )}
+      {hasExceptions && <RatingExceptionGrid pages={pages} exceptions={exceptions} onPressPage={cyclePage} />}
+      <RatingPicker onSelect={(rating) => onSubmit(listPageRatings(pages, rating, hasExceptions ? exceptions : {}))} />
+      {errorMessage !== undefined && <Notice variant="error" message={errorMessage} />}
+    </>
+  );
+}

@@ -1,0 +1,29 @@
+import { isAnyOf } from '@reduxjs/toolkit';
+
+import { selectNeedsFirstPermissionRequest } from './selectors';
+import { permissionAnswered } from './slice';
+import { renewReminders, requestReminderPermission } from './thunks';
+import { appBackgrounded } from '../appEvents';
+import { isPlanUpdate } from '../plan/events';
+import type { StartListening } from '../types';
+
+/** Keeps the renewal out of the frames that show the change. */
+const DEBOUNCE_MS = 500;
+
+export function addReminderListeners(startListening: StartListening): void {
+  startListening({
+    predicate: (_action, state) => selectNeedsFirstPermissionRequest(state),
+    effect: (_action, { dispatch }) => dispatch(requestReminderPermission()),
+  });
+
+  // The plan is also loaded on each return to the foreground.
+  startListening({
+    matcher: isAnyOf(isPlanUpdate, permissionAnswered),
+    effect: async (_action, { cancelActiveListeners, dispatch, signal, take }) => {
+      cancelActiveListeners();
+      // Timers stop in the background, so leaving the app ends the delay.
+      await take(appBackgrounded.match, DEBOUNCE_MS);
+      await dispatch(renewReminders(signal));
+    },
+  });
+}
