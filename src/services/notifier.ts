@@ -1,4 +1,5 @@
 import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
 
 import { i18n } from '../i18n/i18n';
 
@@ -46,9 +47,10 @@ function isGranted({ status }: Notifications.NotificationPermissionsStatus): boo
   return status === Notifications.PermissionStatus.GRANTED;
 }
 
-/** Creates Android's channel, or renames it in the current language. It does nothing on iOS. */
-function saveChannel() {
-  return Notifications.setNotificationChannelAsync(CHANNEL_ID, {
+/** Creates Android's channel, or renames it in the current language. */
+async function saveChannel(): Promise<void> {
+  if (Platform.OS !== 'android') return;
+  await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
     name: i18n.t('reminders.title'),
     importance: Notifications.AndroidImportance.DEFAULT,
   });
