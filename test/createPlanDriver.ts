@@ -8,7 +8,11 @@ import type { RootState } from '../src/store/types';
 type Options = NonNullable<Parameters<typeof createGuestStore>[0]> & { time?: string };
 
 /** A guest who saved Setup at `time`, with shortcuts for what such a user does from day to day. */
-export async function createPlanDriver({ time = '2027-03-01T09:00', services = createTestServices(), ...setup }: Options = {}) {
+export async function createPlanDriver({
+  time = '2027-03-01T09:00',
+  services = createTestServices(),
+  ...setup
+}: Options = {}) {
   services.clock.setTime(time);
   const { store, database } = await createGuestStore({ ...setup, services });
   const { dispatch } = store;
@@ -16,7 +20,17 @@ export async function createPlanDriver({ time = '2027-03-01T09:00', services = c
 
   function revisePage(page: number, overrides: Partial<FinishedRevision> = {}) {
     const startedAt = services.clock.now();
-    return dispatch(finishRevision({ page, startedAt, durationSec: 90, rating: 'strong', recordingId: null, mistakes: [], ...overrides }));
+    return dispatch(
+      finishRevision({
+        page,
+        startedAt,
+        durationSec: 90,
+        rating: 'strong',
+        recordingId: null,
+        mistakes: [],
+        ...overrides,
+      }),
+    );
   }
 
   async function revisePages(pages: number[], rating: Rating = 'strong') {
@@ -29,5 +43,14 @@ export async function createPlanDriver({ time = '2027-03-01T09:00', services = c
   }
 
   const getAssignedPages = () => select(selectTodayDay)?.assignedPages;
-  return { services, database, dispatch, select, revisePage, revisePages, advanceDays, getAssignedPages };
+  return {
+    services,
+    database,
+    dispatch,
+    select,
+    revisePage,
+    revisePages,
+    advanceDays,
+    getAssignedPages,
+  };
 }

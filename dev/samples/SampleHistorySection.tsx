@@ -16,10 +16,18 @@ export function SampleHistorySection({ onLoaded }: { onLoaded: () => void }) {
     <>
       <ListSection title="Replace the guest’s data with a sample">
         {Object.entries(SAMPLE_PROFILES).map(([name, { label, description }]) => (
-          <ListRow key={name} label={label} description={description} isDisabled={loadAction.isPending} onPress={() => loadAction.run(name as SampleName)} />
+          <ListRow
+            key={name}
+            label={label}
+            description={description}
+            isDisabled={loadAction.isPending}
+            onPress={() => loadAction.run(name as SampleName)}
+          />
         ))}
       </ListSection>
-      {loadAction.hasFailed && <Notice variant="error" message="Not loaded. If you are signed in, sign out first." />}
+      {loadAction.hasFailed && (
+        <Notice variant="error" message="Not loaded. If you are signed in, sign out first." />
+      )}
     </>
   );
 }

@@ -35,7 +35,10 @@ export class SampleUser {
         durationSec: Math.round(TYPICAL_DURATION_SEC[rating] * (0.8 + 0.4 * this.drawNumber())),
         rating,
         recordingId: null,
-        mistakes: rating === 'strong' ? [] : listPossibleMistakes(page).filter(() => this.drawNumber() < 0.5),
+        mistakes:
+          rating === 'strong'
+            ? []
+            : listPossibleMistakes(page).filter(() => this.drawNumber() < 0.5),
       };
     });
   }
@@ -57,7 +60,9 @@ export class SampleUser {
 /** The page index locates only the first and the last ayah of each surah. */
 function listPossibleMistakes(page: number): Mistake[] {
   const verseKeys = [
-    ...surahs.filter((surah) => surah.lastPage === page).map((surah) => `${surah.number}:${surah.ayahCount}`),
+    ...surahs
+      .filter((surah) => surah.lastPage === page)
+      .map((surah) => `${surah.number}:${surah.ayahCount}`),
     ...surahs.filter((surah) => surah.firstPage === page).map((surah) => `${surah.number}:1`),
   ];
   return verseKeys.map((verseKey) => ({ verseKey, wordIndex: 0 }));

@@ -15,7 +15,9 @@ test("replaces the guest's pages", async () => {
 test('stores days that the app reads as fresh, through yesterday', async () => {
   const { store } = createTestStore();
   await store.dispatch(loadSampleHistory('threeMonths'));
-  const day = await store.dispatch(readUserData((scope) => findLatestFreshDay(scope, '2027-01-08')));
+  const day = await store.dispatch(
+    readUserData((scope) => findLatestFreshDay(scope, '2027-01-08')),
+  );
   expect(day?.date).toBe('2027-01-07');
 });
 

@@ -2,7 +2,12 @@ import { SAMPLE_PROFILES, type SampleName } from './sampleProfiles';
 import { simulateHistory } from './simulateHistory';
 import { saveEntries } from '../../src/db/repositories/revisionEntries';
 import { saveSettings } from '../../src/db/repositories/settings';
-import { activateGuestUser, eraseUser, findActiveUser, findGuestUser } from '../../src/db/repositories/users';
+import {
+  activateGuestUser,
+  eraseUser,
+  findActiveUser,
+  findGuestUser,
+} from '../../src/db/repositories/users';
 import { memorizedPages, pauses, scheduleDays } from '../../src/db/schema';
 import { saveRows } from '../../src/db/syncedRows';
 import { toLocalDate } from '../../src/domain/dates';
@@ -21,7 +26,8 @@ export function loadSampleHistory(name: SampleName): AppThunk<Promise<void>> {
 
     await database.transaction(async (db) => {
       const activeUser = await findActiveUser(db);
-      if (activeUser && !activeUser.isGuest) throw new Error('A sample history cannot be loaded while a user is signed in');
+      if (activeUser && !activeUser.isGuest)
+        throw new Error('A sample history cannot be loaded while a user is signed in');
       const previousGuest = await findGuestUser(db);
       if (previousGuest) await eraseUser(db, previousGuest.id);
       await activateGuestUser(db, { id: userId, createdAt: now });

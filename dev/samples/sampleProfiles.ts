@@ -9,9 +9,27 @@ export interface SampleProfile {
 }
 
 export const SAMPLE_PROFILES = {
-  beginner: { label: 'Beginner', description: 'Five days of the last three pages', firstPage: 602, cycleDays: 3, dayCount: 5 },
-  threeMonths: { label: 'Three months', description: 'Juz 29 and 30, with a pause', firstPage: 562, cycleDays: 7, dayCount: 92 },
-  tenYears: { label: 'Ten years', description: 'A hafiz with about 77,000 entries', firstPage: 1, cycleDays: 30, dayCount: 3653 },
+  beginner: {
+    label: 'Beginner',
+    description: 'Five days of the last three pages',
+    firstPage: 602,
+    cycleDays: 3,
+    dayCount: 5,
+  },
+  threeMonths: {
+    label: 'Three months',
+    description: 'Juz 29 and 30, with a pause',
+    firstPage: 562,
+    cycleDays: 7,
+    dayCount: 92,
+  },
+  tenYears: {
+    label: 'Ten years',
+    description: 'A hafiz with about 77,000 entries',
+    firstPage: 1,
+    cycleDays: 30,
+    dayCount: 3653,
+  },
 } satisfies Record<string, SampleProfile>;
 
 export type SampleName = keyof typeof SAMPLE_PROFILES;

@@ -16,9 +16,13 @@ const MIN_STREAK_DAYS = 12;
 /** Returns the rows that the app would have stored for a user with `profile`. */
 export function simulateHistory(profile: SampleProfile, today: LocalDate, uuid: string) {
   const firstDate = addDays(today, -profile.dayCount);
-  const pages = createRange(profile.firstPage, PAGE_COUNT).map(
-    (page): MemorizedPage => ({ ...getPagePortion(page), addedAt: firstDate, queueStartDate: firstDate, lastRevisedDate: null, strength: 'new' }),
-  );
+  const pages = createRange(profile.firstPage, PAGE_COUNT).map((page): MemorizedPage => ({
+    ...getPagePortion(page),
+    addedAt: firstDate,
+    queueStartDate: firstDate,
+    lastRevisedDate: null,
+    strength: 'new',
+  }));
   const pause = { startDate: addDays(today, -45), resumeDate: addDays(today, -40) };
   const pauses = pause.startDate > firstDate ? [pause] : [];
   const rules = { cycleDays: profile.cycleDays, continueFrom: null, pauses };
@@ -26,7 +30,12 @@ export function simulateHistory(profile: SampleProfile, today: LocalDate, uuid: 
   const user = new SampleUser(uuid);
   const days: (ScheduleDay & EntryWatermark)[] = [];
   const entries: RevisionEntry[] = [];
-  let state: ScheduleState = { date: addDays(firstDate, -1), latestDay: null, revisedPages: [], pages };
+  let state: ScheduleState = {
+    date: addDays(firstDate, -1),
+    latestDay: null,
+    revisedPages: [],
+    pages,
+  };
   let dayEntries: RevisionEntry[] = [];
   let watermark: EntryWatermark = { lastEntryDate: null, lastEntryCount: 0 };
 

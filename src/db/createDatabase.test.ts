@@ -18,7 +18,9 @@ test('opens one connection for concurrent tasks', async () => {
 });
 
 test('opens again after a failed open', async () => {
-  const openConnection = jest.fn(openInMemorySqlConnection).mockRejectedValueOnce(new Error('locked'));
+  const openConnection = jest
+    .fn(openInMemorySqlConnection)
+    .mockRejectedValueOnce(new Error('locked'));
   const database = createDatabase(openConnection);
 
   await expect(database.read(findActiveUser)).rejects.toThrow('locked');
@@ -50,7 +52,8 @@ test('reports a full disk, and accepts writes once there is space', async () => 
   const connection = await openInMemorySqlConnection();
   const database = createDatabase(async () => connection);
   await database.read(findActiveUser);
-  const addLargeRow = (db: Queryable) => activateGuestUser(db, { id: 'x'.repeat(9000), createdAt: 0 });
+  const addLargeRow = (db: Queryable) =>
+    activateGuestUser(db, { id: 'x'.repeat(9000), createdAt: 0 });
 
   await connection.execute('pragma max_page_count = 1');
   await expect(database.transaction(addLargeRow)).rejects.toMatchObject({

@@ -8,7 +8,8 @@ import { addDays } from '../domain/dates';
 const PAUSE = { startDate: '2027-03-01', resumeDate: null };
 
 const savePause = (scope: WriteScope) => saveRows(scope, pauses, [PAUSE]);
-const updatePause = (scope: WriteScope) => updateRows(scope, pauses, undefined, { resumeDate: '2027-03-09' });
+const updatePause = (scope: WriteScope) =>
+  updateRows(scope, pauses, undefined, { resumeDate: '2027-03-09' });
 const deletePause = (scope: WriteScope) => deleteRows(scope, pauses, undefined);
 
 /** Stores one row that was written at 1000 and has been synced. */
@@ -39,7 +40,9 @@ describe.each([
   test("leaves another user's row unchanged", async () => {
     const { write, readRow } = await createCleanRow();
     const expectedRow = await readRow();
-    await write(({ db }) => activateUser(db, { id: 'other', email: null, createdAt: 0, isGuest: false }));
+    await write(({ db }) =>
+      activateUser(db, { id: 'other', email: null, createdAt: 0, isGuest: false }),
+    );
     await write((scope) => editRow({ ...scope, userId: 'other' }));
     expect(await readRow()).toEqual(expectedRow);
   });
@@ -67,7 +70,10 @@ test('saveRows replaces a tombstone', async () => {
 
 test('saveRows accepts more values than SQLite has parameters', async () => {
   const { read, write } = await createTestDatabase();
-  const rows = Array.from({ length: 6000 }, (_, index) => ({ ...PAUSE, startDate: addDays('2000-01-01', index) }));
+  const rows = Array.from({ length: 6000 }, (_, index) => ({
+    ...PAUSE,
+    startDate: addDays('2000-01-01', index),
+  }));
   await write((scope) => saveRows(scope, pauses, rows));
   expect(await read(({ db }) => db.$count(pauses))).toBe(6000);
 });

@@ -1,4 +1,11 @@
-import { addDays, countDaysBetween, getTrailingRange, listDates, toInstant, toLocalDate } from './dates';
+import {
+  addDays,
+  countDaysBetween,
+  getTrailingRange,
+  listDates,
+  toInstant,
+  toLocalDate,
+} from './dates';
 
 const HOUR_MS = 3_600_000;
 

@@ -26,6 +26,10 @@ export function cycleException(exceptions: RatingExceptions, page: number): Rati
   return { ...exceptions, [page]: NEXT_EXCEPTION[exceptions[page] ?? 'none'] };
 }
 
-export function listPageRatings(pages: number[], commonRating: Rating, exceptions: RatingExceptions): PageRating[] {
+export function listPageRatings(
+  pages: number[],
+  commonRating: Rating,
+  exceptions: RatingExceptions,
+): PageRating[] {
   return pages.map((page) => ({ page, rating: exceptions[page] ?? commonRating }));
 }

@@ -18,6 +18,9 @@ test.each(['590', ' 590 ', '0590', '٥٩٠', '۵۹۰'])('parsePageNumber reads "
   expect(parsePageNumber(text)).toBe(590);
 });
 
-test.each(['', '0', '605', '-5', '5.5', '1e2', '5 9', 'five'])('parsePageNumber rejects "%s"', (text) => {
-  expect(parsePageNumber(text)).toBeNull();
-});
+test.each(['', '0', '605', '-5', '5.5', '1e2', '5 9', 'five'])(
+  'parsePageNumber rejects "%s"',
+  (text) => {
+    expect(parsePageNumber(text)).toBeNull();
+  },
+);

@@ -11,7 +11,11 @@ export interface Reminder {
 }
 
 /** Returns a reminder at the local `reminderTime` of each day that has pages left to revise. */
-export function listReminders(days: ProjectedDay[], reminderTime: LocalTime | null, now: number): Reminder[] {
+export function listReminders(
+  days: ProjectedDay[],
+  reminderTime: LocalTime | null,
+  now: number,
+): Reminder[] {
   if (reminderTime === null) return [];
   return days
     .map((day) => ({ time: toInstant(day.date, reminderTime), pages: day.remainingPages }))

@@ -31,7 +31,11 @@ export const deviceNotifier: Notifier = {
     await saveChannel();
     await Notifications.scheduleNotificationAsync({
       content: { title: i18n.t('reminders.notification.title'), body: text, sound: true },
-      trigger: { type: Notifications.SchedulableTriggerInputTypes.DATE, date: time, channelId: CHANNEL_ID },
+      trigger: {
+        type: Notifications.SchedulableTriggerInputTypes.DATE,
+        date: time,
+        channelId: CHANNEL_ID,
+      },
     });
   },
 

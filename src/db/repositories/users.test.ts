@@ -1,5 +1,11 @@
 import { saveEntries } from './revisionEntries';
-import { activateGuestUser, activateUser, deactivateUsers, eraseUser, findActiveUser } from './users';
+import {
+  activateGuestUser,
+  activateUser,
+  deactivateUsers,
+  eraseUser,
+  findActiveUser,
+} from './users';
 import { createTestDatabase } from '../../../test/createTestDatabase';
 import { buildEntry } from '../../../test/factories/buildEntry';
 import { dailyTotals, revisionEntries } from '../schema';
@@ -35,6 +41,8 @@ test("erasing a user removes only that user's rows", async () => {
 
   await database.transaction((db) => eraseUser(db, ACCOUNT.id));
 
-  expect(await database.read((db) => db.select().from(revisionEntries))).toMatchObject([{ userId }]);
+  expect(await database.read((db) => db.select().from(revisionEntries))).toMatchObject([
+    { userId },
+  ]);
   expect(await database.read((db) => db.select().from(dailyTotals))).toMatchObject([{ userId }]);
 });

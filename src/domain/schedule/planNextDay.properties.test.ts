@@ -15,7 +15,11 @@ const dayBehaviors = fc.record({
 });
 
 const users = fc.record({
-  pages: fc.uniqueArray(fc.integer({ min: 1, max: 604 }), { minLength: 1, maxLength: 50, size: 'max' }),
+  pages: fc.uniqueArray(fc.integer({ min: 1, max: 604 }), {
+    minLength: 1,
+    maxLength: 50,
+    size: 'max',
+  }),
   cycleDays: fc.integer({ min: 1, max: 10 }),
   // The behaviors repeat, so that a short list is a habit, such as rating every page Weak.
   behaviors: fc.array(dayBehaviors, { minLength: 1 }),
@@ -26,10 +30,13 @@ type User = typeof users extends fc.Arbitrary<infer Value> ? Value : never;
 function listRevisions(user: User, day: ScheduleDay, dayIndex: number, finishesDay: boolean) {
   const behavior = user.behaviors[dayIndex % user.behaviors.length]!;
   const assignedPages = day.assignedPages.slice(finishesDay ? 0 : behavior.unrevisedCount);
-  const extraPages = behavior.extraPageIndexes.map((index) => user.pages[index % user.pages.length]!);
-  return [...new Set([...assignedPages, ...extraPages])].map(
-    (page): PageRating => ({ page, rating: behavior.ratings[page % behavior.ratings.length]! }),
+  const extraPages = behavior.extraPageIndexes.map(
+    (index) => user.pages[index % user.pages.length]!,
   );
+  return [...new Set([...assignedPages, ...extraPages])].map((page): PageRating => ({
+    page,
+    rating: behavior.ratings[page % behavior.ratings.length]!,
+  }));
 }
 
 function simulateUser(user: User, reviseDay: (day: ScheduleDay, dayIndex: number) => PageRating[]) {
@@ -40,7 +47,9 @@ function simulateUser(user: User, reviseDay: (day: ScheduleDay, dayIndex: number
 function getLongestGap(pages: number[], revisedPagesByDay: number[][]): number {
   const gaps = pages.flatMap((page) => {
     let gap = 0;
-    return revisedPagesByDay.map((revisedPages) => (gap = revisedPages.includes(page) ? 0 : gap + 1));
+    return revisedPagesByDay.map(
+      (revisedPages) => (gap = revisedPages.includes(page) ? 0 : gap + 1),
+    );
   });
   return Math.max(...gaps);
 }
@@ -64,14 +73,17 @@ test('a day has no page twice', () => {
 
 test('a day has at most twice the quota', () => {
   assertForEveryDay(
-    (day, { pages, cycleDays }) => day.assignedPages.length <= 2 * Math.ceil(pages.length / cycleDays),
+    (day, { pages, cycleDays }) =>
+      day.assignedPages.length <= 2 * Math.ceil(pages.length / cycleDays),
   );
 });
 
 test('finishing every day, with no weak or extra page, covers every page in any cycle', () => {
   fc.assert(
     fc.property(users, (user) => {
-      const days = simulateUser(user, (day) => day.assignedPages.map((page) => ({ page, rating: 'okay' })));
+      const days = simulateUser(user, (day) =>
+        day.assignedPages.map((page) => ({ page, rating: 'okay' })),
+      );
       const revisedPagesByDay = days.map((day) => day.assignedPages);
       expect(getLongestGap(user.pages, revisedPagesByDay)).toBeLessThan(user.cycleDays);
     }),

@@ -31,12 +31,16 @@ test('rotates in ascending order, whatever the order of memorizedPages', () => {
 });
 
 test('omits a page that is queued from tomorrow', () => {
-  const day = planSecondDay({ memorizedPages: buildJuz30({ 586: { queueStartDate: '2027-03-03' } }) });
+  const day = planSecondDay({
+    memorizedPages: buildJuz30({ 586: { queueStartDate: '2027-03-03' } }),
+  });
   expect(day.assignedPages).toEqual([587, 588, 589, 590]);
 });
 
 test('assigns a page whose queueStartDate is later than tomorrow', () => {
-  const day = planSecondDay({ memorizedPages: buildJuz30({ 586: { queueStartDate: '2031-01-01' } }) });
+  const day = planSecondDay({
+    memorizedPages: buildJuz30({ 586: { queueStartDate: '2031-01-01' } }),
+  });
   expect(day.assignedPages).toEqual([586, 587, 588, 589]);
 });
 
@@ -58,7 +62,11 @@ test('drops a revised page from deferredPages without skipping its next turn', (
     previousDay: buildScheduleDay({ deferredPages: [600] }),
     revisedPages: [582, 583, 584, 585, 600],
   });
-  expect(day).toMatchObject({ assignedPages: [586, 587, 588, 589], deferredPages: [], pagesToSkip: [] });
+  expect(day).toMatchObject({
+    assignedPages: [586, 587, 588, 589],
+    deferredPages: [],
+    pagesToSkip: [],
+  });
 });
 
 test('does not skip a page that was revised before it was queued', () => {

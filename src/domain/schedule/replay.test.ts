@@ -16,7 +16,9 @@ const histories = fc.record({
     maxLength: 20,
     size: 'max',
   }),
-  revisions: fc.array(fc.record({ page: pageNumbers, date: dates, rating: fc.constantFrom(...RATINGS) })),
+  revisions: fc.array(
+    fc.record({ page: pageNumbers, date: dates, rating: fc.constantFrom(...RATINGS) }),
+  ),
   rules: fc.record({
     cycleDays: fc.integer({ min: 1, max: 12 }),
     continueFrom: fc.option(fc.record({ page: pageNumbers, date: dates })),
@@ -31,10 +33,17 @@ test('one replay of many dates equals a replay of each date', () => {
       const pages = queueStartDates.flatMap((queueStartDate, index) =>
         buildMemorizedPages([index + 1], { queueStartDate }),
       );
-      const initialState: ScheduleState = { date: INITIAL_DATE, latestDay: null, revisedPages: [], pages };
+      const initialState: ScheduleState = {
+        date: INITIAL_DATE,
+        latestDay: null,
+        revisedPages: [],
+        pages,
+      };
       const expectedStates: ScheduleState[] = [];
       for (const date of DATES) {
-        expectedStates.push(...replaySchedule(expectedStates.at(-1) ?? initialState, revisions, rules, date));
+        expectedStates.push(
+          ...replaySchedule(expectedStates.at(-1) ?? initialState, revisions, rules, date),
+        );
       }
 
       expect(replaySchedule(initialState, revisions, rules, DATES.at(-1)!)).toEqual(expectedStates);

@@ -6,5 +6,7 @@ import { TextField } from '../../components/TextField';
 const MAX_TEXT_LENGTH = 8;
 
 export function PageNumberField(fieldProps: ComponentProps<typeof TextField>) {
-  return <TextField inputMode="numeric" maxLength={MAX_TEXT_LENGTH} selectTextOnFocus {...fieldProps} />;
+  return (
+    <TextField inputMode="numeric" maxLength={MAX_TEXT_LENGTH} selectTextOnFocus {...fieldProps} />
+  );
 }

@@ -13,7 +13,10 @@ export function PausedEmptyState() {
     <EmptyState
       icon="bookmark-outline"
       title={t('routines.pause.emptyTitle')}
-      message={t('routines.pause.emptyMessage', { count: pages.length, pages: formatPageRanges(pages) })}
+      message={t('routines.pause.emptyMessage', {
+        count: pages.length,
+        pages: formatPageRanges(pages),
+      })}
     />
   );
 }

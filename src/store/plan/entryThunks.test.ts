@@ -1,4 +1,11 @@
-import { selectMemorizedPage, selectNextPage, selectStreak, selectTodayCards, selectTodayEntries, selectTodayProgress } from './selectors';
+import {
+  selectMemorizedPage,
+  selectNextPage,
+  selectStreak,
+  selectTodayCards,
+  selectTodayEntries,
+  selectTodayProgress,
+} from './selectors';
 import { deleteEntry, loadDayDetails, loadPlan, rerateEntry } from './thunks';
 import { createPlanDriver } from '../../../test/createPlanDriver';
 import { scheduleDays } from '../../db/schema';
@@ -13,7 +20,9 @@ describe('finishRevision', () => {
     const details = { recordingId: 'recording', mistakes: [{ verseKey: '78:2', wordIndex: 1 }] };
     const id = await revisePage(582, { ...details, durationSec: 61.6 });
     await dispatch(loadPlan());
-    expect(select(selectTodayEntries)).toMatchObject([{ id, page: 582, durationSec: 62, ...details }]);
+    expect(select(selectTodayEntries)).toMatchObject([
+      { id, page: 582, durationSec: 62, ...details },
+    ]);
   });
 
   test('moves on to the first page that is not revised', async () => {
@@ -44,7 +53,10 @@ describe('finishRevision', () => {
     const { select, revisePages } = await createPlanDriver();
     await revisePages([582], 'weak');
     await revisePages([582], 'okay');
-    expect(select(selectPage582)).toMatchObject({ strength: 'okay', lastRevisedDate: '2027-03-01' });
+    expect(select(selectPage582)).toMatchObject({
+      strength: 'okay',
+      lastRevisedDate: '2027-03-01',
+    });
   });
 
   test('lists an extra page last, outside the progress', async () => {
@@ -60,7 +72,9 @@ describe('finishRevision', () => {
     driver.services.clock.advanceSeconds(300);
     await driver.revisePage(582, { startedAt });
 
-    expect(await driver.dispatch(loadDayDetails('2027-03-01'))).toMatchObject({ status: 'partial' });
+    expect(await driver.dispatch(loadDayDetails('2027-03-01'))).toMatchObject({
+      status: 'partial',
+    });
     expect(driver.getAssignedPages()).toEqual([583, 584, 585, 586, 587, 588, 589]);
   });
 

@@ -14,15 +14,21 @@ async function createDriverIn(timeZone: string, time: string) {
   return { ...driver, dispatchAt };
 }
 
-test.each([minuteElapsed(), appForegrounded()])('$type changes Today at midnight', async (event) => {
-  const { select, dispatchAt } = await createDriverIn('UTC', '2027-03-01T23:59');
-  await dispatchAt('2027-03-02T00:00', event);
-  expect(select(selectTodayDate)).toBe('2027-03-02');
-});
+test.each([minuteElapsed(), appForegrounded()])(
+  '$type changes Today at midnight',
+  async (event) => {
+    const { select, dispatchAt } = await createDriverIn('UTC', '2027-03-01T23:59');
+    await dispatchAt('2027-03-02T00:00', event);
+    expect(select(selectTodayDate)).toBe('2027-03-02');
+  },
+);
 
 describe('in Europe/London', () => {
   test('a streak continues across the 23-hour day', async () => {
-    const { select, revisePage, dispatchAt } = await createDriverIn('Europe/London', '2027-03-27T23:30');
+    const { select, revisePage, dispatchAt } = await createDriverIn(
+      'Europe/London',
+      '2027-03-27T23:30',
+    );
     for (const time of ['2027-03-27T23:30', '2027-03-28T23:30', '2027-03-29T00:05']) {
       await dispatchAt(time);
       await revisePage(582);
@@ -31,7 +37,10 @@ describe('in Europe/London', () => {
   });
 
   test('the 25-hour day is still Today after 24 hours', async () => {
-    const { getAssignedPages, dispatchAt } = await createDriverIn('Europe/London', '2027-10-31T00:10');
+    const { getAssignedPages, dispatchAt } = await createDriverIn(
+      'Europe/London',
+      '2027-10-31T00:10',
+    );
     await dispatchAt('2027-10-31T23:50');
     expect(getAssignedPages()).toEqual([582, 583, 584, 585]);
   });

@@ -1,4 +1,12 @@
-import { selectIsPlanLoaded, selectMemorizedPages, selectProjectedDays, selectRecentAverageDurationSec, selectStreak, selectTodayCards, selectTodayProgress } from './selectors';
+import {
+  selectIsPlanLoaded,
+  selectMemorizedPages,
+  selectProjectedDays,
+  selectRecentAverageDurationSec,
+  selectStreak,
+  selectTodayCards,
+  selectTodayProgress,
+} from './selectors';
 import { loadDayDetails, loadPlan } from './thunks';
 import { createPlanDriver } from '../../../test/createPlanDriver';
 import { buildEntry } from '../../../test/factories/buildEntry';
@@ -21,9 +29,14 @@ describe('loadPlan', () => {
     const { select, revisePages, advanceDays } = await createPlanDriver();
     await revisePages([582, 583]);
     await advanceDays(1);
-    expect(select(selectTodayCards).map(({ page, status }) => `${page} ${status.kind}`)).toEqual(
-      ['584 carried', '585 carried', '586 due', '587 due', '588 due', '589 due'],
-    );
+    expect(select(selectTodayCards).map(({ page, status }) => `${page} ${status.kind}`)).toEqual([
+      '584 carried',
+      '585 carried',
+      '586 due',
+      '587 due',
+      '588 due',
+      '589 due',
+    ]);
   });
 
   test('assigns twice the quota after a year away', async () => {
@@ -39,7 +52,10 @@ describe('loadPlan', () => {
       await revisePages(getAssignedPages()!);
       await advanceDays(1);
     }
-    expect(select(selectTodayCards)[0]).toMatchObject({ page: 604, status: { kind: 'weak', ageDays: 3 } });
+    expect(select(selectTodayCards)[0]).toMatchObject({
+      page: 604,
+      status: { kind: 'weak', ageDays: 3 },
+    });
   });
 
   test('restarts the streak after a missed day, and keeps the longest', async () => {
@@ -64,7 +80,9 @@ describe('loadPlan', () => {
     const { dispatch, revisePage, advanceDays, getAssignedPages } = await createPlanDriver();
     await advanceDays(1);
     await revisePage(586);
-    const lateEntries = createRange(582, 585).map((page) => buildEntry({ page, date: '2027-03-01' }));
+    const lateEntries = createRange(582, 585).map((page) =>
+      buildEntry({ page, date: '2027-03-01' }),
+    );
     await dispatch(writeUserData((scope) => saveEntries(scope, lateEntries)));
     await dispatch(loadPlan());
     expect(getAssignedPages()).toEqual([586, 587, 588, 589]);

@@ -5,7 +5,8 @@ import { settings } from '../../db/schema';
 import { createRange } from '../../domain/createRange';
 import { getPagePortion } from '../../mushaf/pageIndex';
 
-const savePagesFrom = (firstPage: number) => saveMemorizedPages(createRange(firstPage, 604).map(getPagePortion));
+const savePagesFrom = (firstPage: number) =>
+  saveMemorizedPages(createRange(firstPage, 604).map(getPagePortion));
 
 describe('saveSetup', () => {
   test('plans today from the marked pages', async () => {
@@ -22,7 +23,10 @@ describe('saveSetup', () => {
 
 describe('saveMemorizedPages', () => {
   test('queues an added page from tomorrow', async () => {
-    const { dispatch, revisePage, advanceDays, getAssignedPages } = await createPlanDriver({ pages: [604], cycleDays: 1 });
+    const { dispatch, revisePage, advanceDays, getAssignedPages } = await createPlanDriver({
+      pages: [604],
+      cycleDays: 1,
+    });
     await dispatch(savePagesFrom(603));
     expect(getAssignedPages()).toEqual([604]);
 
@@ -65,7 +69,10 @@ describe('changeCycleDays', () => {
     const { dispatch, select, revisePage } = await createPlanDriver();
     await revisePage(585);
     await dispatch(changeCycleDays(12));
-    expect(select(selectTodayDay)).toMatchObject({ assignedPages: [582, 585], deferredPages: [583, 584] });
+    expect(select(selectTodayDay)).toMatchObject({
+      assignedPages: [582, 585],
+      deferredPages: [583, 584],
+    });
   });
 
   test('keeps carried pages up to twice the smaller quota', async () => {
@@ -93,6 +100,8 @@ describe('changeCycleDays', () => {
 
   test.each([0, 61, 2.5, NaN])('rejects %d', async (cycleDays) => {
     const { dispatch } = await createPlanDriver();
-    await expect(dispatch(changeCycleDays(cycleDays))).rejects.toThrow('cycleDays must be an integer from 1 to 60');
+    await expect(dispatch(changeCycleDays(cycleDays))).rejects.toThrow(
+      'cycleDays must be an integer from 1 to 60',
+    );
   });
 });

@@ -7,10 +7,15 @@ import type { RootState } from '../types';
 
 /** The pause that covers today or is about to start. */
 export const selectCurrentPause = (state: RootState) =>
-  selectPauses(state).find(({ resumeDate }) => resumeDate === null || resumeDate > selectTodayDate(state));
+  selectPauses(state).find(
+    ({ resumeDate }) => resumeDate === null || resumeDate > selectTodayDate(state),
+  );
 
 /** While today is paused: the pages that it has if the user resumes now. */
-export const selectResumePages = createSelector([selectPlan], (plan) => planStateDate(plan, plan.rules).assignedPages);
+export const selectResumePages = createSelector(
+  [selectPlan],
+  (plan) => planStateDate(plan, plan.rules).assignedPages,
+);
 
 /** The number of pages that `lightenToday` would defer. */
 export const selectDeferrablePageCount = createSelector([selectPlan], (plan) => {

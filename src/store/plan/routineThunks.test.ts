@@ -1,6 +1,17 @@
 import { selectDeferrablePageCount, selectPendingContinuePage } from './routineSelectors';
-import { selectRecentAverageDurationSec, selectStreak, selectTodayDay, selectTodayEntries } from './selectors';
-import { continueFromPage, lightenToday, logRevisions, saveSetup, undoLoggedRevisions } from './thunks';
+import {
+  selectRecentAverageDurationSec,
+  selectStreak,
+  selectTodayDay,
+  selectTodayEntries,
+} from './selectors';
+import {
+  continueFromPage,
+  lightenToday,
+  logRevisions,
+  saveSetup,
+  undoLoggedRevisions,
+} from './thunks';
 import { createPlanDriver } from '../../../test/createPlanDriver';
 import { createTestStore } from '../../../test/createTestStore';
 import { getJuzPages } from '../../domain/mushaf/juz';
@@ -9,7 +20,8 @@ import { getPagePortion } from '../../mushaf/pageIndex';
 import { continueAsGuest } from '../session/thunks';
 
 describe('logRevisions', () => {
-  const logFirstDay = () => logRevisions('2027-03-01', listPageRatings([582, 583, 584, 585], 'okay', {}));
+  const logFirstDay = () =>
+    logRevisions('2027-03-01', listPageRatings([582, 583, 584, 585], 'okay', {}));
 
   test('saves entries that averages ignore', async () => {
     const { dispatch, select, revisePage, advanceDays } = await createPlanDriver();
@@ -77,7 +89,9 @@ describe('continuing from a page', () => {
     const { store } = createTestStore();
     await store.dispatch(continueAsGuest());
     const pages = getJuzPages(30).map(getPagePortion);
-    await store.dispatch(saveSetup({ pages, cycleDays: 7, reminderTime: null, continueFromPage: page }));
+    await store.dispatch(
+      saveSetup({ pages, cycleDays: 7, reminderTime: null, continueFromPage: page }),
+    );
     expect(selectTodayDay(store.getState())?.assignedPages).toEqual(expectedPages);
   });
 

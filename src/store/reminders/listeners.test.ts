@@ -112,7 +112,9 @@ describe('the permission', () => {
     const { store, services } = createTestStore();
     await store.dispatch(continueAsGuest());
     const dates = { addedAt: '2027-01-01', queueStartDate: '2027-01-01' };
-    await store.dispatch(writeUserData((scope) => replaceMemorizedPages(scope, [getPagePortion(1)], dates)));
+    await store.dispatch(
+      writeUserData((scope) => replaceMemorizedPages(scope, [getPagePortion(1)], dates)),
+    );
     expect(services.notifier.permissionRequestCount).toBe(0);
 
     await store.dispatch(loadPlan());
@@ -126,7 +128,9 @@ describe('the permission', () => {
   });
 
   test('is read again on return to the app', async () => {
-    const { dispatch, select, notifier, getNotifications } = await createDriver({ isPermissionGranted: false });
+    const { dispatch, select, notifier, getNotifications } = await createDriver({
+      isPermissionGranted: false,
+    });
     expect(select(selectAreRemindersBlocked)).toBe(true);
 
     notifier.isPermissionGranted = true;

@@ -32,7 +32,11 @@ export function renewReminders(signal: { aborted: boolean }): AppThunk<Promise<v
     if (!isGranted) return;
 
     const state = getState();
-    const reminders = listReminders(selectProjectedDays(state), selectReminderTime(state), clock.now());
+    const reminders = listReminders(
+      selectProjectedDays(state),
+      selectReminderTime(state),
+      clock.now(),
+    );
     for (const { time, pages } of reminders) {
       if (signal.aborted) return;
       const values = { count: pages.length, pages: formatPageRanges(pages) };

@@ -29,7 +29,9 @@ export function ContinueFromPill({ selection, page, onChange }: ContinueFromPill
     <>
       <PillButton
         icon="bookmark-outline"
-        label={t('routines.continueFrom.pill', { page: chosenPage ?? Math.min(...selection.keys()) })}
+        label={t('routines.continueFrom.pill', {
+          page: chosenPage ?? Math.min(...selection.keys()),
+        })}
         onPress={() => setIsSheetVisible(true)}
       />
       <ContinueFromSheet

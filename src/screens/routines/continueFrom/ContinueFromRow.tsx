@@ -27,7 +27,11 @@ export function ContinueFromRow() {
       <ListRow
         icon="bookmark-outline"
         label={t('routines.continueFrom.title')}
-        description={pendingPage === null ? undefined : t('routines.continueFrom.pending', { page: pendingPage })}
+        description={
+          pendingPage === null
+            ? undefined
+            : t('routines.continueFrom.pending', { page: pendingPage })
+        }
         onPress={() => setIsSheetVisible(true)}
       />
       <ContinueFromSheet

@@ -29,16 +29,32 @@ interface ContinueFromSheetProps extends ContinueFromFormProps {
   onClose: () => void;
 }
 
-export function ContinueFromSheet({ isVisible, subtitle, onClose, ...formProps }: ContinueFromSheetProps) {
+export function ContinueFromSheet({
+  isVisible,
+  subtitle,
+  onClose,
+  ...formProps
+}: ContinueFromSheetProps) {
   const { t } = useTranslation();
   return (
-    <BottomSheet isVisible={isVisible} title={t('routines.continueFrom.title')} subtitle={subtitle} onClose={onClose}>
+    <BottomSheet
+      isVisible={isVisible}
+      title={t('routines.continueFrom.title')}
+      subtitle={subtitle}
+      onClose={onClose}
+    >
       <ContinueFromForm {...formProps} />
     </BottomSheet>
   );
 }
 
-function ContinueFromForm({ pages, initialPage, clearLabel, errorMessage, onConfirm }: ContinueFromFormProps) {
+function ContinueFromForm({
+  pages,
+  initialPage,
+  clearLabel,
+  errorMessage,
+  onConfirm,
+}: ContinueFromFormProps) {
   const { t } = useTranslation();
   const [canClear] = useState(initialPage !== null);
   const [text, setText] = useState(initialPage === null ? '' : formatNumber(initialPage));
@@ -69,14 +85,23 @@ function ContinueFromForm({ pages, initialPage, clearLabel, errorMessage, onConf
       {fieldError === undefined && (
         <AppText aria-live="polite" variant="caption" color={markedPage ? 'accent' : 'textMuted'}>
           {markedPage
-            ? joinDetails(formatSurahNames(markedPage.surahNumbers), t('common.juz', { juz: getPageJuz(markedPage.page) }))
+            ? joinDetails(
+                formatSurahNames(markedPage.surahNumbers),
+                t('common.juz', { juz: getPageJuz(markedPage.page) }),
+              )
             : t('routines.continueFrom.hint')}
         </AppText>
       )}
-      <JuzShortcuts pages={pages} selectedPage={page} onSelect={(firstPage) => changeText(formatNumber(firstPage))} />
+      <JuzShortcuts
+        pages={pages}
+        selectedPage={page}
+        onSelect={(firstPage) => changeText(formatNumber(firstPage))}
+      />
       {errorMessage !== undefined && <Notice variant="error" message={errorMessage} />}
       <Button label={t('common.done')} onPress={submitPage} />
-      {canClear && <Button label={clearLabel} variant="secondary" onPress={() => onConfirm(null)} />}
+      {canClear && (
+        <Button label={clearLabel} variant="secondary" onPress={() => onConfirm(null)} />
+      )}
     </>
   );
 }

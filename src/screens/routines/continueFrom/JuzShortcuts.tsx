@@ -28,7 +28,12 @@ export function JuzShortcuts({ pages, selectedPage, onSelect }: JuzShortcutsProp
       contentContainerStyle={styles.pills}
     >
       {shortcuts.map(({ page, juz }) => (
-        <PillButton key={juz} label={t('common.juz', { juz })} isHighlighted={page === selectedPage} onPress={() => onSelect(page)} />
+        <PillButton
+          key={juz}
+          label={t('common.juz', { juz })}
+          isHighlighted={page === selectedPage}
+          onPress={() => onSelect(page)}
+        />
       ))}
     </ScrollView>
   );

@@ -31,7 +31,13 @@ export function LogFooter({ pages, onContinue }: { pages: number[]; onContinue: 
 }
 
 const styles = StyleSheet.create({
-  footer: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingHorizontal: spacing.gutter, paddingTop: spacing.md },
+  footer: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.md,
+  },
   summary: { flex: 1 },
   button: { width: '42%' },
 });

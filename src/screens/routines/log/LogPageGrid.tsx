@@ -47,7 +47,9 @@ export function LogPageGrid({ draft, isToday }: { draft: LogDraft; isToday: bool
               onPress={() => toggleSelection(duePages)}
               style={styles.titleRow}
             >
-              <AppText variant="bodyBold" style={styles.title}>{dueTitle}</AppText>
+              <AppText variant="bodyBold" style={styles.title}>
+                {dueTitle}
+              </AppText>
               <CheckIndicator state={dueState} />
             </Touchable>
             <PageCells pages={duePages} getPageState={getPageState} onPressPage={togglePage} />
@@ -56,15 +58,27 @@ export function LogPageGrid({ draft, isToday }: { draft: LogDraft; isToday: bool
         </>
       )}
       <View style={styles.titleRow}>
-        <AppText role="heading" variant="bodyBold" style={styles.title}>{t('routines.log.allPages')}</AppText>
-        <PillButton icon="swap-horizontal-outline" label={t('routines.range.title')} onPress={() => setIsRangeSheetVisible(true)} />
+        <AppText role="heading" variant="bodyBold" style={styles.title}>
+          {t('routines.log.allPages')}
+        </AppText>
+        <PillButton
+          icon="swap-horizontal-outline"
+          label={t('routines.range.title')}
+          onPress={() => setIsRangeSheetVisible(true)}
+        />
       </View>
     </View>
   );
 
   return (
     <>
-      <JuzGrid pages={pages} header={header} getPageState={getPageState} onPressPage={togglePage} onToggleJuz={toggleSelection} />
+      <JuzGrid
+        pages={pages}
+        header={header}
+        getPageState={getPageState}
+        onPressPage={togglePage}
+        onToggleJuz={toggleSelection}
+      />
       <PageRangeSheet
         isVisible={isRangeSheetVisible}
         pages={pages}
@@ -77,6 +91,11 @@ export function LogPageGrid({ draft, isToday }: { draft: LogDraft; isToday: bool
 
 const styles = StyleSheet.create({
   header: { gap: spacing.md, paddingTop: spacing.md },
-  titleRow: { minHeight: sizes.touchTarget, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  titleRow: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+  },
   title: { flex: 1 },
 });

@@ -49,7 +49,11 @@ export function LogPagesScreen({ navigation }: RootScreenProps<'LogPages'>) {
 
   return (
     <Screen>
-      <StackHeader title={t('routines.log.title')} subtitle={t('routines.log.subtitle')} onBack={navigation.goBack} />
+      <StackHeader
+        title={t('routines.log.title')}
+        subtitle={t('routines.log.subtitle')}
+        onBack={navigation.goBack}
+      />
       <SheetTabs
         tabs={[
           { value: today, label: t('routines.log.today') },

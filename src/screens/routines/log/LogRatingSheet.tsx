@@ -41,17 +41,30 @@ function LogRatingForm({ pages, errorMessage, onSubmit }: LogRatingFormProps) {
   const { t } = useTranslation();
   const [hasExceptions, setHasExceptions] = useState(false);
   const [exceptions, setExceptions] = useState<RatingExceptions>({});
-  const cyclePage = useCallback((page: number) => setExceptions((current) => cycleException(current, page)), []);
+  const cyclePage = useCallback(
+    (page: number) => setExceptions((current) => cycleException(current, page)),
+    [],
+  );
 
   return (
     <>
       {pages.length > 1 && (
         <ListSection>
-          <SwitchRow label={t('routines.rating.hasExceptions')} isOn={hasExceptions} onChange={setHasExceptions} />
+          <SwitchRow
+            label={t('routines.rating.hasExceptions')}
+            isOn={hasExceptions}
+            onChange={setHasExceptions}
+          />
         </ListSection>
       )}
-      {hasExceptions && <RatingExceptionGrid pages={pages} exceptions={exceptions} onPressPage={cyclePage} />}
-      <RatingPicker onSelect={(rating) => onSubmit(listPageRatings(pages, rating, hasExceptions ? exceptions : {}))} />
+      {hasExceptions && (
+        <RatingExceptionGrid pages={pages} exceptions={exceptions} onPressPage={cyclePage} />
+      )}
+      <RatingPicker
+        onSelect={(rating) =>
+          onSubmit(listPageRatings(pages, rating, hasExceptions ? exceptions : {}))
+        }
+      />
       {errorMessage !== undefined && <Notice variant="error" message={errorMessage} />}
     </>
   );

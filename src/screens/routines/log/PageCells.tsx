@@ -15,7 +15,13 @@ export function PageCells({ pages, getPageState, onPressPage }: PageCellsProps) 
   return (
     <View style={styles.cells}>
       {pages.map((page) => (
-        <PageCell key={page} page={page} state={getPageState(page)} size={cellSize} onPress={onPressPage} />
+        <PageCell
+          key={page}
+          page={page}
+          state={getPageState(page)}
+          size={cellSize}
+          onPress={onPressPage}
+        />
       ))}
     </View>
   );

@@ -24,7 +24,12 @@ interface PageRangeSheetProps extends PageRangeFormProps {
 export function PageRangeSheet({ isVisible, onClose, ...formProps }: PageRangeSheetProps) {
   const { t } = useTranslation();
   return (
-    <BottomSheet isVisible={isVisible} title={t('routines.range.title')} subtitle={t('routines.range.subtitle')} onClose={onClose}>
+    <BottomSheet
+      isVisible={isVisible}
+      title={t('routines.range.title')}
+      subtitle={t('routines.range.subtitle')}
+      onClose={onClose}
+    >
       <PageRangeForm {...formProps} />
     </BottomSheet>
   );
@@ -55,14 +60,20 @@ function PageRangeForm({ pages, onConfirm }: PageRangeFormProps) {
             <PageNumberField
               label={t(`routines.range.${field}`)}
               value={texts[field]}
-              errorMessage={isSubmitted && ends[field] === null ? t('routines.invalidPage', { lastPage: PAGE_COUNT }) : undefined}
+              errorMessage={
+                isSubmitted && ends[field] === null
+                  ? t('routines.invalidPage', { lastPage: PAGE_COUNT })
+                  : undefined
+              }
               onChangeText={(text) => changeText(field, text)}
               onSubmitEditing={submitRange}
             />
           </View>
         ))}
       </View>
-      {isSubmitted && rangePages?.length === 0 && <Notice variant="error" message={t('routines.range.noPages')} />}
+      {isSubmitted && rangePages?.length === 0 && (
+        <Notice variant="error" message={t('routines.range.noPages')} />
+      )}
       <Button label={t('routines.range.confirm')} onPress={submitRange} />
     </>
   );

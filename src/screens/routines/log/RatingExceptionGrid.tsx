@@ -25,21 +25,35 @@ export function RatingExceptionGrid({ pages, exceptions, onPressPage }: RatingEx
 
   return (
     <>
-      <PageCells pages={pages} getPageState={(page) => exceptions[page] ?? 'none'} onPressPage={onPressPage} />
+      <PageCells
+        pages={pages}
+        getPageState={(page) => exceptions[page] ?? 'none'}
+        onPressPage={onPressPage}
+      />
       <View aria-live="polite" style={styles.summary}>
         {groups.map(({ rating, ratedPages }) => (
           <Chip key={rating} {...getStrengthChip(rating, formatPageRanges(ratedPages))} />
         ))}
         {groups.length === 0 && (
-          <AppText variant="caption" color="textMuted">{t('routines.rating.exceptionHint')}</AppText>
+          <AppText variant="caption" color="textMuted">
+            {t('routines.rating.exceptionHint')}
+          </AppText>
         )}
       </View>
-      <AppText role="heading" variant="bodyBold">{t('routines.rating.otherPages')}</AppText>
+      <AppText role="heading" variant="bodyBold">
+        {t('routines.rating.otherPages')}
+      </AppText>
     </>
   );
 }
 
 const styles = StyleSheet.create({
   // A constant height keeps the cells above in place between taps.
-  summary: { minHeight: spacing.xl, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.xs },
+  summary: {
+    minHeight: spacing.xl,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.xs,
+  },
 });

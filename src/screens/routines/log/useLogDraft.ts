@@ -28,5 +28,12 @@ export function useLogDraft() {
     [duePages],
   );
 
-  return { date, setDate, duePages, selectedPages: editedSelection ?? duePages, setSelectedPages, toggleSelection };
+  return {
+    date,
+    setDate,
+    duePages,
+    selectedPages: editedSelection ?? duePages,
+    setSelectedPages,
+    toggleSelection,
+  };
 }
