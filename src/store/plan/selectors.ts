@@ -75,3 +75,8 @@ export const selectStreak = createSelector(
 export const selectProjectedDays = createSelector([selectPlan], (plan) =>
   projectDays(plan, PROJECTED_DAY_COUNT),
 );
+
+export const selectTomorrowPageCount = createSelector(
+  [selectPlan],
+  (plan) => projectDays(plan, 1)[1]?.assignedPages.length ?? 0,
+);
