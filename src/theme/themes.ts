@@ -6,12 +6,12 @@ const teal = {
   controlBackground: '#023a41',
   accent: '#f3d48e',
   text: '#ffffff',
-  textMuted: '#c2e0e3',
+  textMuted: '#d6ecee',
   strong: '#93e6bb',
   okay: '#f3d48e',
   weak: '#ffc9bb',
-  /** Translucent layers, for use on any background. */
-  lightOverlay: 'rgba(255, 255, 255, 0.1)',
+  /** Only `text` and `textMuted` keep a contrast of 4.5:1 on it; other colours suit icons. */
+  lightOverlay: 'rgba(255, 255, 255, 0.08)',
   darkOverlay: 'rgba(0, 0, 0, 0.14)',
   outline: 'rgba(255, 255, 255, 0.5)',
   track: 'rgba(255, 255, 255, 0.2)',
@@ -42,7 +42,7 @@ export const themes = {
     sheetBackground: '#064d35',
     cardBackground: '#0e5e43',
     controlBackground: '#043927',
-    textMuted: '#c5e2d5',
+    textMuted: '#cfe8dc',
     activityLow: '#177f5c',
     activityMedium: '#6cc199',
     pageOrnament: '#086445',
@@ -66,7 +66,7 @@ export const themes = {
     sheetBackground: '#2f3f7c',
     cardBackground: '#3b4e95',
     controlBackground: '#222e5b',
-    textMuted: '#d3daf4',
+    textMuted: '#dde2f7',
     activityLow: '#556bbf',
     activityMedium: '#9dadea',
     pageOrnament: '#3d52a0',
@@ -78,7 +78,7 @@ export const themes = {
     sheetBackground: '#0f4a65',
     cardBackground: '#195a79',
     controlBackground: '#0b364a',
-    textMuted: '#c6dfec',
+    textMuted: '#d1e6f1',
     activityLow: '#2478a0',
     activityMedium: '#74bbdc',
     pageOrnament: '#145f82',
@@ -106,5 +106,7 @@ export const themes = {
 } satisfies Record<string, ThemeColors>;
 
 export type ThemeName = keyof typeof themes;
+
+export const THEME_NAMES = Object.keys(themes) as ThemeName[];
 
 export const DEFAULT_THEME_NAME: ThemeName = 'teal';
