@@ -10,6 +10,7 @@ import { SwitchRow } from '../src/components/list/SwitchRow';
 import { PillButton } from '../src/components/PillButton';
 import { Touchable } from '../src/components/Touchable';
 import { spacing } from '../src/theme/tokens';
+import { SampleHistorySection } from './samples/SampleHistorySection';
 
 const PERMISSIONS: Permission[] = ['microphone', 'location', 'notifications'];
 
@@ -60,6 +61,7 @@ export function DevMenu() {
             />
           ))}
         </ListSection>
+        <SampleHistorySection onLoaded={() => setIsOpen(false)} />
       </BottomSheet>
     </>
   );

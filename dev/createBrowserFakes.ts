@@ -1,6 +1,7 @@
 import { updateDevSettings } from './devSettings';
 import { FakeTimePicker } from './FakeTimePicker';
 import type { Services } from '../src/services/services';
+import { FakeBrowserNotifier } from './reminders/FakeBrowserNotifier';
 
 /** Returns a fake for each capability that a browser lacks. */
 export function createBrowserFakes(): Partial<Services> {
@@ -12,6 +13,7 @@ export function createBrowserFakes(): Partial<Services> {
       document.dispatchEvent(new Event('visibilitychange'));
     },
     TimePicker: FakeTimePicker,
+    notifier: new FakeBrowserNotifier(),
     wakeLock: { acquire: () => () => {} },
   };
 }

@@ -6,7 +6,7 @@ import { Chip, type ChipProps } from './Chip';
 import { StarBadge } from './StarBadge';
 import { Touchable } from './Touchable';
 import { formatList } from '../i18n/format';
-import { formatArabicSurahName, formatSurahNames } from '../i18n/surahNames';
+import { formatArabicSurahName, formatSurahName, formatSurahNames } from '../i18n/surahNames';
 import { getPagePortion } from '../mushaf/pageIndex';
 import { sizes, spacing } from '../theme/tokens';
 

@@ -13,6 +13,10 @@ import { WelcomeScreen } from '../screens/welcome/WelcomeScreen';
 import { useAppSelector } from '../store/hooks';
 import { selectHasMemorizedPages, selectIsPlanLoaded } from '../store/plan/selectors';
 import { useColors } from '../theme/ThemeContext';
+import { LicensesScreen } from '../screens/about/LicensesScreen';
+import { PrivacyScreen } from '../screens/about/PrivacyScreen';
+import { AboutScreen } from '../screens/about/AboutScreen';
+import { LogPagesScreen } from '../screens/routines/log/LogPagesScreen';
 
 const Stack = createStackNavigator<RootStackParams>();
 
@@ -41,6 +45,10 @@ export function RootNavigator() {
           <>
             <Stack.Screen name="Tabs" component={TabNavigator} />
             <Stack.Screen name="ExtraPage" component={ExtraPageScreen} />
+            <Stack.Screen name="LogPages" component={LogPagesScreen} />
+            <Stack.Screen name="About" component={AboutScreen} />
+            <Stack.Screen name="Privacy" component={PrivacyScreen} />
+            <Stack.Screen name="Licenses" component={LicensesScreen} />
           </>
         )}
       </Stack.Navigator>

@@ -3,16 +3,20 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { TabParams } from './routes';
 import { TabBar } from './TabBar';
 import { TodayScreen } from '../screens/today/TodayScreen';
+import { useOpenTodayOnReminderTap } from '../screens/reminders/useOpenTodayOnReminderTap';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
 
 const Tab = createBottomTabNavigator<TabParams>();
 
 export function TabNavigator() {
+  useOpenTodayOnReminderTap();
   return (
     <Tab.Navigator
       tabBar={(props) => <TabBar {...props} />}
       screenOptions={{ headerShown: false, freezeOnBlur: true }}
     >
       <Tab.Screen name="Today" component={TodayScreen} />
+      <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
   );
 }

@@ -19,6 +19,10 @@ export type RootStackParams = {
   ExtraPage: undefined;
   Prayer: undefined;
   About: undefined;
+  Privacy: undefined;
+  Licenses: undefined;
+  EditPages: { juz: number };
+  LogPages: undefined;
 };
 
 export type RootScreenProps<Name extends keyof RootStackParams> = StackScreenProps<

@@ -10,6 +10,7 @@ import type { Services } from './services';
 import { openDeviceSqlConnection } from './sqlConnection';
 import { DeviceTimePicker } from './TimePicker';
 import { deviceWakeLock } from './wakeLock';
+import { deviceNotifier } from './notifier';
 
 export function createDeviceServices(apiUrl: string): Services {
   return {
@@ -24,6 +25,7 @@ export function createDeviceServices(apiUrl: string): Services {
     openSystemSettings: () => void Linking.openSettings(),
     preferenceStorage: AsyncStorage,
     TimePicker: DeviceTimePicker,
+    notifier: deviceNotifier,
     wakeLock: deviceWakeLock,
   };
 }

@@ -7,6 +7,7 @@ import type { Haptics } from './haptics';
 import type { SqlConnection } from './sqlConnection';
 import type { TimePickerProps } from './TimePicker';
 import type { WakeLock } from './wakeLock';
+import type { Notifier } from './notifier';
 
 /** Every device capability. An entry point passes them to `App`. */
 export interface Services {
@@ -24,5 +25,6 @@ export interface Services {
   openSystemSettings: () => void;
   preferenceStorage: Storage;
   TimePicker: ComponentType<TimePickerProps>;
+  notifier: Notifier;
   wakeLock: WakeLock;
 }

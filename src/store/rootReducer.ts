@@ -6,9 +6,10 @@ import { planSlice } from './plan/slice';
 import { queryApi } from './queryApi';
 import { sessionSlice } from './session/slice';
 import { settingsSlice } from './settings/slice';
+import { remindersSlice } from './reminders/slice';
 
 /** Preferences of this device. All other state comes from SQLite. */
-export const persistedSlices = [appearanceSlice] as const;
+export const persistedSlices = [remindersSlice, appearanceSlice] as const;
 
 export const rootReducer = combineSlices(
   ...persistedSlices,

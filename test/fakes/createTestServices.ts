@@ -6,6 +6,7 @@ import { InMemoryStorage } from './InMemoryStorage';
 import { openInMemorySqlConnection } from './openInMemorySqlConnection';
 import type { Services } from '../../src/services/services';
 import type { SqlConnection } from '../../src/services/sqlConnection';
+import { FakeNotifier } from './FakeNotifier';
 
 export type TestServices = ReturnType<typeof createTestServices>;
 
@@ -25,6 +26,7 @@ export function createTestServices() {
     openSystemSettings: jest.fn(),
     preferenceStorage: new InMemoryStorage(),
     TimePicker: () => null,
+    notifier: new FakeNotifier(),
     wakeLock: { acquire: jest.fn(() => jest.fn()) },
   } satisfies Services;
 }

@@ -19,10 +19,12 @@ import { setup } from './setup';
 import { today } from './today';
 import { welcome } from './welcome';
 import { widgets } from './widgets';
+import { appearance } from './appearance';
 
 export const en = {
   about,
   account,
+  appearance,
   coach,
   common,
   cycle,

@@ -9,6 +9,7 @@ import { formatList, formatTimeOfDay } from '../../i18n/format';
 import type { Setup } from '../../store/plan/thunks';
 import { spacing } from '../../theme/tokens';
 import { ReminderSheet } from '../reminders/ReminderSheet';
+import { ContinueFromPill } from '../routines/continueFrom/ContinueFromPill';
 
 export type SetupOptions = Omit<Setup, 'pages'>;
 
@@ -50,6 +51,11 @@ export function SetupOptionsBar({ selection, options, onChange }: SetupOptionsBa
           label={reminderLabel}
           aria-label={formatList([t('reminders.title'), reminderLabel])}
           onPress={() => setOpenSheet('reminder')}
+        />
+        <ContinueFromPill
+          selection={selection}
+          page={options.continueFromPage}
+          onChange={(continueFromPage) => onChange({ continueFromPage })}
         />
       </ScrollView>
       <CycleSheet

@@ -12,13 +12,16 @@ import { TextButton } from '../../components/TextButton';
 import type { PageCard } from '../../domain/schedule/pageCards';
 import { useRootNavigation } from '../../navigation/routes';
 import { useAppSelector } from '../../store/hooks';
-import { selectTodayCards } from '../../store/plan/selectors';
+import { selectIsTodayPaused, selectTodayCards } from '../../store/plan/selectors';
 import { spacing } from '../../theme/tokens';
+import { TodayMenu } from '../routines/TodayMenu';
+import { PausedEmptyState } from '../routines/PausedEmptyState';
 
 export function TodayPageList() {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const cards = useAppSelector(selectTodayCards);
+  const isPaused = useAppSelector(selectIsTodayPaused);
   return (
     <>
       <View style={styles.header}>
@@ -31,29 +34,34 @@ export function TodayPageList() {
           color="textMuted"
           onPress={() => navigation.navigate('ExtraPage')}
         />
+        <TodayMenu />
       </View>
-      <FlashList
-        data={cards}
-        keyExtractor={(card) => String(card.page)}
-        renderItem={({ item: { page, surahNumbers, status, isExtra } }) => (
-          <PageRow
-            page={page}
-            surahNumbers={surahNumbers}
-            status={getStatusChip(status, t)}
-            detail={isExtra ? t('today.status.extra') : undefined}
-            isDone={status.kind === 'revised'}
-            onPress={() => navigation.navigate('Reader', { page })}
-          />
-        )}
-        ItemSeparatorComponent={Divider}
-        ListEmptyComponent={
-          <AppText color="textMuted" isCentered style={styles.emptyText}>
-            {t('today.noPages')}
-          </AppText>
-        }
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={styles.list}
-      />
+      {isPaused && cards.length === 0 ? (
+        <PausedEmptyState />
+      ) : (
+        <FlashList
+          data={cards}
+          keyExtractor={(card) => String(card.page)}
+          renderItem={({ item: { page, surahNumbers, status, isExtra } }) => (
+            <PageRow
+              page={page}
+              surahNumbers={surahNumbers}
+              status={getStatusChip(status, t)}
+              detail={isExtra ? t('today.status.extra') : undefined}
+              isDone={status.kind === 'revised'}
+              onPress={() => navigation.navigate('Reader', { page })}
+            />
+          )}
+          ItemSeparatorComponent={Divider}
+          ListEmptyComponent={
+            <AppText color="textMuted" isCentered style={styles.emptyText}>
+              {t('today.noPages')}
+            </AppText>
+          }
+          maintainVisibleContentPosition={{ disabled: true }}
+          contentContainerStyle={styles.list}
+        />
+      )}
     </>
   );
 }
@@ -75,7 +83,8 @@ const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
-    paddingHorizontal: spacing.gutter,
+    paddingStart: spacing.gutter,
+    paddingEnd: spacing.sm,
     paddingTop: 6,
   },
   title: { flex: 1 },

@@ -7,14 +7,18 @@ import { Screen } from '../../components/Screen';
 import { Sheet } from '../../components/Sheet';
 import { spacing } from '../../theme/tokens';
 import { useIsCompact } from '../../theme/useIsCompact';
+import { useAppSelector } from '../../store/hooks';
+import { selectCurrentPause } from '../../store/plan/routineSelectors';
+import { PausedSummary } from '../routines/PausedSummary';
 
 export function TodayScreen() {
+  const pause = useAppSelector(selectCurrentPause);
   const gap = useIsCompact() ? spacing.sm : spacing.lg;
   return (
     <Screen>
       <View style={[styles.overview, { gap, paddingBottom: gap }]}>
         <TodayHeader />
-        <TodaySummary />
+        {pause ? <PausedSummary pause={pause} /> : <TodaySummary />}
       </View>
       <Sheet>
         <TodayPageList />

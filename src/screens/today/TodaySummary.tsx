@@ -8,9 +8,9 @@ import { useRootNavigation } from '../../navigation/routes';
 import { useAppSelector } from '../../store/hooks';
 import {
   selectNextPage,
-  selectProjectedDays,
   selectRecentAverageDurationSec,
   selectRemainingPages,
+  selectTomorrowPageCount,
 } from '../../store/plan/selectors';
 import { spacing } from '../../theme/tokens';
 import { useIsCompact } from '../../theme/useIsCompact';
@@ -54,8 +54,7 @@ function NextPage({ page }: { page: number }) {
 
 function NothingDue() {
   const { t } = useTranslation();
-  const [, tomorrow] = useAppSelector(selectProjectedDays);
-  const count = tomorrow?.assignedPages.length ?? 0;
+  const count = useAppSelector(selectTomorrowPageCount);
   return (
     <>
       <AppText variant="heading">{t('today.nothingDue')}</AppText>

@@ -1,0 +1,39 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { AboutRow } from './AboutRow';
+import { CycleRow } from './CycleRow';
+import { ReminderRow } from './ReminderRow';
+import { ThemeSwatches } from './ThemeSwatches';
+import { ListSection } from '../../components/list/ListSection';
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { Sheet } from '../../components/Sheet';
+import { spacing } from '../../theme/tokens';
+import { ContinueFromRow } from '../routines/continueFrom/ContinueFromRow';
+
+export function SettingsScreen() {
+  const { t } = useTranslation();
+  return (
+    <Screen>
+      <ScreenHeader title={t('common.tabs.settings')} />
+      <Sheet>
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <ListSection title={t('settings.revision')}>
+            <CycleRow />
+            <ReminderRow />
+            <ContinueFromRow />
+          </ListSection>
+          <ListSection title={t('appearance.title')}>
+            <ThemeSwatches />
+          </ListSection>
+          <ListSection>
+            <AboutRow />
+          </ListSection>
+        </ScrollView>
+      </Sheet>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ content: { gap: spacing.lg, padding: spacing.gutter } });
