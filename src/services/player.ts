@@ -1,0 +1,151 @@
+import { type AudioPlayer, type AudioStatus, createAudioPlayer } from 'expo-audio';
+
+import { activateAudioSession, deactivateAudioSession } from './audioSession';
+import { STATUS_INTERVAL_MS } from '../domain/reciter/statusInterval';
+
+export interface PlayerStatus {
+  state: 'playing' | 'paused' | 'ended' | 'failed';
+  positionMs: number;
+}
+
+export interface PlayRequest {
+  uri: string;
+  startMs: number;
+  speed: number;
+  /** Shown with the lock-screen controls. */
+  metadata: { title: string; artist: string };
+  /** Called from native events, so also while the screen is locked. */
+  onStatus(status: PlayerStatus): void;
+}
+
+/** Plays one local file at a time. */
+export interface Player {
+  /** Replaces the current request, which receives no further status. A failure is a status. */
+  play(request: PlayRequest): void;
+  pause(): void;
+  resume(): void;
+  setSpeed(speed: number): void;
+  /** Ends the current request, and removes the lock-screen controls. */
+  stop(): void;
+}
+
+export class DevicePlayer implements Player {
+  private native: AudioPlayer | null = null;
+  private loadedUri: string | null = null;
+  private hasLockScreenControls = false;
+  private speed = 1;
+  private request: PlayRequest | null = null;
+  /** Native statuses are stale until `request` has loaded and seeked. */
+  private phase: 'preparing' | 'started' | 'cancelled' = 'cancelled';
+  /** Runs one request's loading and seeking at a time. */
+  private preparationQueue = Promise.resolve();
+
+  play(request: PlayRequest) {
+    this.request = request;
+    this.phase = 'preparing';
+    this.speed = request.speed;
+    this.preparationQueue = this.preparationQueue
+      .then(() => this.startRequest(request))
+      .catch((error) => {
+        console.warn(error);
+        if (this.isPreparing(request)) request.onStatus({ state: 'failed', positionMs: 0 });
+      });
+  }
+
+  pause() {
+    if (this.phase === 'preparing') this.phase = 'cancelled';
+    this.native?.pause();
+  }
+
+  resume() {
+    const { native, request, speed } = this;
+    if (!request) return;
+    const hasStarted = native && this.phase === 'started';
+    this.play({
+      ...request,
+      speed,
+      startMs: hasStarted ? native.currentTime * 1000 : request.startMs,
+    });
+  }
+
+  setSpeed(speed: number) {
+    this.speed = speed;
+    this.native?.setPlaybackRate(speed, 'high');
+  }
+
+  stop() {
+    if (!this.request) return;
+    this.pause();
+    this.request = null;
+    this.loadedUri = null;
+    this.hasLockScreenControls = false;
+    this.native?.clearLockScreenControls();
+    deactivateAudioSession();
+  }
+
+  private isPreparing(request: PlayRequest): boolean {
+    return this.request === request && this.phase === 'preparing';
+  }
+
+  private async startRequest(request: PlayRequest) {
+    if (!this.isPreparing(request)) return;
+    const native = (this.native ??= this.createNativePlayer());
+
+    if (this.loadedUri !== request.uri) {
+      this.loadedUri = null;
+      native.pause();
+      await loadFile(native, request.uri);
+      if (!this.isPreparing(request)) return;
+      await activateAudioSession();
+      if (!this.isPreparing(request)) return;
+      this.loadedUri = request.uri;
+      if (this.hasLockScreenControls) native.updateLockScreenMetadata(request.metadata);
+      else native.setActiveForLockScreen(true, request.metadata);
+      this.hasLockScreenControls = true;
+    }
+
+    // The default tolerance on iOS is unlimited.
+    await native.seekTo(request.startMs / 1000, 0, 0);
+    if (!this.isPreparing(request)) return;
+    this.setSpeed(this.speed);
+    native.play();
+    this.phase = 'started';
+    request.onStatus({ state: 'playing', positionMs: request.startMs });
+  }
+
+  private createNativePlayer(): AudioPlayer {
+    // iOS cannot reactivate the session in the background, as the next file or repeat would need.
+    const options = { updateInterval: STATUS_INTERVAL_MS, keepAudioSessionActive: true };
+    const native = createAudioPlayer(null, options);
+    native.addListener('playbackStatusUpdate', (status) => this.reportStatus(status));
+    return native;
+  }
+
+  private reportStatus(status: AudioStatus) {
+    if (!this.request || this.phase !== 'started') return;
+    const state = getPlayerState(status);
+    const positionMs = Math.round(status.currentTime * 1000);
+    // The native player reports a pause while it fills its buffer after a seek.
+    const isBuffering = state === 'paused' && Math.abs(positionMs - this.request.startMs) <= 1;
+    if (!isBuffering) this.request.onStatus({ state, positionMs });
+  }
+}
+
+function getPlayerState(status: AudioStatus): PlayerStatus['state'] {
+  if (status.error) return 'failed';
+  if (status.didJustFinish) return 'ended';
+  return status.timeControlStatus === 'paused' ? 'paused' : 'playing';
+}
+
+function loadFile(native: AudioPlayer, uri: string): Promise<void> {
+  return new Promise((resolve, reject) => {
+    const subscription = native.addListener('playbackStatusUpdate', ({ error }) => {
+      // The event's own `isLoaded` may describe the previous file.
+      if (!error && !native.isLoaded) return;
+      subscription.remove();
+      if (error) reject(new Error(`Loading ${uri} failed: ${error}`));
+      else resolve();
+    });
+    native.replace({ uri });
+  });
+}
