@@ -1,0 +1,30 @@
+export const MAX_RECORDING_DURATION_SEC = 30 * 60;
+
+/** A shorter capture is a double tap, and on Android may not be a valid file. */
+export const MIN_RECORDING_DURATION_SEC = 1;
+
+export const RECORDING_MIME_TYPE = 'audio/mp4';
+
+export const RECORDINGS_DIRECTORY = { root: 'document', path: 'recordings' } as const;
+
+export type UploadState = 'local' | 'uploading' | 'uploaded' | 'failed';
+
+export interface Recording {
+  id: string;
+  page: number;
+  durationSec: number;
+  /** Epoch milliseconds. */
+  createdAt: number;
+  /** Relative to the documents directory. `null` for a backup that has not been downloaded. */
+  localUri: string | null;
+  remoteKey: string | null;
+  uploadState: UploadState;
+  isMarkedForBackup: boolean;
+}
+
+export type NewRecording = Pick<Recording, 'id' | 'page' | 'durationSec' | 'createdAt'>;
+
+/** Returns the recording's location in the file store. Its `path` is the row's `localUri`. */
+export function getRecordingFile(recordingId: string) {
+  return { ...RECORDINGS_DIRECTORY, path: `${RECORDINGS_DIRECTORY.path}/${recordingId}.m4a` };
+}
