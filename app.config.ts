@@ -39,6 +39,14 @@ const config: ExpoConfig = {
       { image: './assets/images/splash.png', imageWidth: 180, backgroundColor: BRAND_COLOR },
     ],
     'expo-sqlite',
+    [
+      'expo-audio',
+      {
+        microphonePermission: 'Dawr records your recitation so that you can listen back to it.',
+        enableBackgroundPlayback: true,
+        enableBackgroundRecording: true,
+      },
+    ],
     ['expo-notifications', { icon: './assets/images/notification-icon.png', color: BRAND_COLOR }],
   ],
 };

@@ -2,6 +2,9 @@ import { updateDevSettings } from './devSettings';
 import { FakeTimePicker } from './FakeTimePicker';
 import type { Services } from '../src/services/services';
 import { FakeBrowserNotifier } from './reminders/FakeBrowserNotifier';
+import { createFakeFileStore } from './files/createFakeFileStore';
+import { fakeSharing } from './files/fakeSharing';
+import { createFakeRecorder } from './audio/createFakeRecorder';
 
 /** Returns a fake for each capability that a browser lacks. */
 export function createBrowserFakes(): Partial<Services> {
@@ -14,6 +17,9 @@ export function createBrowserFakes(): Partial<Services> {
     },
     TimePicker: FakeTimePicker,
     notifier: new FakeBrowserNotifier(),
+    fileStore: createFakeFileStore(),
+    sharing: fakeSharing,
+    recorder: createFakeRecorder(),
     wakeLock: { acquire: () => () => {} },
   };
 }

@@ -8,6 +8,8 @@ import { addDiskFullMode } from './diskFullMode';
 import { addOfflineMode } from './offlineMode';
 import { createDeviceServices } from '../src/services/createDeviceServices';
 import type { Services } from '../src/services/services';
+import { addFileFaults } from './files/addFileFaults';
+import { addMicrophoneDenial } from './audio/addMicrophoneDenial';
 
 const isBrowser = Platform.OS === 'web';
 
@@ -21,6 +23,8 @@ export function createDevServices(): Services {
     ...services,
     ...addOfflineMode(services),
     clock: offsetClock,
+    fileStore: addFileFaults(services.fileStore),
+    recorder: addMicrophoneDenial(services.recorder),
     openSqlConnection: async () => addDiskFullMode(await services.openSqlConnection()),
   };
 }

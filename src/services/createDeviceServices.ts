@@ -11,6 +11,10 @@ import { openDeviceSqlConnection } from './sqlConnection';
 import { DeviceTimePicker } from './TimePicker';
 import { deviceWakeLock } from './wakeLock';
 import { deviceNotifier } from './notifier';
+import { deviceFileStore } from './fileStore';
+import { deviceSharing } from './sharing';
+import { createDeviceRecorder } from './recorder';
+import { DevicePlayer } from './player';
 
 export function createDeviceServices(apiUrl: string): Services {
   return {
@@ -26,6 +30,10 @@ export function createDeviceServices(apiUrl: string): Services {
     preferenceStorage: AsyncStorage,
     TimePicker: DeviceTimePicker,
     notifier: deviceNotifier,
+    fileStore: deviceFileStore,
+    sharing: deviceSharing,
+    recorder: createDeviceRecorder(),
+    player: new DevicePlayer(),
     wakeLock: deviceWakeLock,
   };
 }

@@ -8,6 +8,10 @@ import type { SqlConnection } from './sqlConnection';
 import type { TimePickerProps } from './TimePicker';
 import type { WakeLock } from './wakeLock';
 import type { Notifier } from './notifier';
+import type { FileStore } from './fileStore';
+import type { Sharing } from './sharing';
+import type { Recorder } from './recorder';
+import type { Player } from './player';
 
 /** Every device capability. An entry point passes them to `App`. */
 export interface Services {
@@ -26,5 +30,9 @@ export interface Services {
   preferenceStorage: Storage;
   TimePicker: ComponentType<TimePickerProps>;
   notifier: Notifier;
+  fileStore: FileStore;
+  sharing: Sharing;
+  recorder: Recorder;
+  player: Player;
   wakeLock: WakeLock;
 }

@@ -7,6 +7,9 @@ import { openInMemorySqlConnection } from './openInMemorySqlConnection';
 import type { Services } from '../../src/services/services';
 import type { SqlConnection } from '../../src/services/sqlConnection';
 import { FakeNotifier } from './FakeNotifier';
+import { InMemoryFileStore } from './InMemoryFileStore';
+import { FakeRecorder } from './FakeRecorder';
+import { FakePlayer } from './FakePlayer';
 
 export type TestServices = ReturnType<typeof createTestServices>;
 
@@ -14,12 +17,14 @@ export type TestServices = ReturnType<typeof createTestServices>;
 export function createTestServices() {
   let connection: Promise<SqlConnection> | undefined;
   const rejectRequest: typeof fetch = () => Promise.reject(new TypeError('Network request failed'));
+  const fetchMock = jest.fn(rejectRequest);
+  const fileStore = new InMemoryFileStore(fetchMock);
   return {
     apiUrl: 'http://localhost',
     clock: new FakeClock(),
     connectivity: new FakeConnectivity(),
     createId: (): string => randomUUID(),
-    fetch: jest.fn(rejectRequest),
+    fetch: fetchMock,
     haptics: { playSuccess: jest.fn(), playSelection: jest.fn() },
     hideSplashScreen: jest.fn(),
     openSqlConnection: () => (connection ??= openInMemorySqlConnection()),
@@ -27,6 +32,10 @@ export function createTestServices() {
     preferenceStorage: new InMemoryStorage(),
     TimePicker: () => null,
     notifier: new FakeNotifier(),
+    fileStore,
+    sharing: { shareFile: jest.fn(), shareText: jest.fn() },
+    recorder: new FakeRecorder(fileStore),
+    player: new FakePlayer(),
     wakeLock: { acquire: jest.fn(() => jest.fn()) },
   } satisfies Services;
 }
