@@ -1,7 +1,7 @@
-import { addDays, type LocalDate } from '../dates';
+import type { LocalDate } from '../dates';
 import { carryOver, type PlanningContext } from './carryOver';
 import { fillSlots } from './fillSlots';
-import { correctQueueStartDates, getAgeStartDate, listQueuedPages } from './queue';
+import { correctQueueStartDates, getOverduePages, listQueuedPages } from './queue';
 import { getQuota } from './quota';
 import { createEmptyDay } from './scheduleDay';
 import type { ScheduleDay, SchedulePage } from './types';
@@ -26,12 +26,10 @@ export function planNextDay({
   cycleDays,
 }: PlanNextDayInput): ScheduleDay {
   const pages = listQueuedPages(correctQueueStartDates(memorizedPages, date), date);
-  const cycleStartDate = addDays(date, -cycleDays);
-  const overduePages = pages.filter((page) => getAgeStartDate(page) < cycleStartDate);
   const context: PlanningContext = {
     date,
     pages,
-    overduePages: new Set(overduePages.map(({ page }) => page)),
+    overduePages: getOverduePages(pages, date, cycleDays),
     quota: getQuota(pages.length, cycleDays),
   };
 

@@ -20,10 +20,22 @@ export function listQueuedPages<Page extends SchedulePage>(pages: Page[], date: 
 }
 
 /** Returns the date from which a page's age is counted. */
-export function getAgeStartDate(page: SchedulePage): LocalDate {
+function getAgeStartDate(page: SchedulePage): LocalDate {
   return page.lastRevisedDate ?? page.queueStartDate;
 }
 
 export function getAgeDays(page: SchedulePage, date: LocalDate): number {
   return countDaysBetween(getAgeStartDate(page), date);
+}
+
+/** Returns the pages whose age on `date` is more than `cycleDays`. */
+export function getOverduePages(
+  pages: SchedulePage[],
+  date: LocalDate,
+  cycleDays: number,
+): Set<number> {
+  const cycleStartDate = addDays(date, -cycleDays);
+  return new Set(
+    pages.filter((page) => getAgeStartDate(page) < cycleStartDate).map(({ page }) => page),
+  );
 }

@@ -69,9 +69,9 @@ export function replaySchedule(
     };
     if (!isPausedOn(rules.pauses, date)) {
       const day: ScheduleDay = repeatingDay
-        ? { ...repeatingDay, date }
+        ? repeatDay(repeatingDay, state, rules)
         : planStateDate(state, rules);
-      repeatingDay = isRepeating(day) ? day : null;
+      repeatingDay = day.assignedPages.length === day.carriedPages.length ? day : null;
       state = { ...state, latestDay: day, revisedPages: [] };
     }
     states.push(state);
@@ -79,9 +79,15 @@ export function replaySchedule(
   return states;
 }
 
-/** True if planning added no page to `day`, and no skip is left to expire. */
-function isRepeating(day: ScheduleDay): boolean {
-  return day.assignedPages.length === day.carriedPages.length && day.pagesToSkip.length === 0;
+/** Moves a fully carried `day` to `date`, without the skips that have expired by then. */
+function repeatDay(
+  day: ScheduleDay,
+  { date, pages }: ScheduleState,
+  rules: ScheduleRules,
+): ScheduleDay {
+  if (day.pagesToSkip.length === 0) return { ...day, date };
+  const overduePages = getOverduePages(pages, date, rules.cycleDays);
+  return { ...day, date, pagesToSkip: day.pagesToSkip.filter((page) => !overduePages.has(page)) };
 }
 
 function groupByDate(revisions: Revision[]): Map<LocalDate, Revision[]> {
