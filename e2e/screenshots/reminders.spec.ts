@@ -1,0 +1,18 @@
+import { getButton, openApp, openTab } from '../support/app';
+import { captureScreen } from '../support/screenshot';
+import { setUpJuz30 } from '../support/setup';
+import { test } from '../support/test';
+
+test('the reminder setting', async ({ page }) => {
+  await openApp(page, { deniedPermissions: ['notifications'] });
+  await setUpJuz30(page);
+  await openTab(page, 'Settings');
+  await captureScreen(page, 'reminders-denied');
+
+  await getButton(page, /^Daily reminder,/).click();
+  await captureScreen(page, 'reminders-sheet');
+
+  await page.getByRole('switch', { name: 'Remind me' }).click();
+  await getButton(page, 'Done').click();
+  await captureScreen(page, 'reminders-off');
+});
