@@ -1,1 +1,52 @@
-export const reader = {} as const;
+export const reader = {
+  ayah: 'Ayah {{ayahNumber, number}}',
+  markedWord: '{{word}}, marked as a mistake',
+  previouslyMarkedWord: '{{word}}, a recent mistake',
+  cue: 'Page {{page, number}} ends',
+  dock: {
+    timer: 'Timer',
+    startTimer: 'Start timer',
+    stopTimer: 'Stop timer',
+    hideText: 'Hide text',
+    showText: 'Show text',
+    finish: 'Finish',
+  },
+  rating: {
+    title: 'How did page {{page, number}} go?',
+    mistakeCount_one: '{{count, number}} mistake',
+    mistakeCount_other: '{{count, number}} mistakes',
+    recordingSaved: 'recording saved',
+    saved: 'Page {{page, number}} saved as {{rating}}',
+    undoFailed: 'That could not be undone. Page {{page, number}} is still saved.',
+  },
+  leave: {
+    title: 'Leave this page?',
+    timerMessage: 'The timer is running. This revision is saved only when you finish and rate it.',
+    marksMessage: 'The mistakes you marked are saved only when you finish and rate the page.',
+    confirm: 'Leave without saving',
+    cancel: 'Keep revising',
+  },
+  options: {
+    title: 'Reader options',
+    showsFirstWords: 'First word of each ayah',
+    showsFirstWordsHint: 'Stays as a cue when the text is hidden',
+    opensNextPage: 'Open the next page after rating',
+    largeText: 'Large text',
+    largeTextHint: 'Scrolls, without the printed lines',
+    textSize: 'Text size',
+    smallerText: 'Smaller text',
+    largerText: 'Larger text',
+  },
+  gestures: {
+    title: 'Test yourself',
+    openLabel: 'How to test yourself',
+    subtitle: 'Hide the text, recite, and check as you go.',
+    tap: { title: 'Tap anywhere', effect: 'Reveals the next word' },
+    tapMarker: {
+      title: 'Tap an ayah number',
+      effect: 'Reveals up to it. With the text shown, plays that ayah',
+    },
+    holdWord: { title: 'Hold a word', effect: 'Marks a mistake, or removes the mark' },
+    confirm: 'Got it',
+  },
+} as const;

@@ -1,0 +1,64 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Text, View } from 'react-native';
+
+import { LINE_HEIGHT_EM } from './pageStyles';
+import { AppText } from '../../../components/AppText';
+import { getPageCue } from '../../../mushaf/pageCue';
+import type { PageLayout } from '../../../mushaf/pageLayout';
+import { createThemedStyles } from '../../../theme/createThemedStyles';
+import { fontFamilies, spacing } from '../../../theme/tokens';
+
+const CUE_FONT_SIZE = 15;
+
+interface CueBarProps {
+  page: number;
+  layout: PageLayout;
+  /** Replaces the cue's caption. */
+  action?: ReactNode;
+}
+
+/** The page's running head: the previous page's last words, if the revision continues from them. */
+export function CueBar({ page, layout, action }: CueBarProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const cue = layout.words[0]?.isMemorized ? getPageCue(page) : undefined;
+  const caption = cue && (
+    <AppText variant="label" color="pageOrnament" numberOfLines={1} style={styles.caption}>
+      {t('reader.cue', { page: page - 1 })}
+    </AppText>
+  );
+  return (
+    <View style={[styles.bar, cue !== undefined && styles.ruled, { direction: 'rtl' }]}>
+      <Text testID="page-cue" allowFontScaling={false} style={styles.cue}>
+        {cue}
+      </Text>
+      {action ?? caption}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  bar: {
+    height: 34,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.xs,
+    marginTop: spacing.xs,
+    marginBottom: spacing.xxs,
+    marginHorizontal: spacing.lg,
+    paddingHorizontal: spacing.xs,
+    // The touch area of `action` extends over the first row.
+    zIndex: 1,
+  },
+  ruled: { borderBottomWidth: 1, borderColor: colors.pageBannerBackground },
+  cue: {
+    fontFamily: fontFamilies.mushaf,
+    fontSize: CUE_FONT_SIZE,
+    lineHeight: LINE_HEIGHT_EM * CUE_FONT_SIZE,
+    color: colors.pageOrnament,
+    writingDirection: 'rtl',
+  },
+  caption: { flexShrink: 1 },
+}));

@@ -1,0 +1,87 @@
+import { Pressable, StyleSheet } from 'react-native';
+
+import { FollowingScrollView } from './FollowingScrollView';
+import type { PageStyles } from './pageStyles';
+import { PrintedText } from './PrintedText';
+import { ReflowedText } from './ReflowedText';
+import { type Mark, TokenText } from './TokenText';
+import { useTokenElements } from './useTokenElements';
+import { isMarked, isTokenHidden, type SelfTest } from '../../../domain/reader/selfTest';
+import type { Token } from '../../../domain/reader/tokens';
+import type { PageLayout } from '../../../mushaf/pageLayout';
+import { useAppSelector } from '../../../store/hooks';
+import { usePastMistakesQuery } from '../../../store/reader/queries';
+import { selectReaderOptions } from '../../../store/reader/slice';
+
+interface PageViewProps {
+  page: number;
+  layout: PageLayout;
+  selfTest: SelfTest;
+  playingVerseKey: string | null;
+  /** `token` is undefined for a touch that is far from any word. */
+  onPress: (token: Token | undefined) => void;
+  onLongPress: (token: Token | undefined) => void;
+}
+
+export function PageView({
+  page,
+  layout: { rows, words },
+  selfTest,
+  playingVerseKey,
+  onPress,
+  onLongPress,
+}: PageViewProps) {
+  const options = useAppSelector(selectReaderOptions);
+  const { registerElement, measureToken, findTouchedToken } = useTokenElements();
+  const { pastMistakes = [] } = usePastMistakesQuery(page, {
+    // A page without past mistakes need not render again when the query resolves.
+    selectFromResult: ({ data }) => ({ pastMistakes: data?.length ? data : undefined }),
+  });
+
+  function getMark(token: Token): Mark | undefined {
+    if (isMarked(selfTest.mistakes, token)) return 'mistake';
+    return isMarked(pastMistakes, token) ? 'pastMistake' : undefined;
+  }
+
+  function renderToken(token: Token, pageStyles: PageStyles) {
+    return (
+      <TokenText
+        key={token.id}
+        token={token}
+        styles={pageStyles}
+        isHidden={isTokenHidden(selfTest, token, options)}
+        isPlaying={token.verseKey === playingVerseKey}
+        mark={getMark(token)}
+        registerElement={registerElement}
+      />
+    );
+  }
+
+  const text = (
+    <Pressable
+      accessible={false}
+      tabIndex={-1}
+      android_disableSound
+      onPress={(event) => onPress(findTouchedToken(event))}
+      onLongPress={(event) => onLongPress(findTouchedToken(event))}
+      style={styles.touchArea}
+    >
+      {options.isLargeText ? (
+        <ReflowedText rows={rows} renderToken={renderToken} fontSize={options.largeFontSize} />
+      ) : (
+        <PrintedText rows={rows} renderToken={renderToken} />
+      )}
+    </Pressable>
+  );
+  if (!options.isLargeText) return text;
+
+  const playingWord = words.find((word) => word.verseKey === playingVerseKey);
+  const lastRevealedWord = selfTest.isTextHidden ? words[selfTest.revealedCount - 1] : undefined;
+  return (
+    <FollowingScrollView followedWord={lastRevealedWord ?? playingWord} measureToken={measureToken}>
+      {text}
+    </FollowingScrollView>
+  );
+}
+
+const styles = StyleSheet.create({ touchArea: { flexGrow: 1, flexShrink: 1 } });

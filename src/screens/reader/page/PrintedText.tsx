@@ -1,0 +1,69 @@
+import { type ReactNode, useState } from 'react';
+import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+
+import { type PageStyles, usePageStyles } from './pageStyles';
+import { SurahHeading } from './SurahHeading';
+import { getPageFontSize, TEXT_WIDTH_EM } from '../../../domain/mushaf/lineFitting';
+import type { Token } from '../../../domain/reader/tokens';
+import type { PageRow } from '../../../mushaf/pageLayout';
+import { spacing } from '../../../theme/tokens';
+
+const SIDE_MARGIN = spacing.lg;
+
+export interface PageTextProps {
+  rows: PageRow[];
+  renderToken: (token: Token, styles: PageStyles) => ReactNode;
+}
+
+/** The page with its printed line breaks, fitted to the space that it is given. */
+export function PrintedText({ rows, renderToken }: PageTextProps) {
+  const screenWidth = useSafeAreaFrame().width;
+  // On most phones the width sets the size, so the first layout is already the final one.
+  const [fontSize, setFontSize] = useState(() =>
+    getPageFontSize({ width: screenWidth - 2 * SIDE_MARGIN, height: Infinity }),
+  );
+  const pageStyles = usePageStyles(fontSize);
+  const textWidth = fontSize * TEXT_WIDTH_EM;
+
+  function fitFontSize({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    // A screen that the navigator has detached reports an empty layout.
+    if (layout.height > 0) setFontSize(getPageFontSize(layout));
+  }
+
+  function renderRow(row: PageRow, index: number) {
+    if (row.kind !== 'text') {
+      return (
+        <SurahHeading key={index} row={row} pageStyles={pageStyles} style={pageStyles.printedRow} />
+      );
+    }
+    return (
+      <View
+        key={index}
+        testID="mushaf-line"
+        style={[
+          pageStyles.printedRow,
+          row.isCentered ? pageStyles.centeredLine : pageStyles.justifiedLine,
+          styles.line,
+          { width: textWidth / row.scale, transform: [{ scaleX: row.scale }] },
+        ]}
+      >
+        {row.tokens.map((token) => renderToken(token, pageStyles))}
+      </View>
+    );
+  }
+
+  return (
+    <View testID="mushaf-page" onLayout={fitFontSize} style={styles.page}>
+      <View style={[styles.rows, { width: textWidth, direction: 'rtl' }]}>
+        {rows.map(renderRow)}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1, alignItems: 'center', marginHorizontal: SIDE_MARGIN, marginBottom: spacing.sm },
+  rows: { flex: 1, justifyContent: 'center' },
+  line: { alignSelf: 'center' },
+});

@@ -1,0 +1,44 @@
+import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { usePageStyles } from './pageStyles';
+import type { PageTextProps } from './PrintedText';
+import { SurahHeading } from './SurahHeading';
+import { joinTextRows } from '../../../mushaf/pageLayout';
+import { spacing } from '../../../theme/tokens';
+
+/** The largest size at which the basmala fits one line of the narrowest phone. */
+const MAX_HEADING_FONT_SIZE = 30;
+
+/** The page's words at `fontSize`, wrapped to the width of the screen. */
+export function ReflowedText({
+  rows,
+  renderToken,
+  fontSize,
+}: PageTextProps & { fontSize: number }) {
+  const pageStyles = usePageStyles(fontSize);
+  const headingStyles = usePageStyles(Math.min(fontSize, MAX_HEADING_FONT_SIZE));
+  const joinedRows = useMemo(() => joinTextRows(rows), [rows]);
+  return (
+    <View testID="mushaf-page" style={[styles.page, { direction: 'rtl' }]}>
+      {joinedRows.map((row, index) =>
+        row.kind === 'text' ? (
+          <View key={index} style={[pageStyles.centeredLine, pageStyles.paragraph]}>
+            {row.tokens.map((token) => renderToken(token, pageStyles))}
+          </View>
+        ) : (
+          <SurahHeading
+            key={index}
+            row={row}
+            pageStyles={headingStyles}
+            style={headingStyles.reflowedHeading}
+          />
+        ),
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { marginHorizontal: spacing.lg, marginBottom: spacing.lg },
+});

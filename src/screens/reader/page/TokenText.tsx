@@ -1,0 +1,61 @@
+import { memo } from 'react';
+import { Text } from 'react-native';
+
+import type { PageStyles } from './pageStyles';
+import { parseVerseKey } from '../../../domain/mushaf/verseKey';
+import type { Token } from '../../../domain/reader/tokens';
+import { i18n } from '../../../i18n/i18n';
+
+export type Mark = 'mistake' | 'pastMistake';
+
+interface TokenTextProps {
+  token: Token;
+  styles: PageStyles;
+  isHidden: boolean;
+  isPlaying: boolean;
+  mark: Mark | undefined;
+  registerElement: (token: Token, element: Text | null) => void;
+}
+
+/** A page has about 150 of these, so each is one native node with no hook or touch handler. */
+export const TokenText = memo(function TokenText({
+  token,
+  styles,
+  isHidden,
+  isPlaying,
+  mark,
+  registerElement,
+}: TokenTextProps) {
+  const isMarker = token.kind === 'marker';
+  const style = isHidden
+    ? [styles.word, styles.hidden, isPlaying && styles.hiddenPlaying]
+    : [
+        styles.word,
+        isMarker && styles.ornament,
+        isPlaying && styles.playing,
+        mark && styles[mark],
+        !token.isMemorized && styles.dimmed,
+      ];
+  return (
+    <Text
+      ref={(element) => registerElement(token, element)}
+      testID={token.id}
+      role={isMarker ? 'button' : undefined}
+      aria-label={getTokenLabel(token, mark)}
+      aria-hidden={isHidden}
+      aria-disabled={!token.isMemorized}
+      accessible={!isHidden}
+      allowFontScaling={false}
+      style={style}
+    >
+      {token.text}
+    </Text>
+  );
+});
+
+function getTokenLabel({ kind, verseKey, text }: Token, mark: Mark | undefined) {
+  if (kind === 'marker') return i18n.t('reader.ayah', parseVerseKey(verseKey));
+  if (mark === 'mistake') return i18n.t('reader.markedWord', { word: text });
+  if (mark === 'pastMistake') return i18n.t('reader.previouslyMarkedWord', { word: text });
+  return undefined;
+}

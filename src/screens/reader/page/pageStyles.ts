@@ -1,0 +1,64 @@
+import { useMemo } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { MIN_WORD_GAP_EM } from '../../../domain/mushaf/lineFitting';
+import { useColors } from '../../../theme/ThemeContext';
+import type { ThemeColors } from '../../../theme/themes';
+import { fontFamilies, opacities } from '../../../theme/tokens';
+
+/** Ink reaches 1.23 em above and 0.63 em below the baseline, and Android clips it to the box. */
+export const LINE_HEIGHT_EM = 2;
+
+const MAX_ROW_HEIGHT_EM = 2.6;
+const PLACEHOLDER_THICKNESS = 2;
+
+export type PageStyles = ReturnType<typeof createPageStyles>;
+
+/** The styles that all words and rows of a page share. */
+export function usePageStyles(fontSize: number): PageStyles {
+  const colors = useColors();
+  return useMemo(() => createPageStyles(colors, fontSize), [colors, fontSize]);
+}
+
+function createPageStyles(colors: ThemeColors, fontSize: number) {
+  const lineHeight = LINE_HEIGHT_EM * fontSize;
+  const fillWith = (color: string) => ({ color, backgroundColor: color });
+  return StyleSheet.create({
+    printedRow: { flex: 1, maxHeight: MAX_ROW_HEIGHT_EM * fontSize },
+    justifiedLine: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+    centeredLine: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      justifyContent: 'center',
+      columnGap: MIN_WORD_GAP_EM * fontSize,
+    },
+    reflowedHeading: { height: lineHeight },
+    paragraph: { flexWrap: 'wrap', columnGap: 0.3 * fontSize },
+    word: {
+      fontFamily: fontFamilies.mushaf,
+      fontSize,
+      lineHeight,
+      color: colors.pageText,
+      writingDirection: 'rtl',
+      userSelect: 'none',
+    },
+    ornament: { color: colors.pageOrnament },
+    dimmed: { opacity: opacities.disabled },
+    playing: { color: colors.pageHighlight },
+    mistake: {
+      color: colors.pageMistakeText,
+      backgroundColor: colors.pageMistakeBackground,
+      borderRadius: 0.35 * fontSize,
+    },
+    pastMistake: {
+      backgroundColor: colors.pagePastMistakeBackground,
+      borderRadius: 0.35 * fontSize,
+    },
+    // A transform does not affect layout: the word's box is filled and flattened to a line.
+    hidden: {
+      ...fillWith(colors.pagePlaceholder),
+      transform: [{ scaleY: PLACEHOLDER_THICKNESS / lineHeight }],
+    },
+    hiddenPlaying: fillWith(colors.pageHighlight),
+  });
+}

@@ -1,0 +1,66 @@
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { OptionSwitch } from './OptionSwitch';
+import { BottomSheet } from '../../../components/BottomSheet';
+import { Notice } from '../../../components/Notice';
+import { RatingPicker } from '../../../components/RatingPicker';
+import { showToast } from '../../../components/toast';
+import { useAsyncAction } from '../../../components/useAsyncAction';
+import type { Rating } from '../../../domain/entries';
+import { formatDuration, joinDetails } from '../../../i18n/format';
+import { useAppDispatch } from '../../../store/hooks';
+import { deleteEntry, type FinishedRevision } from '../../../store/plan/entryThunks';
+import { saveRevision } from '../../../store/reader/thunks';
+
+export type UnratedRevision = Omit<FinishedRevision, 'rating'>;
+
+interface RatingSheetProps {
+  isVisible: boolean;
+  revision: UnratedRevision;
+  onSaved: (nextPage: number | null) => void;
+  onCancel: () => void;
+}
+
+export function RatingSheet({ isVisible, revision, onSaved, onCancel }: RatingSheetProps) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { page, durationSec, mistakes, recordingId } = revision;
+  // The ratings can still be tapped while the sheet closes.
+  const isSavedRef = useRef(false);
+
+  function undoEntry(entryId: string) {
+    dispatch(deleteEntry(entryId)).catch(() =>
+      showToast({ variant: 'error', message: t('reader.rating.undoFailed', { page }) }),
+    );
+  }
+
+  const save = useAsyncAction(async (rating: Rating) => {
+    if (isSavedRef.current) return;
+    const { entryId, nextPage } = await dispatch(saveRevision({ ...revision, rating }));
+    isSavedRef.current = true;
+    onSaved(nextPage);
+    showToast({
+      variant: 'success',
+      message: t('reader.rating.saved', { page, rating: t(`common.strength.${rating}`) }),
+      action: { label: t('common.undo'), onPress: () => undoEntry(entryId) },
+    });
+  });
+
+  return (
+    <BottomSheet
+      isVisible={isVisible}
+      title={t('reader.rating.title', { page })}
+      subtitle={joinDetails(
+        formatDuration(durationSec),
+        mistakes.length > 0 && t('reader.rating.mistakeCount', { count: mistakes.length }),
+        recordingId !== null && t('reader.rating.recordingSaved'),
+      )}
+      onClose={onCancel}
+    >
+      {save.hasFailed && <Notice variant="error" message={t('common.saveFailed')} />}
+      <RatingPicker onSelect={(rating) => void save.run(rating)} />
+      <OptionSwitch option="opensNextPage" label={t('reader.options.opensNextPage')} />
+    </BottomSheet>
+  );
+}

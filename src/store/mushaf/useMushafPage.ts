@@ -1,0 +1,5 @@
+import { getBundledPage, type MushafPage } from '../../mushaf/bundledPages';
+
+export function useMushafPage(page: number): MushafPage {
+  return getBundledPage(page);
+}
