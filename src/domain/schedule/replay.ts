@@ -4,7 +4,7 @@ import { applyRevisions, type MemorizedPage } from '../memorizedPages';
 import type { Settings } from '../settings';
 import { isPausedOn, type Pause } from './pauses';
 import { planNextDay } from './planNextDay';
-import { listQueuedPages } from './queue';
+import { getOverduePages, listQueuedPages } from './queue';
 import { createEmptyDay } from './scheduleDay';
 import type { ScheduleDay } from './types';
 
