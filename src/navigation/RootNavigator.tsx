@@ -17,6 +17,7 @@ import { LicensesScreen } from '../screens/about/LicensesScreen';
 import { PrivacyScreen } from '../screens/about/PrivacyScreen';
 import { AboutScreen } from '../screens/about/AboutScreen';
 import { LogPagesScreen } from '../screens/routines/log/LogPagesScreen';
+import { ReaderScreen } from '../screens/reader/ReaderScreen';
 
 const Stack = createStackNavigator<RootStackParams>();
 
@@ -44,6 +45,7 @@ export function RootNavigator() {
         {hasUser && hasMemorizedPages && (
           <>
             <Stack.Screen name="Tabs" component={TabNavigator} />
+            <Stack.Screen name="Reader" component={ReaderScreen} />
             <Stack.Screen name="ExtraPage" component={ExtraPageScreen} />
             <Stack.Screen name="LogPages" component={LogPagesScreen} />
             <Stack.Screen name="About" component={AboutScreen} />

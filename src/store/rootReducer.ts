@@ -7,9 +7,10 @@ import { queryApi } from './queryApi';
 import { sessionSlice } from './session/slice';
 import { settingsSlice } from './settings/slice';
 import { remindersSlice } from './reminders/slice';
+import { readerSlice } from './reader/slice';
 
 /** Preferences of this device. All other state comes from SQLite. */
-export const persistedSlices = [remindersSlice, appearanceSlice] as const;
+export const persistedSlices = [readerSlice, remindersSlice, appearanceSlice] as const;
 
 export const rootReducer = combineSlices(
   ...persistedSlices,
