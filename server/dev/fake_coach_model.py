@@ -12,9 +12,9 @@ ENGLISH_REPLIES = {
     ),
     "empty_week": "You have no revisions in the last 7 days. One page today is a start. {advice}",
     "schedule": (
-        "Dawr spreads your memorized pages ({memorized_page_count}) evenly over the days of your "
-        "cycle. Pages that you miss carry over, up to twice a normal day, and a weak page comes "
-        "back after three days."
+        "Dawr spreads the pages you have memorized ({memorized_page_count}) evenly over the days "
+        "of your cycle. Pages that you miss carry over, up to twice a normal day, and a weak page "
+        "comes back after three days."
     ),
     "weak_page": "Start with page {page}: you rated it weak, so recite it while you are fresh.",
     "no_weak_page": "You have no weak pages, so follow the order on the Today screen.",

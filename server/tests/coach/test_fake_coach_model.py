@@ -14,7 +14,7 @@ def coach_model():
     [
         ("How did my week go?", "1 strong, 0 okay and 1 weak"),
         ("What should I revise first?", "page 590"),
-        ("How does the schedule work?", "memorized pages (23)"),
+        ("How does the schedule work?", "memorized (23)"),
         ("Anything else?", "page 590"),
         ("كيف كان أسبوعي؟", "القوية ١"),
         ("ماذا أراجع أولًا؟", "صفحة ٥٩٠"),

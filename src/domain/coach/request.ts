@@ -1,0 +1,59 @@
+import type { RevisionEntry } from '../entries';
+import type { MemorizedPage } from '../memorizedPages';
+import helpTopics from './helpTopics.json';
+import type { CoachMessage } from './messages';
+import { getAgeStartDate } from '../schedule/queue';
+
+export const SUMMARY_DAY_COUNT = 7;
+export const MAX_SENT_MESSAGE_COUNT = 20;
+
+/** The server refuses a longer list. */
+const MAX_SENT_ENTRY_COUNT = 10_000;
+
+export interface CoachProgress {
+  memorizedPages: MemorizedPage[];
+  /** The entries of the last `SUMMARY_DAY_COUNT` days, oldest first. */
+  recentEntries: RevisionEntry[];
+  currentStreak: number;
+}
+
+export interface CoachSummary {
+  memorizedPageCount: number;
+  recentEntries: Pick<RevisionEntry, 'page' | 'rating' | 'durationSec'>[];
+  currentStreak: number;
+  /** In the schedule's order: the longest unrevised first, then by page number. */
+  weakPages: number[];
+  helpText: string;
+}
+
+/** Returns all that the coach is told about the user. `SharedDataList` must name each field. */
+export function buildCoachSummary(progress: CoachProgress): CoachSummary {
+  return {
+    memorizedPageCount: progress.memorizedPages.length,
+    recentEntries: progress.recentEntries
+      .slice(-MAX_SENT_ENTRY_COUNT)
+      .map(({ page, rating, durationSec }) => ({ page, rating, durationSec })),
+    currentStreak: progress.currentStreak,
+    weakPages: listWeakPages(progress.memorizedPages),
+    helpText: buildHelpText(),
+  };
+}
+
+/** Returns the end of `thread` (oldest first) as it is sent: without IDs or times. */
+export function listSentMessages(thread: CoachMessage[]): Pick<CoachMessage, 'role' | 'text'>[] {
+  return thread.slice(-MAX_SENT_MESSAGE_COUNT).map(({ role, text }) => ({ role, text }));
+}
+
+function listWeakPages(pages: MemorizedPage[]): number[] {
+  return pages
+    .filter(({ strength }) => strength === 'weak')
+    .sort((a, b) => getAgeStartDate(a).localeCompare(getAgeStartDate(b)) || a.page - b.page)
+    .map(({ page }) => page);
+}
+
+/** The server cuts the last topics first when a long question leaves too little context. */
+export function buildHelpText(): string {
+  return Object.entries(helpTopics)
+    .map(([topic, sentences]) => `${topic}: ${sentences.join(' ')}`)
+    .join('\n');
+}
