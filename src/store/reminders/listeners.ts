@@ -12,7 +12,8 @@ const DEBOUNCE_MS = 500;
 
 export function addReminderListeners(startListening: StartListening): void {
   startListening({
-    predicate: (_action, state) => selectNeedsFirstPermissionRequest(state),
+    predicate: (_action, state, previousState) =>
+      selectNeedsFirstPermissionRequest(state) && !selectNeedsFirstPermissionRequest(previousState),
     effect: (_action, { dispatch }) => dispatch(requestReminderPermission()),
   });
 
