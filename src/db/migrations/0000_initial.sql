@@ -48,7 +48,7 @@ CREATE TABLE `coachMessages` (
 );
 --> statement-breakpoint
 CREATE INDEX `coachMessages_isDirty` ON `coachMessages` (`userId`,`isDirty`);--> statement-breakpoint
-CREATE INDEX `coachMessages_createdAt` ON `coachMessages` (`userId`,`createdAt`);--> statement-breakpoint
+CREATE INDEX `coachMessages_createdAt` ON `coachMessages` (`userId`,`createdAt`,`id`) WHERE deletedAt is null;--> statement-breakpoint
 CREATE TABLE `memorizedPages` (
 	`page` integer NOT NULL,
 	`addedAt` text NOT NULL,

@@ -125,7 +125,9 @@ export const coachMessages = sqliteTable(
   },
   (table) => [
     ...createSyncIndexes('coachMessages', table, table.id),
-    index('coachMessages_createdAt').on(table.userId, table.createdAt),
+    index('coachMessages_createdAt')
+      .on(table.userId, table.createdAt, table.id)
+      .where(sql`deletedAt is null`),
   ],
 );
 

@@ -3,6 +3,7 @@ import { createAction, isAnyOf } from '@reduxjs/toolkit';
 import type { WorkingSet } from '../../db/plan/readWorkingSet';
 import type { RevisionEntry } from '../../domain/entries';
 import type { Settings } from '../../domain/settings';
+import { coachThreadChanged } from '../coach/events';
 
 /** The working set was read, and nothing was written. */
 export const planLoaded = createAction<WorkingSet>('plan/loaded');
@@ -19,8 +20,10 @@ export const revisionFinished = createAction<RevisionEntry>('plan/revisionFinish
 /** Settings that do not affect the schedule were committed. */
 export const settingsChanged = createAction<Partial<Settings>>('settings/changed');
 
+const isPlanWrite = isAnyOf(planChanged, revisionFinished, settingsChanged);
+
 /** Matches each event that follows a commit of the user's own change, which sync must push. */
-export const isLocalWrite = isAnyOf(planChanged, revisionFinished, settingsChanged);
+export const isLocalWrite = isAnyOf(isPlanWrite, coachThreadChanged);
 
 /** Matches each event that can change the plan or the settings in the store. */
-export const isPlanUpdate = isAnyOf(isLocalWrite, planLoaded, planCleared);
+export const isPlanUpdate = isAnyOf(isPlanWrite, planLoaded, planCleared);
