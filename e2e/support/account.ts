@@ -1,0 +1,36 @@
+import { expect, type Page } from '@playwright/test';
+import { randomUUID } from 'node:crypto';
+
+import { getButton } from './app';
+import { SERVER_URL } from './ports';
+
+/** Returns the address of an account that no other test uses. */
+export function createEmail(): string {
+  return `maryam.${randomUUID().slice(0, 6)}@example.com`;
+}
+
+export function getCodeField(page: Page) {
+  return page.getByRole('textbox', { name: 'Sign-in code' });
+}
+
+/** Goes from Welcome, or from a guest's Settings, to the Code screen. */
+export async function requestCode(page: Page, email: string) {
+  await getButton(page, /^Sign in with e-mail/).click();
+  await page.getByRole('textbox', { name: 'E-mail address' }).fill(email);
+  await getButton(page, 'Send code').click();
+  await expect(getCodeField(page)).toBeVisible();
+}
+
+export async function readLastCode(email: string): Promise<string> {
+  const response = await fetch(`${SERVER_URL}/dev/last-code?${new URLSearchParams({ email })}`);
+  return (await response.json()).code;
+}
+
+/** Signs in from Welcome or a guest's Settings, waits for the restore and returns the address. */
+export async function signIn(page: Page, email = createEmail()): Promise<string> {
+  await requestCode(page, email);
+  await getCodeField(page).fill(await readLastCode(email));
+  await expect(page.getByText('Check your e-mail')).toHaveCount(0);
+  await expect(page.getByText('Cancel sign-in')).toHaveCount(0);
+  return email;
+}

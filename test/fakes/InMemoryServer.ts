@@ -1,0 +1,95 @@
+import { randomInt, randomUUID } from 'node:crypto';
+
+import { InMemoryAccount } from './InMemoryAccount';
+
+/** The server's sign-in, sync, recording and account routes, behind a `fetch` function. */
+export class InMemoryServer {
+  readonly url = 'http://localhost';
+  private readonly codesByEmail = new Map<string, string>();
+  private readonly accountsByEmail = new Map<string, InMemoryAccount>();
+  private readonly sessionsByToken = new Map<string, { email: string; account: InMemoryAccount }>();
+
+  readonly fetch: typeof fetch = async (input, init) => {
+    const request = new Request(input, init);
+    const route = `${request.method} ${new URL(request.url).pathname}`;
+    if (route === 'POST /auth/code') return this.sendCode(await request.json());
+    if (route === 'POST /auth/verify') return this.verifyCode(await request.json());
+    return this.handleAccountRequest(route, request);
+  };
+
+  get sessionCount() {
+    return this.sessionsByToken.size;
+  }
+
+  async readLastCode(email: string) {
+    return this.codesByEmail.get(email)!;
+  }
+
+  getAccount(email: string) {
+    const account = this.accountsByEmail.get(email) ?? new InMemoryAccount();
+    this.accountsByEmail.set(email, account);
+    return account;
+  }
+
+  revokeTokens() {
+    this.sessionsByToken.clear();
+  }
+
+  private sendCode({ email }: { email: string }) {
+    this.codesByEmail.set(email, String(randomInt(1_000_000)).padStart(6, '0'));
+    return createEmptyResponse();
+  }
+
+  private verifyCode({ email, code }: { email: string; code: string }) {
+    if (!this.codesByEmail.has(email)) return createErrorResponse(400, 'code_expired');
+    if (this.codesByEmail.get(email) !== code) return createErrorResponse(400, 'code_incorrect');
+    this.codesByEmail.delete(email);
+
+    const token = randomUUID();
+    const account = this.getAccount(email);
+    this.sessionsByToken.set(token, { email, account });
+    return Response.json({ token, user: { id: account.id, email, createdAt: 0 } });
+  }
+
+  private async handleAccountRequest(route: string, request: Request) {
+    const token = request.headers.get('Authorization')?.replace('Bearer ', '') ?? '';
+    const session = this.sessionsByToken.get(token);
+    if (!session) return createErrorResponse(401, 'invalid_token');
+    const { email, account } = session;
+    const isDeleted = this.accountsByEmail.get(email) !== account;
+    if (isDeleted) return createErrorResponse(401, 'account_deleted');
+
+    switch (route) {
+      case 'POST /sync':
+        return Response.json(account.exchangeChanges(await request.json()));
+      case 'DELETE /auth/session':
+        this.sessionsByToken.delete(token);
+        return createEmptyResponse();
+      case 'DELETE /account':
+        this.accountsByEmail.delete(email);
+        return createEmptyResponse();
+      default:
+        return handleRecordingRequest(account, request);
+    }
+  }
+}
+
+async function handleRecordingRequest({ id: userId, files }: InMemoryAccount, request: Request) {
+  const id = request.url.split('/recordings/')[1] ?? '';
+  if (request.method === 'PUT') {
+    files.set(id, new Uint8Array(await request.arrayBuffer()));
+    return Response.json({ remoteKey: `${userId}/${id}` });
+  }
+  if (!files.has(id)) return createErrorResponse(404, 'not_found');
+  if (request.method === 'GET') return new Response(files.get(id));
+  files.delete(id);
+  return createEmptyResponse();
+}
+
+export function createErrorResponse(status: number, code: string, headers?: HeadersInit) {
+  return Response.json({ code, message: code }, { status, headers });
+}
+
+function createEmptyResponse() {
+  return new Response(null, { status: 204 });
+}
