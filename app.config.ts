@@ -39,6 +39,7 @@ const config: ExpoConfig = {
       { image: './assets/images/splash.png', imageWidth: 180, backgroundColor: BRAND_COLOR },
     ],
     'expo-sqlite',
+    ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-audio',
       {

@@ -5,6 +5,7 @@ import { FakeBrowserNotifier } from './reminders/FakeBrowserNotifier';
 import { createFakeFileStore } from './files/createFakeFileStore';
 import { fakeSharing } from './files/fakeSharing';
 import { createFakeRecorder } from './audio/createFakeRecorder';
+import AsyncStorage from '@react-native-async-storage/async-storage';
 
 /** Returns a fake for each capability that a browser lacks. */
 export function createBrowserFakes(): Partial<Services> {
@@ -20,6 +21,7 @@ export function createBrowserFakes(): Partial<Services> {
     fileStore: createFakeFileStore(),
     sharing: fakeSharing,
     recorder: createFakeRecorder(),
+    secureStore: AsyncStorage,
     wakeLock: { acquire: () => () => {} },
   };
 }

@@ -18,14 +18,26 @@ import { PrivacyScreen } from '../screens/about/PrivacyScreen';
 import { AboutScreen } from '../screens/about/AboutScreen';
 import { LogPagesScreen } from '../screens/routines/log/LogPagesScreen';
 import { ReaderScreen } from '../screens/reader/ReaderScreen';
+import { SignInScreen } from '../screens/signIn/SignInScreen';
+import { CodeScreen } from '../screens/signIn/CodeScreen';
+import { RestoreScreen } from '../screens/signIn/RestoreScreen';
+import { selectIsRestoring, selectIsSignedIn } from '../store/session/selectors';
+import type { RootState } from '../store/types';
 
 const Stack = createStackNavigator<RootStackParams>();
+
+/** The screen at the bottom of the stack. */
+function selectBaseRoute(state: RootState) {
+  if (selectIsRestoring(state)) return 'Restore';
+  if (!selectIsPlanLoaded(state)) return 'Welcome';
+  return selectHasMemorizedPages(state) ? 'Tabs' : 'Setup';
+}
 
 export function RootNavigator() {
   const { primary } = useColors();
   const isReduceMotionEnabled = useIsReduceMotionEnabled();
-  const hasUser = useAppSelector(selectIsPlanLoaded);
-  const hasMemorizedPages = useAppSelector(selectHasMemorizedPages);
+  const baseRoute = useAppSelector(selectBaseRoute);
+  const isSignedIn = useAppSelector(selectIsSignedIn);
   const theme = useMemo(
     () => ({ ...DarkTheme, colors: { ...DarkTheme.colors, background: primary, card: primary } }),
     [primary],
@@ -40,9 +52,10 @@ export function RootNavigator() {
           animation: isReduceMotionEnabled ? 'none' : undefined,
         }}
       >
-        {!hasUser && <Stack.Screen name="Welcome" component={WelcomeScreen} />}
-        {hasUser && !hasMemorizedPages && <Stack.Screen name="Setup" component={SetupScreen} />}
-        {hasUser && hasMemorizedPages && (
+        {baseRoute === 'Restore' && <Stack.Screen name="Restore" component={RestoreScreen} />}
+        {baseRoute === 'Welcome' && <Stack.Screen name="Welcome" component={WelcomeScreen} />}
+        {baseRoute === 'Setup' && <Stack.Screen name="Setup" component={SetupScreen} />}
+        {baseRoute === 'Tabs' && (
           <>
             <Stack.Screen name="Tabs" component={TabNavigator} />
             <Stack.Screen name="Reader" component={ReaderScreen} />
@@ -51,6 +64,12 @@ export function RootNavigator() {
             <Stack.Screen name="About" component={AboutScreen} />
             <Stack.Screen name="Privacy" component={PrivacyScreen} />
             <Stack.Screen name="Licenses" component={LicensesScreen} />
+          </>
+        )}
+        {!isSignedIn && baseRoute !== 'Restore' && (
+          <>
+            <Stack.Screen name="SignIn" component={SignInScreen} />
+            <Stack.Screen name="Code" component={CodeScreen} />
           </>
         )}
       </Stack.Navigator>

@@ -13,6 +13,7 @@ export type RootStackParams = {
   Welcome: undefined;
   SignIn: undefined;
   Code: { email: string };
+  Restore: undefined;
   Setup: undefined;
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   Reader: { page: number };

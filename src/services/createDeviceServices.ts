@@ -15,6 +15,9 @@ import { deviceFileStore } from './fileStore';
 import { deviceSharing } from './sharing';
 import { createDeviceRecorder } from './recorder';
 import { DevicePlayer } from './player';
+import { deviceSecureStore } from './secureStore';
+import { createSyncSocket } from './syncSocket';
+import { deviceTimer } from './timer';
 
 export function createDeviceServices(apiUrl: string): Services {
   return {
@@ -34,6 +37,9 @@ export function createDeviceServices(apiUrl: string): Services {
     sharing: deviceSharing,
     recorder: createDeviceRecorder(),
     player: new DevicePlayer(),
+    secureStore: deviceSecureStore,
+    syncSocket: createSyncSocket(apiUrl),
+    timer: deviceTimer,
     wakeLock: deviceWakeLock,
   };
 }

@@ -12,6 +12,9 @@ import type { FileStore } from './fileStore';
 import type { Sharing } from './sharing';
 import type { Recorder } from './recorder';
 import type { Player } from './player';
+import type { SecureStore } from './secureStore';
+import type { SyncSocket } from './syncSocket';
+import type { Timer } from './timer';
 
 /** Every device capability. An entry point passes them to `App`. */
 export interface Services {
@@ -34,5 +37,8 @@ export interface Services {
   sharing: Sharing;
   recorder: Recorder;
   player: Player;
+  secureStore: SecureStore;
+  syncSocket: SyncSocket;
+  timer: Timer;
   wakeLock: WakeLock;
 }

@@ -8,12 +8,14 @@ import { sessionSlice } from './session/slice';
 import { settingsSlice } from './settings/slice';
 import { remindersSlice } from './reminders/slice';
 import { readerSlice } from './reader/slice';
+import { syncSlice } from './sync/slice';
 
 /** Preferences of this device. All other state comes from SQLite. */
 export const persistedSlices = [readerSlice, remindersSlice, appearanceSlice] as const;
 
 export const rootReducer = combineSlices(
   ...persistedSlices,
+  syncSlice,
   connectivitySlice,
   planSlice,
   queryApi,

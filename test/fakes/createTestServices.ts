@@ -10,6 +10,8 @@ import { FakeNotifier } from './FakeNotifier';
 import { InMemoryFileStore } from './InMemoryFileStore';
 import { FakeRecorder } from './FakeRecorder';
 import { FakePlayer } from './FakePlayer';
+import { FakeSyncSocket } from './FakeSyncSocket';
+import { FakeTimer } from './FakeTimer';
 
 export type TestServices = ReturnType<typeof createTestServices>;
 
@@ -36,6 +38,9 @@ export function createTestServices() {
     sharing: { shareFile: jest.fn(), shareText: jest.fn() },
     recorder: new FakeRecorder(fileStore),
     player: new FakePlayer(),
+    secureStore: new InMemoryStorage(),
+    syncSocket: new FakeSyncSocket(),
+    timer: new FakeTimer(),
     wakeLock: { acquire: jest.fn(() => jest.fn()) },
   } satisfies Services;
 }

@@ -13,6 +13,7 @@ import { useAsyncAction } from '../../components/useAsyncAction';
 import { useAppDispatch } from '../../store/hooks';
 import { continueAsGuest } from '../../store/session/thunks';
 import { spacing } from '../../theme/tokens';
+import type { RootScreenProps } from '../../navigation/routes';
 
 const BENEFITS = [
   { icon: 'calendar-outline', textKey: 'welcome.plan' },
@@ -22,7 +23,7 @@ const BENEFITS = [
 
 const SHORT_SCREEN_HEIGHT = 700;
 
-export function WelcomeScreen() {
+export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const insets = useSafeAreaInsets();
@@ -53,6 +54,11 @@ export function WelcomeScreen() {
           <View style={styles.actions}>
             {guestAction.hasFailed && <Notice variant="error" message={t('common.saveFailed')} />}
             <Button label={t('welcome.continueAsGuest')} onPress={guestAction.run} />
+            <Button
+              label={t('account.signIn.action')}
+              variant="secondary"
+              onPress={() => navigation.navigate('SignIn')}
+            />
           </View>
         </Sheet>
       </ScrollView>
