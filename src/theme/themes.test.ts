@@ -44,7 +44,7 @@ const TEXT_USAGES: Record<string, Usage> = {
   },
   'a mistake mark': {
     foregrounds: ['pageText', 'pageMistakeText'],
-    backgrounds: ['pageMistakeBackground'],
+    backgrounds: ['pageMistakeBackground', 'pagePastMistakeBackground'],
   },
 };
 

@@ -29,6 +29,8 @@ const teal = {
   pagePlaceholder: '#c3d4cd',
   pageMistakeText: '#b3261e',
   pageMistakeBackground: '#f6ddd2',
+  /** A word that was marked in a recent revision. */
+  pagePastMistakeBackground: '#f9e8db',
 };
 
 export type ThemeColors = typeof teal;
@@ -102,6 +104,7 @@ export const themes = {
     pagePlaceholder: '#344846',
     pageMistakeText: '#ffb4a3',
     pageMistakeBackground: '#3f211c',
+    pagePastMistakeBackground: '#2b1b17',
   },
 } satisfies Record<string, ThemeColors>;
 

@@ -33,7 +33,7 @@ export const about = {
     title: 'Open-source licences',
     libraryCount_one: '{{count, number}} library',
     libraryCount_other: '{{count, number}} libraries',
-    noText: 'This library names its licence, {{license}}, and includes no copy of the text.',
+    noText: 'This library names its licence and includes no copy of the text.',
   },
   privacy: {
     title: 'Privacy',

@@ -21,7 +21,7 @@ export function AboutScreen() {
         <Logo size={104} />
         <Title>{t('common.appName')}</Title>
         <AppText variant="caption" color="accent" selectable>
-          {t('about.version', { version: Constants.expoConfig?.version })}
+          {t('about.version', { version: Constants.expoConfig?.version ?? '' })}
         </AppText>
         <AppText variant="caption" color="textMuted" isCentered style={styles.description}>
           {t('about.description')}

@@ -10,10 +10,10 @@ export function LicenseSheet({ license, ...sheetProps }: ItemSheetProps & { lice
   const { t } = useTranslation();
   const text = getLicenseText(license);
   return (
-    <BottomSheet {...sheetProps} title={license.name}>
+    <BottomSheet {...sheetProps} title={license.name} subtitle={license.license}>
       {text === '' ? (
         <AppText color="textMuted" isCentered>
-          {t('about.licenses.noText', { license: license.license })}
+          {t('about.licenses.noText')}
         </AppText>
       ) : (
         <View style={styles.englishBlock}>
