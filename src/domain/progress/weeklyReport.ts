@@ -1,0 +1,58 @@
+import { type DateRange, listDates, type LocalDate } from '../dates';
+import type { Rating, RevisionEntry } from '../entries';
+import { type EntryTotals, getEntryTotals, type VerseMistakes } from './entryTotals';
+import { countStrengths } from './strengths';
+import { isPausedOn, type Pause } from '../schedule/pauses';
+
+export interface ReportDay extends EntryTotals {
+  date: LocalDate;
+  isPaused: boolean;
+}
+
+export interface WeeklyReport extends EntryTotals {
+  range: DateRange;
+  days: ReportDay[];
+  entryCount: number;
+  ratingCounts: Record<Rating, number>;
+  /** The pages whose last rating in `range` is weak. */
+  weakPages: number[];
+  verseMistakes: VerseMistakes[];
+}
+
+interface WeekHistory {
+  range: DateRange;
+  /** The entries within `range`, in chronological order. */
+  entries: RevisionEntry[];
+  verseMistakes: VerseMistakes[];
+  pauses: Pause[];
+}
+
+export function buildWeeklyReport(history: WeekHistory): WeeklyReport {
+  const { range, entries, verseMistakes, pauses } = history;
+  const totals = getEntryTotals(entries);
+  const lastRatings = new Map(entries.map(({ page, rating }) => [page, rating]));
+  return {
+    ...totals,
+    range,
+    days: listDates(range).map((date) => ({
+      ...getEntryTotals(entries.filter((entry) => entry.date === date)),
+      date,
+      isPaused: isPausedOn(pauses, date),
+    })),
+    entryCount: entries.length,
+    ratingCounts: countStrengths(entries.map(({ rating }) => rating)),
+    weakPages: totals.pages.filter((page) => lastRatings.get(page) === 'weak'),
+    verseMistakes,
+  };
+}
+
+/** Groups ascending `pages` into runs of consecutive numbers. */
+export function groupPageRanges(pages: number[]): { firstPage: number; lastPage: number }[] {
+  const ranges = [];
+  for (const page of pages) {
+    const lastRange = ranges.at(-1);
+    if (lastRange?.lastPage === page - 1) lastRange.lastPage = page;
+    else ranges.push({ firstPage: page, lastPage: page });
+  }
+  return ranges;
+}
