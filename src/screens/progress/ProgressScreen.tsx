@@ -1,0 +1,30 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { CalendarTab } from './calendar/CalendarTab';
+import { InsightsTab } from './insights/InsightsTab';
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { Sheet } from '../../components/Sheet';
+import { SheetTabs } from '../../components/SheetTabs';
+
+const TAB_NAMES = ['calendar', 'insights'] as const;
+
+export function ProgressScreen() {
+  const { t } = useTranslation();
+  const [selectedTab, setSelectedTab] = useState<(typeof TAB_NAMES)[number]>('calendar');
+  return (
+    <Screen>
+      <ScreenHeader title={t('progress.title')} />
+      <SheetTabs
+        tabs={TAB_NAMES.map((value) => ({ value, label: t(`progress.tabs.${value}`) }))}
+        selectedValue={selectedTab}
+        onSelect={setSelectedTab}
+      />
+      <Sheet>
+        {selectedTab === 'calendar' && <CalendarTab />}
+        {selectedTab === 'insights' && <InsightsTab />}
+      </Sheet>
+    </Screen>
+  );
+}

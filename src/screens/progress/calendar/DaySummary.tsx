@@ -1,0 +1,71 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../../components/AppText';
+import { Chip, type ChipProps } from '../../../components/Chip';
+import { getEntryTotals } from '../../../domain/progress/entryTotals';
+import type { DayStatus } from '../../../domain/schedule/dayStatus';
+import { formatDate, joinDetails } from '../../../i18n/format';
+import type { DayDetails } from '../../../store/plan/thunks';
+import { spacing } from '../../../theme/tokens';
+import { formatTotalDuration } from '../formatEntry';
+import { ReviseNextButton } from '../ReviseNextButton';
+import { SectionHeading } from '../SectionHeading';
+
+// A missed day is neutral on purpose: it has no warning colour or icon.
+const STATUS_CHIPS: Record<DayStatus, Omit<ChipProps, 'label'>> = {
+  done: { color: 'strong', icon: 'checkmark-done' },
+  partial: { color: 'accent', icon: 'contrast' },
+  pending: { icon: 'time-outline' },
+  missed: { icon: 'ellipse-outline' },
+  paused: { icon: 'pause' },
+  unplanned: {},
+};
+
+const EMPTY_MESSAGE_KEYS = {
+  done: 'unassigned',
+  partial: 'open',
+  pending: 'open',
+  missed: 'missed',
+  paused: 'paused',
+  unplanned: 'unassigned',
+} as const;
+
+export function DaySummary({ details: { date, status, day, entries } }: { details: DayDetails }) {
+  const { t } = useTranslation();
+  const { pages, durationSec } = getEntryTotals(entries);
+  const assignedPages = day?.assignedPages ?? [];
+  const totals = joinDetails(
+    t('common.pageCount', { count: pages.length }),
+    formatTotalDuration(durationSec),
+    (status === 'partial' || status === 'pending') &&
+      t('progress.calendar.assignedProgress', {
+        doneCount: assignedPages.filter((page) => pages.includes(page)).length,
+        assignedCount: assignedPages.length,
+      }),
+  );
+
+  return (
+    <View aria-live="polite" style={styles.summary}>
+      <SectionHeading
+        title={formatDate(date, 'weekdayDayMonth')}
+        action={<Chip {...STATUS_CHIPS[status]} label={t(`progress.calendar.status.${status}`)} />}
+      />
+      <AppText variant="caption" color="textMuted">
+        {entries.length > 0
+          ? totals
+          : t(`progress.calendar.emptyDay.${EMPTY_MESSAGE_KEYS[status]}`)}
+      </AppText>
+      {status === 'pending' && entries.length === 0 && (
+        <View style={styles.action}>
+          <ReviseNextButton />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { gap: spacing.xxs, marginTop: spacing.lg },
+  action: { marginTop: spacing.md },
+});
