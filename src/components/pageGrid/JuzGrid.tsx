@@ -1,21 +1,25 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, type Ref, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { buildGridRows, type GridRow } from './buildGridRows';
-import { CELL_GAP, PageCell, type PageState } from './PageCell';
+import { isMarked, type PageState } from './pageAppearances';
+import { CELL_GAP, PageCell } from './PageCell';
 import { PortionRow } from './PortionRow';
+import { useGridLayout } from './useGridLayout';
 import { createRange } from '../../domain/createRange';
-import { JUZ_COUNT } from '../../domain/mushaf/juz';
+import { PAGE_COUNT } from '../../domain/mushaf/juz';
 import type { SelectionState } from '../../domain/mushaf/selection';
 import { spacing } from '../../theme/tokens';
 
-const ALL_JUZ_NUMBERS = createRange(1, JUZ_COUNT);
-const MIN_CELL_SIZE = 46;
+export const ALL_PAGES = createRange(1, PAGE_COUNT);
 
 interface JuzGridProps {
-  juzNumbers?: readonly number[];
+  /** Shows only these pages, and only the juz that have one. Keep its identity stable. */
+  pages?: readonly number[];
+  /** The juz that is at the top when the grid mounts. */
+  initialJuz?: number;
   getPageState: (page: number) => PageState;
   /** Keep its identity stable, so that unchanged cells do not render again. */
   onPressPage: (page: number) => void;
@@ -27,7 +31,8 @@ interface JuzGridProps {
 
 /** The Mushaf's pages, grouped by juz. */
 export function JuzGrid({
-  juzNumbers = ALL_JUZ_NUMBERS,
+  pages: shownPages = ALL_PAGES,
+  initialJuz,
   getPageState,
   onPressPage,
   onToggleJuz,
@@ -35,14 +40,14 @@ export function JuzGrid({
   listRef,
 }: JuzGridProps) {
   const { t } = useTranslation();
-  const gridWidth = useWindowDimensions().width - 2 * spacing.gutter + CELL_GAP;
-  const columnCount = Math.max(1, Math.floor(gridWidth / MIN_CELL_SIZE));
-  const rows = useMemo(() => buildGridRows(juzNumbers, columnCount), [juzNumbers, columnCount]);
+  const { columnCount, cellSize } = useGridLayout();
+  const rows = useMemo(() => buildGridRows(shownPages, columnCount), [shownPages, columnCount]);
+  const initialRowIndex = rows.findIndex(({ juz }) => juz === initialJuz);
 
   function renderHeader({ juz, pages }: GridRow) {
     const states = pages.map(getPageState);
     const count = pages.length;
-    const markedCount = states.filter((state) => state !== 'none').length;
+    const markedCount = states.filter(isMarked).length;
     return (
       <View style={styles.header}>
         <PortionRow
@@ -68,7 +73,7 @@ export function JuzGrid({
             key={columnIndex}
             page={page}
             state={getPageState(page)}
-            size={gridWidth / columnCount}
+            size={cellSize}
             onPress={onPressPage}
           />
         ))}
@@ -80,6 +85,7 @@ export function JuzGrid({
     <FlashList
       ref={listRef}
       data={rows}
+      initialScrollIndex={initialRowIndex > 0 ? initialRowIndex : undefined}
       renderItem={({ item }) => (item.kind === 'header' ? renderHeader(item) : renderPages(item))}
       keyExtractor={(row) => `${row.kind}-${row.pages[0]}`}
       getItemType={(row) => row.kind}
@@ -91,8 +97,8 @@ export function JuzGrid({
 }
 
 function getJuzState(pageStates: PageState[]): SelectionState {
-  if (pageStates.every((state) => state === 'none')) return 'none';
-  return pageStates.some((state) => state === 'none' || state === 'some') ? 'some' : 'all';
+  if (!pageStates.some(isMarked)) return 'none';
+  return pageStates.every((state) => isMarked(state) && state !== 'some') ? 'all' : 'some';
 }
 
 const styles = StyleSheet.create({

@@ -1,31 +1,17 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Strength } from '../../domain/memorizedPages';
-import type { SelectionState } from '../../domain/mushaf/selection';
+import { isMarked, PAGE_APPEARANCES, type PageState } from './pageAppearances';
 import { formatList, formatNumber } from '../../i18n/format';
 import { i18n } from '../../i18n/i18n';
 import { useColors } from '../../theme/ThemeContext';
-import type { ColorName } from '../../theme/themes';
 import { radii } from '../../theme/tokens';
 import { AppText } from '../AppText';
 import { ARIA_CHECKED } from '../CheckIndicator';
+import { Icon } from '../Icon';
 import { Touchable } from '../Touchable';
 
 export const CELL_GAP = 5;
-
-/** A selection state while pages are being marked, or a memorized page's strength. */
-export type PageState = SelectionState | Strength;
-
-const STATE_COLORS: Record<PageState, { fill: ColorName; text: ColorName; border?: ColorName }> = {
-  none: { fill: 'cardBackground', text: 'text' },
-  some: { fill: 'controlBackground', text: 'accent', border: 'accent' },
-  all: { fill: 'accent', text: 'controlBackground' },
-  new: { fill: 'controlBackground', text: 'text', border: 'textMuted' },
-  strong: { fill: 'strong', text: 'controlBackground' },
-  okay: { fill: 'okay', text: 'controlBackground' },
-  weak: { fill: 'weak', text: 'controlBackground' },
-};
 
 interface PageCellProps {
   page: number;
@@ -36,7 +22,7 @@ interface PageCellProps {
 
 export const PageCell = memo(function PageCell({ page, state, size, onPress }: PageCellProps) {
   const colors = useColors();
-  const { fill, text, border = fill } = STATE_COLORS[state];
+  const { fill, text, icon, border = fill } = PAGE_APPEARANCES[state];
   return (
     <Touchable
       {...getAccessibilityProps(page, state)}
@@ -45,12 +31,13 @@ export const PageCell = memo(function PageCell({ page, state, size, onPress }: P
     >
       <View style={[styles.cell, { backgroundColor: colors[fill], borderColor: colors[border] }]}>
         <AppText
-          variant={state === 'none' ? 'caption' : 'captionBold'}
+          variant={isMarked(state) ? 'captionBold' : 'caption'}
           color={text}
           maxFontSizeMultiplier={1.3}
         >
           {formatNumber(page)}
         </AppText>
+        {icon && <Icon name={icon} size={12} color={text} />}
       </View>
     </Touchable>
   );
@@ -61,7 +48,9 @@ function getAccessibilityProps(page: number, state: PageState) {
   if (state === 'none' || state === 'some' || state === 'all') {
     return { role: 'checkbox', 'aria-label': label, 'aria-checked': ARIA_CHECKED[state] } as const;
   }
-  return { 'aria-label': formatList([label, i18n.t(`common.strength.${state}`)]) };
+  const stateName =
+    state === 'unmemorized' ? i18n.t('memorized.notMemorized') : i18n.t(`common.strength.${state}`);
+  return { 'aria-label': formatList([label, stateName]) };
 }
 
 const styles = StyleSheet.create({

@@ -4,9 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { GridRow } from './buildGridRows';
-import { JuzGrid } from './JuzGrid';
+import { ALL_PAGES, JuzGrid } from './JuzGrid';
 import { SurahList } from './SurahList';
-import { createRange } from '../../domain/createRange';
 import { JUZ_COUNT, PAGE_COUNT } from '../../domain/mushaf/juz';
 import {
   getSelectionState,
@@ -19,15 +18,14 @@ import { PillButton } from '../PillButton';
 import { Sheet } from '../Sheet';
 import { SheetTabs } from '../SheetTabs';
 
-const ALL_PAGES = createRange(1, PAGE_COUNT);
-
 interface PageSelectorProps {
   selection: PageSelection;
   setSelection: Dispatch<SetStateAction<PageSelection>>;
+  initialJuz?: number;
 }
 
 /** The Juz and Surah tabs in which the user marks memorized pages. */
-export function PageSelector({ selection, setSelection }: PageSelectorProps) {
+export function PageSelector({ selection, setSelection, initialJuz }: PageSelectorProps) {
   const { t } = useTranslation();
   const [selectedTab, setSelectedTab] = useState<'juz' | 'surah'>('juz');
   const gridRef = useRef<FlashListRef<GridRow>>(null);
@@ -74,6 +72,7 @@ export function PageSelector({ selection, setSelection }: PageSelectorProps) {
         {selectedTab === 'juz' ? (
           <JuzGrid
             listRef={gridRef}
+            initialJuz={initialJuz}
             header={shortcuts}
             getPageState={getPageState}
             onPressPage={togglePage}
