@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
-import { CELL_GAP, PageCell, type PageState } from '../../../components/pageGrid/PageCell';
+import type { PageState } from '../../../components/pageGrid/pageAppearances';
+import { CELL_GAP, PageCell } from '../../../components/pageGrid/PageCell';
 import { useGridLayout } from '../../../components/pageGrid/useGridLayout';
 
 interface PageCellsProps {
