@@ -23,6 +23,7 @@ import { CodeScreen } from '../screens/signIn/CodeScreen';
 import { RestoreScreen } from '../screens/signIn/RestoreScreen';
 import { selectIsRestoring, selectIsSignedIn } from '../store/session/selectors';
 import type { RootState } from '../store/types';
+import { EditPagesScreen } from '../screens/memorized/EditPagesScreen';
 
 const Stack = createStackNavigator<RootStackParams>();
 
@@ -61,6 +62,7 @@ export function RootNavigator() {
             <Stack.Screen name="Reader" component={ReaderScreen} />
             <Stack.Screen name="ExtraPage" component={ExtraPageScreen} />
             <Stack.Screen name="LogPages" component={LogPagesScreen} />
+            <Stack.Screen name="EditPages" component={EditPagesScreen} />
             <Stack.Screen name="About" component={AboutScreen} />
             <Stack.Screen name="Privacy" component={PrivacyScreen} />
             <Stack.Screen name="Licenses" component={LicensesScreen} />

@@ -5,6 +5,8 @@ import { TabBar } from './TabBar';
 import { TodayScreen } from '../screens/today/TodayScreen';
 import { useOpenTodayOnReminderTap } from '../screens/reminders/useOpenTodayOnReminderTap';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { MemorizedScreen } from '../screens/memorized/MemorizedScreen';
+import { ProgressScreen } from '../screens/progress/ProgressScreen';
 
 const Tab = createBottomTabNavigator<TabParams>();
 
@@ -16,6 +18,8 @@ export function TabNavigator() {
       screenOptions={{ headerShown: false, freezeOnBlur: true }}
     >
       <Tab.Screen name="Today" component={TodayScreen} />
+      <Tab.Screen name="Memorized" component={MemorizedScreen} />
+      <Tab.Screen name="Progress" component={ProgressScreen} />
       <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
   );
