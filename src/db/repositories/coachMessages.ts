@@ -42,20 +42,21 @@ export async function appendQuestion(
   return question;
 }
 
-/** Saves a reply directly after its question, unless the question has been deleted. */
+/** Saves a reply directly after its question. Returns false if the question has been deleted. */
 export async function saveReply(
   scope: WriteScope,
   questionId: string,
   reply: Pick<CoachMessage, 'id' | 'text'>,
-): Promise<void> {
+): Promise<boolean> {
   const [question] = await scope.db
     .select({ createdAt })
     .from(coachMessages)
     .where(matchLiveRows(coachMessages, scope.userId, eq(id, questionId)));
-  if (!question) return;
+  if (!question) return false;
   await saveRows(scope, coachMessages, [
     { ...reply, role: 'assistant', createdAt: question.createdAt + 1 },
   ]);
+  return true;
 }
 
 export async function deleteCoachMessage(scope: WriteScope, messageId: string): Promise<void> {

@@ -2,7 +2,6 @@ import type { RevisionEntry } from '../entries';
 import type { MemorizedPage } from '../memorizedPages';
 import helpTopics from './helpTopics.json';
 import type { CoachMessage } from './messages';
-import { getAgeStartDate } from '../schedule/queue';
 
 export const SUMMARY_DAY_COUNT = 7;
 export const MAX_SENT_MESSAGE_COUNT = 20;
@@ -47,7 +46,9 @@ export function listSentMessages(thread: CoachMessage[]): Pick<CoachMessage, 'ro
 function listWeakPages(pages: MemorizedPage[]): number[] {
   return pages
     .filter(({ strength }) => strength === 'weak')
-    .sort((a, b) => getAgeStartDate(a).localeCompare(getAgeStartDate(b)) || a.page - b.page)
+    .sort(
+      (a, b) => (a.lastRevisedDate ?? '').localeCompare(b.lastRevisedDate ?? '') || a.page - b.page,
+    )
     .map(({ page }) => page);
 }
 

@@ -1,1 +1,63 @@
-export const coach = {} as const;
+export const coach = {
+  privacy: 'Sees your progress. Never your voice or location.',
+  guest: {
+    title: 'Sign in to use the coach',
+    message:
+      'The coach can sum up your week, suggest what to revise first and explain how Dawr works. Your pages and history come with you.',
+    signIn: 'Sign in',
+  },
+  off: {
+    title: 'The coach is off',
+    message: 'It is an AI that can sum up your week, suggest what to revise and explain Dawr.',
+    turnOn: 'Turn on the coach',
+  },
+  sharedData: {
+    title: 'What the coach sees',
+    heading: 'Sent only when you ask a question',
+    memorizedPageCount: 'How many pages you have memorized',
+    recentEntries:
+      'Page, rating and time taken for each revision of the last {{days, number}} days',
+    currentStreak: 'Your current streak',
+    weakPages: 'Your weak pages',
+    messages: 'The last {{messages, number}} messages of this chat',
+    helpText: 'A fixed guide to how Dawr works',
+    never: 'Never your recordings, location or e-mail address.',
+  },
+  empty: {
+    title: 'How can I help?',
+    message: 'The coach is an AI and can make mistakes. For religious rulings, ask a scholar.',
+  },
+  prompts: {
+    week: 'How did my week go?',
+    priority: 'What should I revise first?',
+    schedule: 'How does the schedule work?',
+  },
+  composer: {
+    label: 'Ask your coach',
+    send: 'Send',
+    tooLong_one: 'Shorten your question by {{count, number}} character.',
+    tooLong_other: 'Shorten your question by {{count, number}} characters.',
+  },
+  thread: {
+    today: 'Today',
+    yesterday: 'Yesterday',
+    user: 'Your question',
+    assistant: 'The coach’s reply',
+    openPage: 'Open page {{page, number}}',
+    waiting: 'The coach is thinking',
+    notAnswered: 'Not answered',
+    edit: 'Edit',
+  },
+  status: {
+    needsConnection: 'The coach needs a connection',
+    unanswered: 'Your question is saved, but has no answer yet.',
+    rateLimited: 'You have reached the limit on questions. Try again at {{time}}.',
+    notConfigured: 'The coach is not set up on this server. The rest of Dawr works as usual.',
+    questionTooLong: 'That question is too long for the coach. Tap Edit to shorten it.',
+  },
+  clear: {
+    action: 'Clear chat',
+    title: 'Clear this chat?',
+    message: 'Its messages are deleted from all your devices. Your revision history stays.',
+  },
+} as const;

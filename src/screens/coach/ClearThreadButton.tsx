@@ -1,0 +1,46 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { IconButton } from '../../components/IconButton';
+import { useAsyncAction } from '../../components/useAsyncAction';
+import { useGetCoachThreadInfiniteQuery } from '../../store/coach/queries';
+import { clearThread } from '../../store/coach/threadThunks';
+import { useAppDispatch } from '../../store/hooks';
+
+export function ClearThreadButton() {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { data: thread } = useGetCoachThreadInfiniteQuery();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const clearing = useAsyncAction(async () => {
+    await dispatch(clearThread());
+    setIsConfirming(false);
+  });
+
+  const hasMessages = thread?.pages.some((batch) => batch.length > 0);
+  return (
+    <>
+      {hasMessages && (
+        <IconButton
+          icon="trash-outline"
+          iconSize={21}
+          color="textMuted"
+          label={t('coach.clear.action')}
+          onPress={() => setIsConfirming(true)}
+        />
+      )}
+      <ConfirmSheet
+        isVisible={isConfirming}
+        isDestructive
+        isLoading={clearing.isPending}
+        title={t('coach.clear.title')}
+        message={t('coach.clear.message')}
+        confirmLabel={t('common.clear')}
+        errorMessage={clearing.hasFailed ? t('common.saveFailed') : undefined}
+        onConfirm={clearing.run}
+        onCancel={() => setIsConfirming(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,86 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { IconButton } from '../../components/IconButton';
+import { TextField } from '../../components/TextField';
+import { countExcessCharacters, isValidQuestion } from '../../domain/coach/messages';
+import { detectTextDirection } from '../../domain/coach/textDirection';
+import { draftChanged, selectDraft } from '../../store/coach/draftSlice';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { createThemedStyles } from '../../theme/createThemedStyles';
+import { sizes, spacing, typography } from '../../theme/tokens';
+
+const MAX_VISIBLE_LINE_COUNT = 4;
+const { lineHeight } = typography.body;
+
+interface ComposerProps {
+  canSend: boolean;
+  onSend: (text: string) => void;
+}
+
+export function Composer({ canSend, onSend }: ComposerProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const dispatch = useAppDispatch();
+  const draft = useAppSelector(selectDraft);
+  const direction = detectTextDirection(draft);
+  const excessCount = countExcessCharacters(draft);
+  const isSendEnabled = canSend && isValidQuestion(draft);
+  return (
+    <>
+      {excessCount > 0 && (
+        <AppText role="alert" variant="caption" color="weak">
+          {t('coach.composer.tooLong', { count: excessCount })}
+        </AppText>
+      )}
+      <View style={styles.row}>
+        <View style={styles.field}>
+          <TextField
+            multiline
+            isLabelHidden
+            label={t('coach.composer.label')}
+            placeholder={t('coach.composer.label')}
+            maxFontSizeMultiplier={1.3}
+            value={draft}
+            onChangeText={(text) => dispatch(draftChanged(text))}
+            style={[
+              styles.input,
+              draft === '' && styles.emptyInput,
+              direction && styles[direction],
+            ]}
+          />
+        </View>
+        <IconButton
+          icon="arrow-up"
+          label={t('coach.composer.send')}
+          color={isSendEnabled ? 'controlBackground' : 'text'}
+          disabled={!isSendEnabled}
+          onPress={() => onSend(draft)}
+          style={[styles.sendButton, isSendEnabled && styles.enabledSendButton]}
+        />
+      </View>
+    </>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  row: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
+  field: { flex: 1 },
+  input: {
+    lineHeight,
+    maxHeight: MAX_VISIBLE_LINE_COUNT * lineHeight + 2 * spacing.md,
+    paddingVertical: spacing.md,
+  },
+  // A multiline input can keep its height after its value is cleared in code.
+  emptyInput: { height: lineHeight + 2 * spacing.md, paddingBottom: 0, textAlignVertical: 'top' },
+  ltr: { textAlign: 'left' },
+  rtl: { textAlign: 'right' },
+  sendButton: {
+    width: sizes.button,
+    height: sizes.button,
+    borderRadius: sizes.button / 2,
+    backgroundColor: colors.track,
+  },
+  enabledSendButton: { backgroundColor: colors.accent },
+}));

@@ -1,0 +1,58 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { Divider } from '../../components/Divider';
+import { Icon, type IconName } from '../../components/Icon';
+import {
+  type CoachSummary,
+  MAX_SENT_MESSAGE_COUNT,
+  SUMMARY_DAY_COUNT,
+} from '../../domain/coach/request';
+import { spacing } from '../../theme/tokens';
+
+type SharedField = keyof CoachSummary | 'messages';
+
+// A new field of the summary does not compile until it is disclosed here.
+const ICONS_BY_FIELD: Record<SharedField, IconName> = {
+  memorizedPageCount: 'book-outline',
+  recentEntries: 'calendar-outline',
+  currentStreak: 'flame-outline',
+  weakPages: 'flag-outline',
+  messages: 'chatbubbles-outline',
+  helpText: 'help-circle-outline',
+};
+const FIELDS = Object.keys(ICONS_BY_FIELD) as SharedField[];
+const LIMITS = { days: SUMMARY_DAY_COUNT, messages: MAX_SENT_MESSAGE_COUNT };
+
+/** Lists everything that is sent with a question. */
+export function SharedDataList() {
+  const { t } = useTranslation();
+  return (
+    <Card style={styles.card}>
+      <AppText role="heading" variant="caption" color="textMuted">
+        {t('coach.sharedData.heading')}
+      </AppText>
+      {FIELDS.map((field) => (
+        <View key={field} style={styles.row}>
+          <Icon name={ICONS_BY_FIELD[field]} color="accent" />
+          <AppText style={styles.label}>{t(`coach.sharedData.${field}`, LIMITS)}</AppText>
+        </View>
+      ))}
+      <Divider />
+      <View style={styles.row}>
+        <Icon name="lock-closed" color="strong" />
+        <AppText color="strong" style={styles.label}>
+          {t('coach.sharedData.never')}
+        </AppText>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.md },
+  row: { flexDirection: 'row', gap: spacing.md },
+  label: { flex: 1 },
+});

@@ -1,0 +1,10 @@
+import { showSaveFailure } from './showSaveFailure';
+import { useAppDispatch } from '../../store/hooks';
+import { changeSetting } from '../../store/settings/thunks';
+
+export function useCoachToggle(): (isEnabled: boolean) => void {
+  const dispatch = useAppDispatch();
+  return (isEnabled) => {
+    dispatch(changeSetting('coachEnabled', isEnabled)).catch(showSaveFailure);
+  };
+}
