@@ -1,0 +1,66 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { CompassDial } from './CompassDial';
+import { type CompassStatus, useQiblaCompass } from './useQiblaCompass';
+import { AppText } from '../../../components/AppText';
+import { Notice } from '../../../components/Notice';
+import { formatBearing } from '../../../i18n/prayerFormats';
+import { spacing } from '../../../theme/tokens';
+
+const DIAL_TO_WINDOW_HEIGHT_RATIO = 0.32;
+
+export function QiblaCompass({ bearing }: { bearing: number }) {
+  const { t } = useTranslation();
+  const { height } = useWindowDimensions();
+  const { heading, status, isMagneticNorth } = useQiblaCompass(bearing);
+  const isAligned = status === 'aligned';
+  return (
+    <View style={styles.compass}>
+      <View>
+        <CompassDial
+          size={Math.round(height * DIAL_TO_WINDOW_HEIGHT_RATIO)}
+          bearing={bearing}
+          heading={heading}
+          status={status}
+        />
+        <AppText variant="heading" isCentered>
+          {t('prayer.qibla.bearingFromNorth', { bearing: formatBearing(bearing) })}
+        </AppText>
+        <AppText
+          aria-live="polite"
+          variant={isAligned ? 'captionBold' : 'caption'}
+          color={isAligned ? 'strong' : 'textMuted'}
+          isCentered
+        >
+          {t(`prayer.qibla.status.${status}`)}
+        </AppText>
+      </View>
+      <CompassHint status={status} isMagneticNorth={isMagneticNorth} />
+    </View>
+  );
+}
+
+interface CompassHintProps {
+  status: CompassStatus;
+  isMagneticNorth: boolean;
+}
+
+function CompassHint({ status, isMagneticNorth }: CompassHintProps) {
+  const { t } = useTranslation();
+  if (status === 'unavailable') {
+    return <Notice icon="compass-outline" message={t('prayer.qibla.noSensorHint')} />;
+  }
+  if (status === 'uncalibrated') {
+    return <Notice icon="infinite" message={t('prayer.qibla.calibrationHint')} />;
+  }
+  return (
+    isMagneticNorth && (
+      <Notice icon="magnet-outline" message={t('prayer.qibla.magneticNorthHint')} />
+    )
+  );
+}
+
+const styles = StyleSheet.create({
+  compass: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+});
