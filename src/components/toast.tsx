@@ -4,6 +4,7 @@ import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 
 import { Notice, type NoticeProps } from './Notice';
 import { spacing } from '../theme/tokens';
+import { i18n } from '../i18n/i18n';
 
 const VISIBILITY_MS = 5000;
 /** Clears the tab bar and the reader's dock. */
@@ -13,6 +14,10 @@ const BOTTOM_OFFSET = 84;
 export function showToast(notice: NoticeProps): void {
   Toast.show({ type: 'notice', props: notice });
   AccessibilityInfo.announceForAccessibility(notice.message);
+}
+
+export function showSaveFailure(): void {
+  showToast({ variant: 'error', message: i18n.t('common.saveFailed') });
 }
 
 export function ToastHost() {

@@ -7,6 +7,7 @@ import { useOpenTodayOnReminderTap } from '../screens/reminders/useOpenTodayOnRe
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { MemorizedScreen } from '../screens/memorized/MemorizedScreen';
 import { ProgressScreen } from '../screens/progress/ProgressScreen';
+import { CoachScreen } from '../screens/coach/CoachScreen';
 
 const Tab = createBottomTabNavigator<TabParams>();
 
@@ -20,6 +21,7 @@ export function TabNavigator() {
       <Tab.Screen name="Today" component={TodayScreen} />
       <Tab.Screen name="Memorized" component={MemorizedScreen} />
       <Tab.Screen name="Progress" component={ProgressScreen} />
+      <Tab.Screen name="Coach" component={CoachScreen} />
       <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
   );

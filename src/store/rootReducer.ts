@@ -9,12 +9,20 @@ import { settingsSlice } from './settings/slice';
 import { remindersSlice } from './reminders/slice';
 import { readerSlice } from './reader/slice';
 import { syncSlice } from './sync/slice';
+import { coachDraftSlice } from './coach/draftSlice';
+import { coachSlice } from './coach/slice';
 
 /** Preferences of this device. All other state comes from SQLite. */
-export const persistedSlices = [readerSlice, remindersSlice, appearanceSlice] as const;
+export const persistedSlices = [
+  coachDraftSlice,
+  readerSlice,
+  remindersSlice,
+  appearanceSlice,
+] as const;
 
 export const rootReducer = combineSlices(
   ...persistedSlices,
+  coachSlice,
   syncSlice,
   connectivitySlice,
   planSlice,

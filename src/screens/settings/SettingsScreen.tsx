@@ -11,6 +11,7 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { Sheet } from '../../components/Sheet';
 import { spacing } from '../../theme/tokens';
 import { ContinueFromRow } from '../routines/continueFrom/ContinueFromRow';
+import { CoachSettingsRow } from '../coach/CoachSettingsRow';
 
 export function SettingsScreen() {
   const { t } = useTranslation();
@@ -28,6 +29,7 @@ export function SettingsScreen() {
             <ThemeSwatches />
           </ListSection>
           <ListSection>
+            <CoachSettingsRow />
             <AboutRow />
           </ListSection>
         </ScrollView>
