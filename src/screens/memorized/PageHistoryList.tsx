@@ -10,7 +10,7 @@ import { Notice } from '../../components/Notice';
 import { getStrengthChip } from '../../components/strengthChips';
 import { TextButton } from '../../components/TextButton';
 import { formatDate } from '../../i18n/format';
-import { usePageHistoryQuery } from '../../store/progress/queries';
+import { useGetPageHistoryQuery } from '../../store/progress/queries';
 import { formatEntryDetails } from '../progress/formatEntry';
 
 const INITIAL_ENTRY_COUNT = 5;
@@ -20,7 +20,7 @@ const ENTRY_COUNT_STEP = 20;
 export function PageHistoryList({ page }: { page: number }) {
   const { t } = useTranslation();
   const [limit, setLimit] = useState(INITIAL_ENTRY_COUNT);
-  const { data: history, isError, refetch } = usePageHistoryQuery({ page, limit });
+  const { data: history, isError, refetch } = useGetPageHistoryQuery({ page, limit });
 
   if (isError) {
     const action = { label: t('common.retry'), onPress: refetch };

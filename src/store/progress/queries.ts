@@ -11,24 +11,28 @@ import {
   type PageHistory,
 } from './thunks';
 
-export const { useCalendarQuery, useInsightsQuery, usePageHistoryQuery, useWeeklyReportQuery } =
-  queryApi.injectEndpoints({
-    endpoints: (build) => ({
-      calendar: build.query<Calendar, LocalDate>({
-        query: loadCalendar,
-        providesTags: ['UserData'],
-      }),
-      insights: build.query<Insights | null, void>({
-        query: loadInsights,
-        providesTags: ['UserData'],
-      }),
-      pageHistory: build.query<PageHistory, { page: number; limit: number }>({
-        query: ({ page, limit }) => loadPageHistory(page, limit),
-        providesTags: ['UserData'],
-      }),
-      weeklyReport: build.query<WeeklyReport, void>({
-        query: loadWeeklyReport,
-        providesTags: ['UserData'],
-      }),
+export const {
+  useGetCalendarQuery,
+  useGetInsightsQuery,
+  useGetPageHistoryQuery,
+  useGetWeeklyReportQuery,
+} = queryApi.injectEndpoints({
+  endpoints: (build) => ({
+    getCalendar: build.query<Calendar, LocalDate>({
+      query: loadCalendar,
+      providesTags: ['UserData'],
     }),
-  });
+    getInsights: build.query<Insights | null, void>({
+      query: loadInsights,
+      providesTags: ['UserData'],
+    }),
+    getPageHistory: build.query<PageHistory, { page: number; limit: number }>({
+      query: ({ page, limit }) => loadPageHistory(page, limit),
+      providesTags: ['UserData'],
+    }),
+    getWeeklyReport: build.query<WeeklyReport, void>({
+      query: loadWeeklyReport,
+      providesTags: ['UserData'],
+    }),
+  }),
+});

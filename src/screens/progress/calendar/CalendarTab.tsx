@@ -17,7 +17,7 @@ import type { LocalDate } from '../../../domain/dates';
 import type { RevisionEntry } from '../../../domain/entries';
 import { useAppSelector } from '../../../store/hooks';
 import { selectTodayDate } from '../../../store/plan/selectors';
-import { useCalendarQuery } from '../../../store/progress/queries';
+import { useGetCalendarQuery } from '../../../store/progress/queries';
 import { selectMemorizedSelection } from '../../../store/progress/selectors';
 import { spacing } from '../../../theme/tokens';
 import { formatEntryDetails } from '../formatEntry';
@@ -28,7 +28,7 @@ export function CalendarTab() {
   // While it is null, the selection follows today across midnight.
   const [pastDate, setPastDate] = useState<LocalDate | null>(null);
   const entrySheet = useSheetItem<RevisionEntry>();
-  const { data: calendar, isError, refetch } = useCalendarQuery(pastDate ?? today);
+  const { data: calendar, isError, refetch } = useGetCalendarQuery(pastDate ?? today);
 
   if (isError) return <ErrorState onRetry={refetch} />;
   if (!calendar) return <LoadingState />;

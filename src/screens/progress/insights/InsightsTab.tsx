@@ -16,7 +16,7 @@ import { ErrorState } from '../../../components/ErrorState';
 import { LoadingState } from '../../../components/LoadingState';
 import { TextButton } from '../../../components/TextButton';
 import { useAppSelector } from '../../../store/hooks';
-import { useInsightsQuery } from '../../../store/progress/queries';
+import { useGetInsightsQuery } from '../../../store/progress/queries';
 import { selectWeakPages } from '../../../store/progress/selectors';
 import { spacing } from '../../../theme/tokens';
 import { ReviseNextButton } from '../ReviseNextButton';
@@ -28,7 +28,7 @@ export function InsightsTab() {
   const { t } = useTranslation();
   const weakPages = useAppSelector(selectWeakPages);
   const [isExpanded, setIsExpanded] = useState(false);
-  const { data: insights, isError, refetch } = useInsightsQuery();
+  const { data: insights, isError, refetch } = useGetInsightsQuery();
 
   if (isError) return <ErrorState onRetry={refetch} />;
   if (insights === undefined) return <LoadingState />;

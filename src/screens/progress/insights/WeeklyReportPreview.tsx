@@ -9,7 +9,7 @@ import { LoadingState } from '../../../components/LoadingState';
 import { Notice } from '../../../components/Notice';
 import { useAsyncAction } from '../../../components/useAsyncAction';
 import { useServices } from '../../../services/ServicesContext';
-import { useWeeklyReportQuery } from '../../../store/progress/queries';
+import { useGetWeeklyReportQuery } from '../../../store/progress/queries';
 import { spacing } from '../../../theme/tokens';
 
 /** The share of the window's height above which the text scrolls, to keep the button in view. */
@@ -20,7 +20,7 @@ export function WeeklyReportPreview() {
   const { t } = useTranslation();
   const { sharing } = useServices();
   const maxHeight = useWindowDimensions().height * MAX_HEIGHT_RATIO;
-  const { data: report, isError, refetch } = useWeeklyReportQuery();
+  const { data: report, isError, refetch } = useGetWeeklyReportQuery();
   const shareAction = useAsyncAction((text: string) => sharing.shareText(text));
 
   if (isError) {
