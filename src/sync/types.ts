@@ -5,6 +5,7 @@ import type { AccountApiClient } from '../api/createApiClient';
 import type { components } from '../api/schema';
 import type { SyncedTable, SyncedTableName } from '../db/schema';
 import type { ReadScope, WriteScope } from '../db/scope';
+import type { Services } from '../services/services';
 
 /** One version of a row, as the server and an export file hold it. */
 export type Change = components['schemas']['Change'];
@@ -29,6 +30,8 @@ export interface TableRules {
 export interface AccountContext {
   api: AccountApiClient;
   token: string;
+  userId: string;
+  services: Pick<Services, 'apiUrl' | 'fileStore'>;
   read<Result>(task: (scope: ReadScope) => PromiseLike<Result>): Promise<Result>;
   /** Runs `task` in one transaction. */
   write<Result>(task: (scope: WriteScope) => PromiseLike<Result>): Promise<Result>;

@@ -48,12 +48,11 @@ export const account = {
   },
   section: 'Account',
   guestHint: 'Your history is only on this phone',
-  signedInAs: 'Signed in',
   sync: {
     syncNow: 'Sync now',
     syncing: 'Syncing…',
     upToDate: 'Up to date',
-    notSynced: 'Not synced',
+    nothingPending: 'No changes waiting',
     pending_one: '{{count, number}} change waiting',
     pending_other: '{{count, number}} changes waiting',
     lastSyncedToday: 'Last synced today at {{time}}',
@@ -68,7 +67,7 @@ export const account = {
   backup: {
     label: 'Back up recordings',
     description: 'Uploads the ones you mark',
-    needsAccount: 'Sign in first',
+    needsAccount: 'Needs an account',
     quotaExceeded: 'Your backup space is full. Remove a backup to make room.',
     tooLarge: 'A recording is too large to back up. It stays on this phone.',
   },

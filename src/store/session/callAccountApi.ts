@@ -17,12 +17,10 @@ export function callAccountApi<Result>(
     try {
       return await task(createAccountContext(account, dependencies));
     } catch (error) {
+      const rejection = getTokenRejection(error);
       // A late response for an earlier session must not end the current one.
-      const isCurrentAccount = selectAccount(getState()) === account;
-      if (error instanceof ApiError && error.status === 401 && isCurrentAccount) {
-        const rejection = error.code === 'account_deleted' ? 'accountDeleted' : 'expired';
-        await dispatch(rejectToken(account, rejection));
-      }
+      const isCurrentAccount = selectAccount(getState())?.token === account.token;
+      if (rejection && isCurrentAccount) await dispatch(rejectToken(account, rejection));
       throw error;
     }
   };
@@ -36,9 +34,16 @@ function createAccountContext(
   return {
     api: createAccountApiClient(services, token),
     token,
+    userId,
+    services,
     read: (task) => database.read((db) => task({ db, userId })),
     write: (task) => database.transaction((db) => task({ db, userId, now: services.clock.now() })),
   };
+}
+
+function getTokenRejection(error: unknown): TokenRejection | null {
+  if (!(error instanceof ApiError) || error.status !== 401) return null;
+  return error.code === 'account_deleted' ? 'accountDeleted' : 'expired';
 }
 
 function rejectToken({ user, token }: Account, rejection: TokenRejection): AppThunk<Promise<void>> {

@@ -1,9 +1,11 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 
 import { addAccountJob } from './addAccountJob';
-import { accountRestored, syncRequested } from './events';
+import { accountRestored, syncRequested, syncSucceeded } from './events';
 import { syncAccount } from './thunks';
 import { appBackgrounded, appForegrounded } from '../appEvents';
+import { backupRetryRequested } from '../backup/events';
+import { backUpRecordings } from '../backup/thunks';
 import { connectivityChanged, selectIsOnline } from '../connectivity/slice';
 import { isLocalWrite } from '../plan/events';
 import { selectAccount } from '../session/selectors';
@@ -20,8 +22,12 @@ const isSyncTrigger = isAnyOf(
   syncRequested,
 );
 
+const isBackupTrigger = isAnyOf(signedIn, syncSucceeded, backupRetryRequested);
+
 export function addSyncListeners(startListening: StartListening): void {
   addAccountJob(startListening, { isTrigger: isSyncTrigger, run: syncAccount });
+  // Files have their own job, so that a long upload does not delay the rows.
+  addAccountJob(startListening, { isTrigger: isBackupTrigger, run: backUpRecordings });
   addSocketListener(startListening);
 }
 
