@@ -11,6 +11,7 @@ import { PillButton } from '../src/components/PillButton';
 import { Touchable } from '../src/components/Touchable';
 import { spacing } from '../src/theme/tokens';
 import { SampleHistorySection } from './samples/SampleHistorySection';
+import { TestLoginSection } from './account/TestLoginSection';
 
 const PERMISSIONS: Permission[] = ['microphone', 'location', 'notifications'];
 
@@ -62,6 +63,7 @@ export function DevMenu() {
           ))}
         </ListSection>
         <SampleHistorySection onLoaded={() => setIsOpen(false)} />
+        <TestLoginSection onSignedIn={() => setIsOpen(false)} />
       </BottomSheet>
     </>
   );

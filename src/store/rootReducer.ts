@@ -11,6 +11,7 @@ import { readerSlice } from './reader/slice';
 import { syncSlice } from './sync/slice';
 import { coachDraftSlice } from './coach/draftSlice';
 import { coachSlice } from './coach/slice';
+import { backupSlice } from './backup/slice';
 
 /** Preferences of this device. All other state comes from SQLite. */
 export const persistedSlices = [
@@ -22,6 +23,7 @@ export const persistedSlices = [
 
 export const rootReducer = combineSlices(
   ...persistedSlices,
+  backupSlice,
   coachSlice,
   syncSlice,
   connectivitySlice,

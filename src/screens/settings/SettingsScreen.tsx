@@ -12,6 +12,10 @@ import { Sheet } from '../../components/Sheet';
 import { spacing } from '../../theme/tokens';
 import { ContinueFromRow } from '../routines/continueFrom/ContinueFromRow';
 import { CoachSettingsRow } from '../coach/CoachSettingsRow';
+import { AccountSection } from '../account/AccountSection';
+import { AccountActionsSection } from '../account/AccountActionsSection';
+import { ExportRow } from '../dataTransfer/ExportRow';
+import { ImportRow } from '../dataTransfer/ImportRow';
 
 export function SettingsScreen() {
   const { t } = useTranslation();
@@ -28,10 +32,17 @@ export function SettingsScreen() {
           <ListSection title={t('appearance.title')}>
             <ThemeSwatches />
           </ListSection>
-          <ListSection>
+          <AccountSection>
             <CoachSettingsRow />
+          </AccountSection>
+          <ListSection title={t('dataTransfer.section')}>
+            <ExportRow />
+            <ImportRow />
+          </ListSection>
+          <ListSection>
             <AboutRow />
           </ListSection>
+          <AccountActionsSection />
         </ScrollView>
       </Sheet>
     </Screen>

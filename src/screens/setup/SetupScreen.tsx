@@ -14,6 +14,7 @@ import { getQuota } from '../../domain/schedule/quota';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { saveSetup } from '../../store/plan/thunks';
 import { selectSettings } from '../../store/settings/selectors';
+import { RestoreButton } from '../dataTransfer/RestoreButton';
 
 export function SetupScreen() {
   const { t } = useTranslation();
@@ -41,6 +42,7 @@ export function SetupScreen() {
         quotaText={t('common.pagesPerDay', { count: getQuota(pageCount, options.cycleDays) })}
         saveAction={saveAction}
       >
+        {pageCount === 0 && <RestoreButton />}
         <CycleSuggestion
           pageCount={pageCount}
           cycleDays={options.cycleDays}

@@ -14,6 +14,7 @@ import { useAppDispatch } from '../../store/hooks';
 import { continueAsGuest } from '../../store/session/thunks';
 import { spacing } from '../../theme/tokens';
 import type { RootScreenProps } from '../../navigation/routes';
+import { SessionEndedNotice } from '../account/SessionEndedNotice';
 
 const BENEFITS = [
   { icon: 'calendar-outline', textKey: 'welcome.plan' },
@@ -52,6 +53,7 @@ export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>) {
             </View>
           ))}
           <View style={styles.actions}>
+            <SessionEndedNotice />
             {guestAction.hasFailed && <Notice variant="error" message={t('common.saveFailed')} />}
             <Button label={t('welcome.continueAsGuest')} onPress={guestAction.run} />
             <Button
