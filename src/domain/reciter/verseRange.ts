@@ -1,0 +1,22 @@
+import type { PageVerse, VerseRange } from './queue';
+import { parseVerseKey } from '../mushaf/verseKey';
+
+export function isVerseInRange(verse: PageVerse, { first, last }: VerseRange): boolean {
+  return compareVerses(first, verse) <= 0 && compareVerses(verse, last) <= 0;
+}
+
+/** Sets one bound of `range`. The other bound follows it if they would cross. */
+export function setRangeBound(
+  range: VerseRange,
+  bound: keyof VerseRange,
+  verse: PageVerse,
+): VerseRange {
+  const { first, last } = { ...range, [bound]: verse };
+  return compareVerses(first, last) <= 0 ? { first, last } : { first: verse, last: verse };
+}
+
+function compareVerses(a: PageVerse, b: PageVerse): number {
+  const keyA = parseVerseKey(a.verseKey);
+  const keyB = parseVerseKey(b.verseKey);
+  return keyA.surahNumber - keyB.surahNumber || keyA.ayahNumber - keyB.ayahNumber;
+}
