@@ -10,6 +10,7 @@ import { getPermissionsAsync as getNotificationPermissions } from 'expo-notifica
 import { AppState, Platform } from 'react-native';
 
 import { activateAudioSession, deactivateAudioSession } from './audioSession';
+import { RECORDING_BIT_RATE } from '../domain/recordings';
 
 /** `blocked` can be changed only in the phone's settings. */
 export type MicrophonePermission = 'granted' | 'requestable' | 'blocked';
@@ -33,11 +34,11 @@ export interface Recorder {
 
 const POLL_INTERVAL_MS = 250;
 
-/** Mono AAC at 64 kbit/s in an MPEG-4 container. */
+/** Mono AAC in an MPEG-4 container. */
 const RECORDING_OPTIONS: RecordingOptions = {
   ...RecordingPresets.HIGH_QUALITY,
   numberOfChannels: 1,
-  bitRate: 64_000,
+  bitRate: RECORDING_BIT_RATE,
   directory: 'document',
 };
 

@@ -1,1 +1,62 @@
-export const recordings = {} as const;
+export const recordings = {
+  record: 'Record',
+  stop: 'Stop recording',
+  enableMicrophone: 'Enable microphone in Settings',
+  dismiss: 'Dismiss',
+  outcome: {
+    saved: 'Recording saved. Find it under Progress.',
+    tooShort: 'That recording was too short to keep.',
+    captureFailed: 'The recording could not be completed.',
+    saveFailed: 'Your recording is not saved yet. Free some space, then return to Dawr.',
+  },
+  notice: {
+    limitReached: { title: 'Recording saved', hint: 'It reached the 30-minute limit.' },
+    interrupted: { title: 'Recording was interrupted', hint: 'What you recited is saved.' },
+    storageLow: { title: 'Your phone is almost full', hint: 'Recording stopped, and is saved.' },
+    diskFull: { title: 'No space to record', hint: 'Free some space on your phone.' },
+    captureFailed: { title: 'Could not record', hint: 'The microphone may be in use.' },
+    saveFailed: { title: 'Recording not saved yet', hint: 'Free some space, then try again.' },
+  },
+  empty: {
+    title: 'No recordings yet',
+    message: 'Open a page and tap Record. Listening back shows the slips you miss while reciting.',
+    action: 'Open page {{page, number}}',
+  },
+  backup: {
+    label: 'Back up',
+    turnOn: 'Turn on',
+    status: {
+      unmarked: 'On this phone',
+      signedOut: 'Sign in to back up',
+      backupOff: 'Backup is off',
+      waiting: 'Waiting to back up',
+      uploading: 'Backing up…',
+      uploaded: 'Backed up',
+      failed: 'Backup failed',
+    },
+    signedOutMessage: 'It will be backed up once you sign in and turn on backup in Settings.',
+    backupOffMessage: 'Marked recordings are uploaded only while backup is on.',
+    failedMessage: 'The upload did not finish. The recording is safe on this phone.',
+    changeFailed: 'That could not be changed. Check your connection and free space.',
+  },
+  play: 'Play',
+  pause: 'Pause',
+  position: 'Playback position',
+  skipBack: 'Back {{seconds, number}} seconds',
+  skipForward: 'Forward {{seconds, number}} seconds',
+  lockScreenArtist: 'Your recitation',
+  fileMissing: 'File missing',
+  fileMissingMessage: 'This recording’s audio file is no longer on this phone, and has no backup.',
+  playbackFailure: {
+    download:
+      'This recording is in your backup and could not be downloaded. Check your connection.',
+    file: 'This recording could not be played. Its file may be missing or damaged.',
+  },
+  share: 'Share',
+  shareFailed: 'The recording could not be shared. Check your connection and free space.',
+  deleteTitle: 'Delete this recording?',
+  deleteMessage: 'It will be removed from this phone. Your revision history is kept.',
+  deleteWithBackupMessage:
+    'It will be removed from your phones and your backup. Your revision history is kept.',
+  deleteFailed: 'The recording could not be deleted. Try again.',
+} as const;

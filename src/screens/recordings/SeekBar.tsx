@@ -1,0 +1,69 @@
+import Slider from '@react-native-community/slider';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { formatElapsedTime } from '../../i18n/format';
+import { useColors } from '../../theme/ThemeContext';
+import { sizes, spacing } from '../../theme/tokens';
+
+interface SeekBarProps {
+  positionMs: number;
+  durationMs: number;
+  onSeek: (positionMs: number) => void;
+}
+
+export function SeekBar({ positionMs, durationMs, onSeek }: SeekBarProps) {
+  const { t } = useTranslation();
+  const colors = useColors();
+  // During a drag, playback must not move the thumb.
+  const [dragPositionMs, setDragPositionMs] = useState<number | null>(null);
+  const shownPositionMs = dragPositionMs ?? Math.min(positionMs, durationMs);
+  const positionText = formatElapsedTime(shownPositionMs / 1000);
+
+  function completeDrag(targetMs: number) {
+    setDragPositionMs(null);
+    onSeek(targetMs);
+  }
+
+  return (
+    <View>
+      <Slider
+        accessibilityLabel={t('recordings.position')}
+        aria-valuenow={Math.round(shownPositionMs)}
+        aria-valuetext={positionText}
+        maximumValue={durationMs}
+        value={shownPositionMs}
+        tapToSeek
+        onSlidingStart={setDragPositionMs}
+        onValueChange={(targetMs) =>
+          setDragPositionMs((current) => (current === null ? null : targetMs))
+        }
+        onSlidingComplete={completeDrag}
+        minimumTrackTintColor={colors.accent}
+        maximumTrackTintColor={colors.track}
+        thumbTintColor={colors.accent}
+        style={styles.slider}
+      />
+      <View style={styles.times}>
+        <AppText role="timer" variant="caption" color="textMuted">
+          {positionText}
+        </AppText>
+        <AppText variant="caption" color="textMuted">
+          {formatElapsedTime(durationMs / 1000)}
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  slider: { height: sizes.touchTarget },
+  times: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    marginTop: -spacing.sm,
+    pointerEvents: 'none',
+  },
+});
