@@ -11,8 +11,8 @@ export function setRangeBound(
   bound: keyof VerseRange,
   verse: PageVerse,
 ): VerseRange {
-  const { first, last } = { ...range, [bound]: verse };
-  return compareVerses(first, last) <= 0 ? { first, last } : { first: verse, last: verse };
+  const changed = { ...range, [bound]: verse };
+  return compareVerses(changed.first, changed.last) <= 0 ? changed : { first: verse, last: verse };
 }
 
 function compareVerses(a: PageVerse, b: PageVerse): number {
