@@ -12,9 +12,13 @@ import { syncSlice } from './sync/slice';
 import { coachDraftSlice } from './coach/draftSlice';
 import { coachSlice } from './coach/slice';
 import { backupSlice } from './backup/slice';
+import { reciterPreferencesSlice } from './reciter/preferencesSlice';
+import { reciterPlaybackSlice } from './reciter/playbackSlice';
+import { recorderSlice } from './recorder/slice';
 
 /** Preferences of this device. All other state comes from SQLite. */
 export const persistedSlices = [
+  reciterPreferencesSlice,
   coachDraftSlice,
   readerSlice,
   remindersSlice,
@@ -23,6 +27,8 @@ export const persistedSlices = [
 
 export const rootReducer = combineSlices(
   ...persistedSlices,
+  recorderSlice,
+  reciterPlaybackSlice,
   backupSlice,
   coachSlice,
   syncSlice,

@@ -3,10 +3,14 @@ import { addQueryListeners } from './queryListeners';
 import type { StartListening } from './types';
 import { addReminderListeners } from './reminders/listeners';
 import { addSyncListeners } from './sync/listeners';
+import { addReciterListeners } from './reciter/listeners';
+import { addRecorderListeners } from './recorder/listeners';
 
 export function startListeners(startListening: StartListening): void {
   addPlanListeners(startListening);
   addQueryListeners(startListening);
+  addRecorderListeners(startListening);
+  addReciterListeners(startListening);
   addSyncListeners(startListening);
   addReminderListeners(startListening);
 }

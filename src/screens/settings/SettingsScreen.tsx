@@ -16,6 +16,7 @@ import { AccountSection } from '../account/AccountSection';
 import { AccountActionsSection } from '../account/AccountActionsSection';
 import { ExportRow } from '../dataTransfer/ExportRow';
 import { ImportRow } from '../dataTransfer/ImportRow';
+import { AudioSection } from './audio/AudioSection';
 
 export function SettingsScreen() {
   const { t } = useTranslation();
@@ -29,6 +30,7 @@ export function SettingsScreen() {
             <ReminderRow />
             <ContinueFromRow />
           </ListSection>
+          <AudioSection />
           <ListSection title={t('appearance.title')}>
             <ThemeSwatches />
           </ListSection>
