@@ -47,6 +47,17 @@ export const reader = {
       effect: 'Reveals up to it. With the text shown, plays that ayah',
     },
     holdWord: { title: 'Hold a word', effect: 'Marks a mistake, or removes the mark' },
+    holdMarker: { title: 'Hold an ayah number', effect: 'Finds similar wording in your pages' },
     confirm: 'Got it',
+  },
+  similar: {
+    title: 'Similar wording',
+    reference: '{{surah}} {{ayahNumber, number}}',
+    matches: 'Like {{references}}',
+    differences: 'The words that differ are highlighted.',
+    noDifferences: 'The words are spelled the same. Their vowels may differ.',
+    differingWord: '{{word}}, differs',
+    otherAyahs: 'Other ayahs',
+    empty: 'No other ayah you have memorized shares five words in a row with this.',
   },
 } as const;

@@ -1,32 +1,27 @@
 import { type NavigationAction, usePreventRemove } from '@react-navigation/native';
-import { useRef, useState } from 'react';
+import { useRef } from 'react';
 
+import { useSheetState } from './sheets/useSheetState';
 import { useRootNavigation } from '../../navigation/routes';
 
 /** Holds back the header's button, Android back and the iOS swipe until the user confirms. */
 export function useLeaveGuard(hasUnsavedWork: boolean) {
   const navigation = useRootNavigation();
-  const [blockedAction, setBlockedAction] = useState<NavigationAction>();
-  const isLeaveAllowedRef = useRef(false);
+  const leaveSheet = useSheetState<NavigationAction>();
+  const isLeavingRef = useRef(false);
 
   usePreventRemove(hasUnsavedWork, ({ data: { action } }) => {
-    if (isLeaveAllowedRef.current) navigation.dispatch(action);
-    else setBlockedAction(action);
+    if (isLeavingRef.current) navigation.dispatch(action);
+    else leaveSheet.open(action);
   });
 
-  function leaveWith(action: NavigationAction) {
-    if (isLeaveAllowedRef.current) return;
-    isLeaveAllowedRef.current = true;
-    setBlockedAction(undefined);
+  /** Dispatches `action` without asking, at most once. */
+  function leaveScreen(action: NavigationAction) {
+    if (isLeavingRef.current) return;
+    isLeavingRef.current = true;
+    leaveSheet.close();
     navigation.dispatch(action);
   }
 
-  return {
-    isAsking: blockedAction !== undefined,
-    requestLeave: navigation.goBack,
-    /** Dispatches a navigation action without asking. */
-    leaveWith,
-    confirmLeave: () => blockedAction && leaveWith(blockedAction),
-    cancelLeave: () => setBlockedAction(undefined),
-  };
+  return { leaveSheet, leaveScreen };
 }

@@ -1,28 +1,45 @@
-import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
 
 import { LINE_HEIGHT_EM } from './pageStyles';
 import { AppText } from '../../../components/AppText';
+import { TextButton } from '../../../components/TextButton';
+import type { Mistake } from '../../../domain/entries';
 import { getPageCue } from '../../../mushaf/pageCue';
 import type { PageLayout } from '../../../mushaf/pageLayout';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { fontFamilies, spacing } from '../../../theme/tokens';
+import { useSimilarWording } from '../similar/useSimilarWording';
 
 const CUE_FONT_SIZE = 15;
 
 interface CueBarProps {
   page: number;
   layout: PageLayout;
-  /** Replaces the cue's caption. */
-  action?: ReactNode;
+  mistakes: Mistake[];
+  onCompare: (verseKeys: string[]) => void;
 }
 
-/** The page's running head: the previous page's last words, if the revision continues from them. */
-export function CueBar({ page, layout, action }: CueBarProps) {
+/**
+ * The page's running head: the previous page's last words, if the revision continues from them.
+ * Its caption gives way to a button once a marked ayah has similar wording elsewhere.
+ */
+export function CueBar({ page, layout, mistakes, onCompare }: CueBarProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const cue = layout.words[0]?.isMemorized ? getPageCue(page) : undefined;
+  const markedVerseKeys = [...new Set(mistakes.map((mistake) => mistake.verseKey))];
+  const hasSimilarWording = useSimilarWording(markedVerseKeys).length > 0;
+
+  const compareButton = (
+    <TextButton
+      icon="git-compare-outline"
+      label={t('reader.similar.title')}
+      color="pageMistakeText"
+      onPress={() => onCompare(markedVerseKeys)}
+      style={styles.caption}
+    />
+  );
   const caption = cue && (
     <AppText variant="label" color="pageOrnament" numberOfLines={1} style={styles.caption}>
       {t('reader.cue', { page: page - 1 })}
@@ -33,7 +50,7 @@ export function CueBar({ page, layout, action }: CueBarProps) {
       <Text testID="page-cue" allowFontScaling={false} style={styles.cue}>
         {cue}
       </Text>
-      {action ?? caption}
+      {hasSimilarWording ? compareButton : caption}
     </View>
   );
 }
@@ -49,7 +66,7 @@ const useStyles = createThemedStyles((colors) => ({
     marginBottom: spacing.xxs,
     marginHorizontal: spacing.lg,
     paddingHorizontal: spacing.xs,
-    // The touch area of `action` extends over the first row.
+    // The button's touch area extends over the first row.
     zIndex: 1,
   },
   ruled: { borderBottomWidth: 1, borderColor: colors.pageBannerBackground },

@@ -42,6 +42,7 @@ export const TokenText = memo(function TokenText({
       testID={token.id}
       role={isMarker ? 'button' : undefined}
       aria-label={getTokenLabel(token, mark)}
+      aria-current={(isMarker && isPlaying) || undefined}
       aria-hidden={isHidden}
       aria-disabled={!token.isMemorized}
       accessible={!isHidden}

@@ -7,6 +7,7 @@ const GESTURES = [
   { name: 'tap', icon: 'eye-outline' },
   { name: 'tapMarker', icon: 'disc-outline' },
   { name: 'holdWord', icon: 'flag-outline' },
+  { name: 'holdMarker', icon: 'git-compare-outline' },
 ] as const;
 
 export function GestureList() {

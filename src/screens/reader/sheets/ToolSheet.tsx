@@ -6,18 +6,28 @@ import { BottomSheet } from '../../../components/BottomSheet';
 import { Button } from '../../../components/Button';
 import { ListRow } from '../../../components/list/ListRow';
 import { ListSection } from '../../../components/list/ListSection';
+import { SimilarWording } from '../similar/SimilarWording';
 
-export type Tool = { name: 'options' } | { name: 'gestures' };
+export type Tool =
+  { name: 'options' } | { name: 'gestures' } | { name: 'similar'; verseKeys: string[] };
 
 interface ToolSheetProps {
   tool: Tool;
+  page: number;
+  memorizedVerseKeys: string[];
   isVisible: boolean;
   onOpenTool: (tool: Tool) => void;
   onClose: () => void;
 }
 
 /** One sheet whose content changes, because iOS cannot present a modal while another closes. */
-export function ToolSheet({ tool, onOpenTool, ...sheetProps }: ToolSheetProps) {
+export function ToolSheet({
+  tool,
+  page,
+  memorizedVerseKeys,
+  onOpenTool,
+  ...sheetProps
+}: ToolSheetProps) {
   const { t } = useTranslation();
   switch (tool.name) {
     case 'options':
@@ -26,11 +36,22 @@ export function ToolSheet({ tool, onOpenTool, ...sheetProps }: ToolSheetProps) {
           <OptionList />
           <ListSection>
             <ListRow
+              icon="git-compare-outline"
+              label={t('reader.similar.title')}
+              onPress={() => onOpenTool({ name: 'similar', verseKeys: memorizedVerseKeys })}
+            />
+            <ListRow
               icon="help-circle-outline"
               label={t('reader.gestures.openLabel')}
               onPress={() => onOpenTool({ name: 'gestures' })}
             />
           </ListSection>
+        </BottomSheet>
+      );
+    case 'similar':
+      return (
+        <BottomSheet {...sheetProps} title={t('reader.similar.title')}>
+          <SimilarWording key={tool.verseKeys.join()} page={page} verseKeys={tool.verseKeys} />
         </BottomSheet>
       );
     case 'gestures':

@@ -1,19 +1,20 @@
-import { useState } from 'react';
+import { type ReactNode, useState } from 'react';
 
-/**
- * The state of a sheet that shows a `Content`. `content` is undefined until the first `open`, so
- * the sheet need not mount with the page, and it outlasts `close` for the closing animation.
- */
-export function useSheetState<Content>() {
+/** The state of a sheet that shows a `Content`. */
+export function useSheetState<Content extends object>() {
   const [content, setContent] = useState<Content>();
   const [isVisible, setIsVisible] = useState(false);
   return {
-    content,
-    isVisible,
     open(newContent: Content) {
       setContent(newContent);
       setIsVisible(true);
     },
     close: () => setIsVisible(false),
+    /**
+     * Renders nothing until the first `open`, so the sheet does not delay the page.
+     * After `close` the content remains, for the closing animation.
+     */
+    render: (renderSheet: (content: Content, isVisible: boolean) => ReactNode) =>
+      content && renderSheet(content, isVisible),
   };
 }

@@ -1,0 +1,35 @@
+import { getButton, openApp } from '../support/app';
+import { openReader, startSelfTest } from '../support/reader';
+import { captureScreen } from '../support/screenshot';
+import { markSurah, saveSetup, setUpWholeQuran } from '../support/setup';
+import { test } from '../support/test';
+import { openExtraPage } from '../support/today';
+
+// The opening pages, the loosest and the densest lines, and each arrangement of surah headings.
+const SAMPLE_PAGES = [1, 2, 69, 187, 293, 507, 582, 604];
+
+for (const themeName of ['teal', 'night']) {
+  test(`sample pages in the ${themeName} theme`, async ({ page }) => {
+    await page.addInitScript(
+      (preferences) => localStorage.setItem('persist:preferences', preferences),
+      JSON.stringify({ appearance: JSON.stringify({ themeName }) }),
+    );
+    await openApp(page);
+    await setUpWholeQuran(page);
+    for (const pageNumber of SAMPLE_PAGES) {
+      await openExtraPage(page, pageNumber);
+      await captureScreen(page, `mushaf-${themeName}-${pageNumber}`);
+      await getButton(page, 'Back').click();
+    }
+  });
+}
+
+test('a page with a surah that is not memorized', async ({ page }) => {
+  await openApp(page);
+  await getButton(page, 'Continue as guest').click();
+  await markSurah(page, 'Al-Kahf');
+  await saveSetup(page);
+  await openReader(page, 293);
+  await startSelfTest(page);
+  await captureScreen(page, 'reader-partly-memorized');
+});

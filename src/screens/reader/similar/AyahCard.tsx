@@ -1,0 +1,60 @@
+import { useTranslation } from 'react-i18next';
+import { Text, View } from 'react-native';
+
+import { formatVerseReference } from './formatVerseReference';
+import { AppText } from '../../../components/AppText';
+import { joinDetails } from '../../../i18n/format';
+import { useMushafPage } from '../../../store/mushaf/useMushafPage';
+import { createThemedStyles } from '../../../theme/createThemedStyles';
+import { radii, spacing } from '../../../theme/tokens';
+import { usePageStyles } from '../page/pageStyles';
+
+const FONT_SIZE = 22;
+
+interface AyahCardProps {
+  page: number;
+  verseKey: string;
+  differingWordIndices: number[];
+}
+
+export function AyahCard({ page, verseKey, differingWordIndices }: AyahCardProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const pageStyles = usePageStyles(FONT_SIZE);
+  const verse = useMushafPage(page).verses.find((pageVerse) => pageVerse.verseKey === verseKey);
+  return (
+    <View testID={`ayah-card-${verseKey}`} style={styles.card}>
+      <AppText variant="captionBold" color="pageOrnament">
+        {joinDetails(formatVerseReference(verseKey), t('common.page', { page }))}
+      </AppText>
+      <View style={[styles.words, pageStyles.paragraph, { direction: 'rtl' }]}>
+        {verse?.text.split(' ').map((word, wordIndex) => {
+          const isDiffering = differingWordIndices.includes(wordIndex);
+          return (
+            <Text
+              key={wordIndex}
+              aria-label={isDiffering ? t('reader.similar.differingWord', { word }) : undefined}
+              allowFontScaling={false}
+              style={[pageStyles.word, isDiffering && pageStyles.mistake]}
+            >
+              {word}
+            </Text>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  card: {
+    gap: spacing.xs,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderRadius: radii.card,
+    borderWidth: 1,
+    borderColor: colors.pagePlaceholder,
+    backgroundColor: colors.pageBackground,
+  },
+  words: { flexDirection: 'row', rowGap: spacing.xxs },
+}));
