@@ -60,3 +60,16 @@ test('large text', async ({ page }) => {
   await closeSheet(page);
   await captureScreen(page, 'reader-large-text');
 });
+
+test('similar wording', async ({ page }) => {
+  await longPress(getWord(page, '84:25', 5));
+  await longPress(getWord(page, '85:11', 5));
+  await captureScreen(page, 'reader-similar-offer');
+  await getButton(page, 'Similar wording').click();
+  await captureScreen(page, 'reader-similar-list');
+  await getButton(page, /^Al-Inshiqaq 25,/).click();
+  await captureScreen(page, 'reader-similar');
+  await closeSheet(page);
+  await longPress(getAyahMarker(page, '85:9'));
+  await captureScreen(page, 'reader-similar-empty');
+});

@@ -1,6 +1,6 @@
+import { selectPageAfter } from './selectors';
 import { selectReaderOptions } from './slice';
 import { type FinishedRevision, finishRevision } from '../plan/entryThunks';
-import { selectNextPage } from '../plan/selectors';
 import type { AppThunk } from '../types';
 
 interface SavedRevision {
@@ -14,6 +14,6 @@ export function saveRevision(revision: FinishedRevision): AppThunk<Promise<Saved
     const entryId = await dispatch(finishRevision(revision));
     services.haptics.playSuccess();
     const { opensNextPage } = selectReaderOptions(getState());
-    return { entryId, nextPage: opensNextPage ? selectNextPage(getState()) : null };
+    return { entryId, nextPage: opensNextPage ? selectPageAfter(getState(), revision.page) : null };
   };
 }

@@ -44,14 +44,15 @@ export function PageView({
   }
 
   function renderToken(token: Token, pageStyles: PageStyles) {
+    const isHidden = isTokenHidden(selfTest, token, options);
     return (
       <TokenText
         key={token.id}
         token={token}
         styles={pageStyles}
-        isHidden={isTokenHidden(selfTest, token, options)}
+        isHidden={isHidden}
         isPlaying={token.verseKey === playingVerseKey}
-        mark={getMark(token)}
+        mark={isHidden ? undefined : getMark(token)}
         registerElement={registerElement}
       />
     );
