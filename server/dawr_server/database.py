@@ -12,6 +12,9 @@ from dawr_server.settings import Settings
 
 MIGRATIONS_DIRECTORY = Path(__file__).parent / "migrations"
 SQLITE_FILE_NAME = "dawr.sqlite3"
+# SQLite connections poll for the write lock, and with many of them some time out under load.
+# With a small pool, a process's threads wait in the pool's queue instead.
+POOL_SIZE_BY_BACKEND = {"sqlite": 2, "postgresql": 10}
 
 
 class Base(DeclarativeBase):
@@ -44,9 +47,14 @@ def configure_sqlite_connection(connection: sqlite3.Connection, _record: object)
 
 
 def init_database(app: Flask, settings: Settings) -> None:
-    app.config["SQLALCHEMY_DATABASE_URI"] = get_database_url(settings)
-    # Without hide_parameters, an error's text includes users' values.
-    app.config["SQLALCHEMY_ENGINE_OPTIONS"] = {"hide_parameters": True}
+    url = get_database_url(settings)
+    app.config["SQLALCHEMY_DATABASE_URI"] = url
+    app.config["SQLALCHEMY_ENGINE_OPTIONS"] = {
+        "pool_size": POOL_SIZE_BY_BACKEND[url.get_backend_name()],
+        "max_overflow": 0,
+        # Otherwise an error's text includes users' values.
+        "hide_parameters": True,
+    }
     db.init_app(app)
     Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))
     with app.app_context():

@@ -3,7 +3,7 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 
 import jwt
-from sqlalchemy import delete, select
+from sqlalchemy import bindparam, delete, select
 
 from dawr_server.auth.models import UserSession
 from dawr_server.auth.users import AccountDeletedError, is_user_deleted
@@ -13,6 +13,7 @@ from dawr_server.services import get_epoch_ms
 from dawr_server.settings import get_settings
 
 JWT_ALGORITHM = "HS256"
+SELECT_USER_ID = select(UserSession.user_id).where(UserSession.id == bindparam("session_id"))
 
 
 @dataclass(frozen=True)
@@ -47,7 +48,7 @@ def authenticate_token(token: object) -> Identity:
     except jwt.InvalidTokenError as error:
         raise InvalidTokenError from error
 
-    user_id = db.session.scalar(select(UserSession.user_id).where(UserSession.id == claims["sid"]))
+    user_id = db.session.scalar(SELECT_USER_ID, {"session_id": claims["sid"]})
     if user_id is None:
         raise AccountDeletedError if is_user_deleted(claims["sub"]) else InvalidTokenError
     return Identity(user_id=user_id, session_id=claims["sid"])

@@ -1,15 +1,45 @@
-"""The SQL that writes and reads a user's stored changes."""
+"""Writes and reads a user's stored changes.
+
+The statements are constants, because building one takes longer than running it.
+"""
 
 from collections.abc import Sequence
 from dataclasses import dataclass
+from typing import TypedDict
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select, text
 
-from dawr_server.database import create_insert, db
+from dawr_server.database import db
 from dawr_server.sync.models import StoredChange
 from dawr_server.sync.schemas import Change
 
+# SQLite and PostgreSQL share this syntax.
+UPSERT_NEWER_CHANGE = text("""
+    INSERT INTO stored_changes (user_id, row_path, updated_at, version, change_json)
+    VALUES (:user_id, :row_path, :updated_at, :version, :change_json)
+    ON CONFLICT (user_id, row_path) DO UPDATE
+    SET updated_at = excluded.updated_at,
+        version = excluded.version,
+        change_json = excluded.change_json
+    WHERE excluded.updated_at > stored_changes.updated_at
+""")
+SELECT_CHANGES = select(StoredChange.version, StoredChange.change_json).where(
+    StoredChange.user_id == bindparam("user_id")
+)
+SELECT_BY_ROW_PATHS = SELECT_CHANGES.where(StoredChange.row_path.in_(bindparam("row_paths")))
+SELECT_BY_VERSION_RANGE = (
+    SELECT_CHANGES.where(StoredChange.version.between(bindparam("first"), bindparam("last")))
+    .order_by(StoredChange.version)
+    .limit(bindparam("limit"))
+)
+
 ChangeJsonByVersion = dict[int, str]
+
+
+class EncodedChange(TypedDict):
+    row_path: str
+    updated_at: int
+    change_json: str
 
 
 @dataclass(frozen=True)
@@ -19,59 +49,36 @@ class PushResult:
     winners: ChangeJsonByVersion
 
 
-def get_row_path(change: Change) -> str:
-    return f"{change.table}/{getattr(change.row, change.row.key_field)}"
+def encode_change(change: Change) -> EncodedChange:
+    return {
+        "row_path": f"{change.table}/{getattr(change.row, change.row.key_field)}",
+        "updated_at": change.row.updated_at,
+        "change_json": change.model_dump_json(),
+    }
 
 
-def push_changes(user_id: str, changes: Sequence[Change], first_version: int) -> PushResult:
+def push_changes(user_id: str, changes: Sequence[EncodedChange], first_version: int) -> PushResult:
     """Store each change that is newer than its stored row, with versions from `first_version`."""
     if not changes:
         return PushResult(accepted_count=0, winners={})
-    accepted_count = upsert_changes(user_id, changes, first_version)
+    parameters = [
+        {**change, "user_id": user_id, "version": version}
+        for version, change in enumerate(changes, first_version)
+    ]
+    accepted_count = db.session.connection().execute(UPSERT_NEWER_CHANGE, parameters).rowcount
     if accepted_count == len(changes):
         return PushResult(accepted_count, winners={})
 
-    stored_changes = db.session.execute(
-        select(StoredChange.version, StoredChange.change_json).where(
-            StoredChange.user_id == user_id,
-            StoredChange.row_path.in_([get_row_path(change) for change in changes]),
-        )
-    )
-    winners = {version: json for version, json in stored_changes if version < first_version}
+    row_paths = [change["row_path"] for change in changes]
+    rows = db.session.execute(SELECT_BY_ROW_PATHS, {"user_id": user_id, "row_paths": row_paths})
+    winners = {row.version: row.change_json for row in rows if row.version < first_version}
     return PushResult(accepted_count, winners)
 
 
-def upsert_changes(user_id: str, changes: Sequence[Change], first_version: int) -> int:
-    insert = create_insert(StoredChange)
-    upsert = insert.on_conflict_do_update(
-        index_elements=[StoredChange.user_id, StoredChange.row_path],
-        set_={name: insert.excluded[name] for name in ("updated_at", "version", "change_json")},
-        where=insert.excluded.updated_at > StoredChange.updated_at,
-    ).execution_options(preserve_rowcount=True)
-    parameters = [
-        {
-            "user_id": user_id,
-            "row_path": get_row_path(change),
-            "updated_at": change.row.updated_at,
-            "version": version,
-            "change_json": change.model_dump_json(),
-        }
-        for version, change in enumerate(changes, first_version)
-    ]
-    return db.session.connection().execute(upsert, parameters).rowcount
-
-
 def pull_changes(
-    user_id: str, *, after_version: int, max_version: int, limit: int
+    user_id: str, *, first_version: int, last_version: int, limit: int
 ) -> ChangeJsonByVersion:
-    stored_changes = db.session.execute(
-        select(StoredChange.version, StoredChange.change_json)
-        .where(
-            StoredChange.user_id == user_id,
-            StoredChange.version > after_version,
-            StoredChange.version <= max_version,
-        )
-        .order_by(StoredChange.version)
-        .limit(limit)
-    )
-    return dict(stored_changes.all())
+    if first_version > last_version:
+        return {}
+    parameters = {"user_id": user_id, "first": first_version, "last": last_version, "limit": limit}
+    return dict(db.session.execute(SELECT_BY_VERSION_RANGE, parameters).all())

@@ -4,6 +4,7 @@ from typing import Annotated, ClassVar, Literal
 
 from pydantic import Field, StrictInt, ValidationInfo, field_validator
 
+from dawr_server.coach.schemas import MAX_QUESTION_LENGTH, MAX_REPLY_LENGTH
 from dawr_server.schemas import (
     PAGE_COUNT,
     ApiModel,
@@ -15,8 +16,6 @@ from dawr_server.schemas import (
     Uuid,
 )
 from dawr_server.sync.setting_values import VALUE_ADAPTER_BY_KEY, SettingValue
-
-MAX_TEXT_LENGTH_BY_ROLE = {"user": 2_000, "assistant": 8_000}
 
 PageList = Annotated[list[PageNumber], Field(max_length=PAGE_COUNT)]
 SurahNumber = Annotated[StrictInt, Field(ge=1, le=114)]
@@ -98,15 +97,14 @@ class RecordingRow(SyncedRow):
 class CoachMessageRow(SyncedRow):
     id: Uuid
     role: Literal["user", "assistant"]
-    text: str = Field(max_length=MAX_TEXT_LENGTH_BY_ROLE["assistant"])
+    text: str = Field(max_length=MAX_REPLY_LENGTH)
     created_at: EpochMs
 
     @field_validator("text")
     @classmethod
     def validate_user_text_length(cls, text: str, info: ValidationInfo) -> str:
-        max_length = MAX_TEXT_LENGTH_BY_ROLE["user"]
-        if info.data.get("role") == "user" and len(text) > max_length:
-            raise ValueError(f"a user message has at most {max_length} characters")
+        if info.data.get("role") == "user" and len(text) > MAX_QUESTION_LENGTH:
+            raise ValueError(f"a user message has at most {MAX_QUESTION_LENGTH} characters")
         return text
 
 

@@ -6,7 +6,7 @@ from pydantic_core import from_json
 from dawr_server.auth.sessions import Identity, list_other_session_ids
 from dawr_server.database import db
 from dawr_server.errors import describe_validation_error
-from dawr_server.sync.change_log import pull_changes, push_changes
+from dawr_server.sync.change_log import EncodedChange, encode_change, pull_changes, push_changes
 from dawr_server.sync.events import emit_sync_required
 from dawr_server.sync.positions import reserve_versions, reset_epoch
 from dawr_server.sync.schemas import (
@@ -20,11 +20,13 @@ from dawr_server.sync.schemas import (
 change_adapter: TypeAdapter[Change] = TypeAdapter(Change)
 
 
-def validate_changes(raw_changes: Sequence[object]) -> tuple[list[Change], list[RejectedChange]]:
+def validate_changes(
+    raw_changes: Sequence[object],
+) -> tuple[list[EncodedChange], list[RejectedChange]]:
     changes, rejected_changes = [], []
     for index, raw_change in enumerate(raw_changes):
         try:
-            changes.append(change_adapter.validate_python(raw_change))
+            changes.append(encode_change(change_adapter.validate_python(raw_change)))
         except ValidationError as error:
             message = describe_validation_error(error)
             rejected_changes.append(RejectedChange(index=index, message=message))
@@ -44,7 +46,7 @@ def exchange_changes(identity: Identity, request: SyncRequest) -> SyncResponse:
 
     push = push_changes(user_id, changes, first_version=counter + 1)
     pull_limit = MAX_CHANGE_COUNT - len(push.winners)
-    pulled = pull_changes(user_id, after_version=cursor, max_version=counter, limit=pull_limit)
+    pulled = pull_changes(user_id, first_version=cursor + 1, last_version=counter, limit=pull_limit)
     other_session_ids = list_other_session_ids(identity) if push.accepted_count else []
     db.session.commit()
     emit_sync_required(other_session_ids)

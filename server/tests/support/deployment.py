@@ -33,6 +33,7 @@ class Deployment:
 
     def __init__(self, directory, database_url, **extra_environment):
         self.directory = directory
+        self.database_url = database_url
         self.data_directory = directory / "data"
         self.smtp = SmtpServer(directory)
         redis_port, http_port = find_free_port(), find_free_port()
@@ -92,10 +93,11 @@ class Deployment:
         return wait_until(lambda: self.smtp.pop_code(email))
 
     def sign_in(self, email):
-        """Return an HTTP client that sends a new session's token. It has `token`."""
+        """Return a client that sends a new session's token. It has `token` and `user_id`."""
         self.client.post("/auth/code", json={"email": email}).raise_for_status()
         client = self.exit_stack.enter_context(self.create_client())
-        client.token = verify_code(client, self.wait_for_code(email), email).json()["token"]
+        session = verify_code(client, self.wait_for_code(email), email).json()
+        client.token, client.user_id = session["token"], session["user"]["id"]
         client.headers["Authorization"] = f"Bearer {client.token}"
         return client
 
