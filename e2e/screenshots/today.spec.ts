@@ -1,4 +1,5 @@
-import { getButton, openApp } from '../support/app';
+import { advanceDays, advanceSeconds, getButton, openApp } from '../support/app';
+import { finishPage, openReader, revisePage } from '../support/reader';
 import { captureScreen } from '../support/screenshot';
 import { setUpJuz30 } from '../support/setup';
 import { test } from '../support/test';
@@ -17,4 +18,38 @@ test('Extra page', async ({ page }) => {
   await captureScreen(page, 'extra-page');
   await page.getByRole('textbox').fill('12');
   await captureScreen(page, 'extra-page-no-results');
+});
+
+test('Today over several days', async ({ page }) => {
+  for (const [pageNumber, rating] of [
+    [582, 'Strong'],
+    [583, 'Weak'],
+    [584, 'Okay'],
+    [585, 'Strong'],
+  ] as const) {
+    await openReader(page, pageNumber);
+    await advanceSeconds(page, 100);
+    await finishPage(page, rating);
+  }
+  await captureScreen(page, 'today-done');
+  await advanceDays(page, 2);
+  await revisePage(page, 586);
+  await revisePage(page, 587);
+  await advanceDays(page, 1);
+  await revisePage(page, 588, 'Okay');
+  await getButton(page, 'Undo').waitFor({ state: 'hidden' });
+  await captureScreen(page, 'today-in-progress');
+});
+
+test('the error screen', async ({ page }) => {
+  // The reader acquires the wake lock when it mounts.
+  await page.evaluate(() => {
+    console.error = () => {};
+    devControls.services.wakeLock.acquire = () => {
+      throw new Error('injected failure');
+    };
+  });
+  await getButton(page, 'Revise page 582').click();
+  await getButton(page, 'Try again').waitFor();
+  await captureScreen(page, 'error');
 });
