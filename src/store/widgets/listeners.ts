@@ -27,10 +27,10 @@ export function addWidgetListeners(startListening: StartListening): void {
       locationCleared,
       themeSelected,
     ),
-    effect: async (_action, { cancelActiveListeners, condition, getState, extra }) => {
+    effect: async (_action, { cancelActiveListeners, take, getState, extra }) => {
       cancelActiveListeners();
       // Timers stop in the background, so leaving the app ends the wait.
-      await condition(appBackgrounded.match, WIDGET_DEBOUNCE_MS);
+      await take(appBackgrounded.match, WIDGET_DEBOUNCE_MS);
 
       const state = getState();
       const timeline = buildWidgetTimeline({
