@@ -1,4 +1,4 @@
-import { advanceDays, getButton, openApp, updateDevSettings } from './support/app';
+import { advanceDays, getButton, openApp, openTab, updateDevSettings } from './support/app';
 import { finishPage, getWord, openReader, revisePage } from './support/reader';
 import { setUpJuz30 } from './support/setup';
 import { expect, test } from './support/test';
@@ -55,6 +55,9 @@ test('acceptance 5: a skipped day resets a streak of 5, and keeps the longest', 
   await reviseNextPage();
 
   await expect(page.getByLabel('Streak: 1 day')).toBeVisible();
+  await openTab(page, 'Progress');
+  await openTab(page, 'Insights');
+  await expect(page.getByText('Longest streak').locator('..')).toContainText('5 days');
 });
 
 test('entries and the plan survive a restart', async ({ page }) => {

@@ -9,6 +9,7 @@ const END_OF_AYAH_SIGN = '\u06DD';
 
 export interface HeadingRow {
   kind: 'banner' | 'basmala';
+  surahNumber: number;
   text: string;
   isMemorized: boolean;
 }
@@ -42,7 +43,8 @@ export function buildPageLayout(
   const rows = lines.map((line): PageRow => {
     if (line.kind !== 'text') {
       const text = line.kind === 'banner' ? line.title : line.text;
-      return { kind: line.kind, text, isMemorized: surahNumbers.includes(line.surah) };
+      const isMemorized = surahNumbers.includes(line.surah);
+      return { kind: line.kind, surahNumber: line.surah, text, isMemorized };
     }
     const tokens = words.slice(line.start, line.end).flatMap((word) => {
       const isLastOfVerse = words[word.pageWordIndex + 1]?.verseKey !== word.verseKey;

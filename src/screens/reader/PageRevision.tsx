@@ -2,19 +2,20 @@ import { StackActions } from '@react-navigation/native';
 import { View } from 'react-native';
 
 import { Dock } from './dock/Dock';
-import { HideTextButton } from './dock/HideTextButton';
-import { TimerButton } from './dock/TimerButton';
 import { CueBar } from './page/CueBar';
 import { PageView } from './page/PageView';
 import { ReaderHeader } from './ReaderHeader';
+import { useReciter } from './reciter/useReciter';
+import { useRecording } from './recording/useRecording';
 import { LeaveSheet } from './sheets/LeaveSheet';
 import { RatingSheet, type UnratedRevision } from './sheets/RatingSheet';
 import { type Tool, ToolSheet } from './sheets/ToolSheet';
-import { useSheetState } from './sheets/useSheetState';
 import { useLeaveGuard } from './useLeaveGuard';
 import { usePageLayout } from './usePageLayout';
 import { useRevisionTimer } from './useRevisionTimer';
 import { useSelfTest } from './useSelfTest';
+import { useAsyncAction } from '../../components/useAsyncAction';
+import { useSheetItem } from '../../components/useSheetItem';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { radii } from '../../theme/tokens';
 
@@ -23,31 +24,34 @@ export function PageRevision({ page }: { page: number }) {
   const styles = useStyles();
   const { layout, surahNumbers } = usePageLayout(page);
   const timer = useRevisionTimer();
-  const toolSheet = useSheetState<Tool>();
-  const ratingSheet = useSheetState<{ revision: UnratedRevision; wasTimerRunning: boolean }>();
+  const recording = useRecording(page);
+  const reciter = useReciter(page);
+  const toolSheet = useSheetItem<Tool>();
+  const ratingSheet = useSheetItem<{ revision: UnratedRevision; wasTimerRunning: boolean }>();
   const { selfTest, handleToggleText, handlePress, handleLongPress } = useSelfTest(layout.words, {
     openTool: toolSheet.open,
-    playVerse: () => {},
+    playVerse: reciter.seekToVerse,
   });
   const { mistakes } = selfTest;
-  const { leaveSheet, leaveScreen } = useLeaveGuard(timer.isRunning || mistakes.length > 0);
+  const { leaveSheetProps, leaveScreen } = useLeaveGuard(timer.isRunning || mistakes.length > 0);
 
-  function openRating() {
+  const finish = useAsyncAction(async () => {
     const { startedAt, isRunning: wasTimerRunning } = timer;
     const durationSec = timer.getDurationSec();
     timer.stop();
-    const recordingId = null;
+    reciter.pause();
+    const recordingId = await recording.stopAndSave();
     const revision = { page, startedAt, durationSec, mistakes, recordingId };
     ratingSheet.open({ revision, wasTimerRunning });
-  }
+  });
 
-  function cancelRating(wasTimerRunning: boolean) {
-    ratingSheet.close();
-    if (wasTimerRunning) timer.start();
+  function cancelRating() {
+    ratingSheet.sheetProps.onClose();
+    if (ratingSheet.item?.wasTimerRunning) timer.start();
   }
 
   function leaveRatedPage(nextPage: number | null) {
-    ratingSheet.close();
+    ratingSheet.sheetProps.onClose();
     if (nextPage === null) leaveScreen(StackActions.pop());
     else leaveScreen(StackActions.replace('Reader', { page: nextPage }));
   }
@@ -59,7 +63,7 @@ export function PageRevision({ page }: { page: number }) {
         surahNumbers={surahNumbers}
         onOpenOptions={() => toolSheet.open({ name: 'options' })}
       />
-      <View style={styles.paper}>
+      <View style={styles.pageFrame}>
         <CueBar
           page={page}
           layout={layout}
@@ -70,47 +74,43 @@ export function PageRevision({ page }: { page: number }) {
           page={page}
           layout={layout}
           selfTest={selfTest}
-          playingVerseKey={null}
+          playingVerseKey={reciter.playingVerseKey}
+          playingBasmalaSurah={reciter.playingBasmalaSurah}
           onPress={handlePress}
           onLongPress={handleLongPress}
         />
-        <Dock onFinish={openRating}>
-          <TimerButton stopwatch={timer.stopwatch} onStart={timer.start} onStop={timer.stop} />
-          <HideTextButton isTextHidden={selfTest.isTextHidden} onPress={handleToggleText} />
-        </Dock>
+        <Dock
+          page={page}
+          timer={timer}
+          isTextHidden={selfTest.isTextHidden}
+          onToggleText={handleToggleText}
+          onFinish={() => void finish.run()}
+        />
       </View>
-      {toolSheet.render((tool, isVisible) => (
+      {toolSheet.item && (
         <ToolSheet
-          tool={tool}
+          {...toolSheet.sheetProps}
+          tool={toolSheet.item}
           page={page}
           memorizedVerseKeys={layout.memorizedVerseKeys}
-          isVisible={isVisible}
           onOpenTool={toolSheet.open}
-          onClose={toolSheet.close}
         />
-      ))}
-      {ratingSheet.render(({ revision, wasTimerRunning }, isVisible) => (
+      )}
+      {ratingSheet.item && (
         <RatingSheet
-          revision={revision}
-          isVisible={isVisible}
+          {...ratingSheet.sheetProps}
+          revision={ratingSheet.item.revision}
           onSaved={leaveRatedPage}
-          onCancel={() => cancelRating(wasTimerRunning)}
+          onClose={cancelRating}
         />
-      ))}
-      {leaveSheet.render((action, isVisible) => (
-        <LeaveSheet
-          isTimerRunning={timer.isRunning}
-          isVisible={isVisible}
-          onConfirm={() => leaveScreen(action)}
-          onCancel={leaveSheet.close}
-        />
-      ))}
+      )}
+      {leaveSheetProps && <LeaveSheet {...leaveSheetProps} isTimerRunning={timer.isRunning} />}
     </>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  paper: {
+  pageFrame: {
     flex: 1,
     borderTopStartRadius: radii.button,
     borderTopEndRadius: radii.button,

@@ -1,27 +1,34 @@
 import { type NavigationAction, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
 
-import { useSheetState } from './sheets/useSheetState';
+import { useSheetItem } from '../../components/useSheetItem';
 import { useRootNavigation } from '../../navigation/routes';
 
-/** Holds back the header's button, Android back and the iOS swipe until the user confirms. */
+/** Blocks the header's button, Android back and the iOS swipe until the user confirms. */
 export function useLeaveGuard(hasUnsavedWork: boolean) {
   const navigation = useRootNavigation();
-  const leaveSheet = useSheetState<NavigationAction>();
+  const { item: blockedAction, open: openSheet, sheetProps } = useSheetItem<NavigationAction>();
   const isLeavingRef = useRef(false);
 
   usePreventRemove(hasUnsavedWork, ({ data: { action } }) => {
     if (isLeavingRef.current) navigation.dispatch(action);
-    else leaveSheet.open(action);
+    else openSheet(action);
   });
 
   /** Dispatches `action` without asking, at most once. */
   function leaveScreen(action: NavigationAction) {
     if (isLeavingRef.current) return;
     isLeavingRef.current = true;
-    leaveSheet.close();
+    sheetProps.onClose();
     navigation.dispatch(action);
   }
 
-  return { leaveSheet, leaveScreen };
+  return {
+    leaveScreen,
+    /** Null unless an action is blocked. */
+    leaveSheetProps: blockedAction && {
+      ...sheetProps,
+      onConfirm: () => leaveScreen(blockedAction),
+    },
+  };
 }

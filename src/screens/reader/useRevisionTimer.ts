@@ -10,6 +10,8 @@ import {
 } from '../../domain/reader/stopwatch';
 import { useServices } from '../../services/ServicesContext';
 
+export type RevisionTimer = ReturnType<typeof useRevisionTimer>;
+
 /** The user's timer, and the foreground time that is the duration if the timer is never started. */
 export function useRevisionTimer() {
   const { clock } = useServices();

@@ -18,6 +18,7 @@ interface PageViewProps {
   layout: PageLayout;
   selfTest: SelfTest;
   playingVerseKey: string | null;
+  playingBasmalaSurah: number | null;
   /** `token` is undefined for a touch that is far from any word. */
   onPress: (token: Token | undefined) => void;
   onLongPress: (token: Token | undefined) => void;
@@ -28,6 +29,7 @@ export function PageView({
   layout: { rows, words },
   selfTest,
   playingVerseKey,
+  playingBasmalaSurah,
   onPress,
   onLongPress,
 }: PageViewProps) {
@@ -58,6 +60,7 @@ export function PageView({
     );
   }
 
+  const textProps = { rows, playingBasmalaSurah, renderToken };
   const text = (
     <Pressable
       accessible={false}
@@ -68,9 +71,9 @@ export function PageView({
       style={styles.touchArea}
     >
       {options.isLargeText ? (
-        <ReflowedText rows={rows} renderToken={renderToken} fontSize={options.largeFontSize} />
+        <ReflowedText {...textProps} fontSize={options.largeFontSize} />
       ) : (
-        <PrintedText rows={rows} renderToken={renderToken} />
+        <PrintedText {...textProps} />
       )}
     </Pressable>
   );

@@ -13,11 +13,12 @@ const SIDE_MARGIN = spacing.lg;
 
 export interface PageTextProps {
   rows: PageRow[];
+  playingBasmalaSurah: number | null;
   renderToken: (token: Token, styles: PageStyles) => ReactNode;
 }
 
 /** The page with its printed line breaks, fitted to the space that it is given. */
-export function PrintedText({ rows, renderToken }: PageTextProps) {
+export function PrintedText({ rows, playingBasmalaSurah, renderToken }: PageTextProps) {
   const screenWidth = useSafeAreaFrame().width;
   // On most phones the width sets the size, so the first layout is already the final one.
   const [fontSize, setFontSize] = useState(() =>
@@ -34,7 +35,13 @@ export function PrintedText({ rows, renderToken }: PageTextProps) {
   function renderRow(row: PageRow, index: number) {
     if (row.kind !== 'text') {
       return (
-        <SurahHeading key={index} row={row} pageStyles={pageStyles} style={pageStyles.printedRow} />
+        <SurahHeading
+          key={index}
+          row={row}
+          playingBasmalaSurah={playingBasmalaSurah}
+          pageStyles={pageStyles}
+          style={pageStyles.printedRow}
+        />
       );
     }
     return (

@@ -13,6 +13,7 @@ const MAX_HEADING_FONT_SIZE = 30;
 /** The page's words at `fontSize`, wrapped to the width of the screen. */
 export function ReflowedText({
   rows,
+  playingBasmalaSurah,
   renderToken,
   fontSize,
 }: PageTextProps & { fontSize: number }) {
@@ -30,6 +31,7 @@ export function ReflowedText({
           <SurahHeading
             key={index}
             row={row}
+            playingBasmalaSurah={playingBasmalaSurah}
             pageStyles={headingStyles}
             style={headingStyles.reflowedHeading}
           />

@@ -15,6 +15,7 @@ const STAR_PATH = buildStarPath(STAR_CENTER, STAR_CENTER - 1);
 
 interface SurahHeadingProps {
   row: HeadingRow;
+  playingBasmalaSurah: number | null;
   pageStyles: PageStyles;
   /** Sets the row's height. */
   style: ViewStyle;
@@ -23,10 +24,12 @@ interface SurahHeadingProps {
 /** A surah's framed name, or its basmala. */
 export const SurahHeading = memo(function SurahHeading({
   row,
+  playingBasmalaSurah,
   pageStyles,
   style,
 }: SurahHeadingProps) {
   const isBanner = row.kind === 'banner';
+  const isPlaying = !isBanner && row.surahNumber === playingBasmalaSurah;
   return (
     <View style={[style, pageStyles.centeredLine, !row.isMemorized && pageStyles.dimmed]}>
       {isBanner && <BannerFrame starSize={0.9 * pageStyles.word.fontSize} />}
@@ -34,7 +37,7 @@ export const SurahHeading = memo(function SurahHeading({
         role={isBanner ? 'heading' : undefined}
         aria-disabled={!row.isMemorized}
         allowFontScaling={false}
-        style={[pageStyles.word, isBanner && pageStyles.ornament]}
+        style={[pageStyles.word, isBanner && pageStyles.ornament, isPlaying && pageStyles.playing]}
       >
         {row.text}
       </Text>

@@ -1,15 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmSheet } from '../../../components/ConfirmSheet';
+import type { ItemSheetProps } from '../../../components/useSheetItem';
 
-interface LeaveSheetProps {
-  isVisible: boolean;
+interface LeaveSheetProps extends ItemSheetProps {
   isTimerRunning: boolean;
   onConfirm: () => void;
-  onCancel: () => void;
 }
 
-export function LeaveSheet({ isTimerRunning, ...sheetProps }: LeaveSheetProps) {
+export function LeaveSheet({ isTimerRunning, onClose, ...sheetProps }: LeaveSheetProps) {
   const { t } = useTranslation();
   return (
     <ConfirmSheet
@@ -19,6 +18,7 @@ export function LeaveSheet({ isTimerRunning, ...sheetProps }: LeaveSheetProps) {
       confirmLabel={t('reader.leave.confirm')}
       cancelLabel={t('reader.leave.cancel')}
       isDestructive
+      onCancel={onClose}
     />
   );
 }

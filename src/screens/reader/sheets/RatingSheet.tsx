@@ -7,6 +7,7 @@ import { Notice } from '../../../components/Notice';
 import { RatingPicker } from '../../../components/RatingPicker';
 import { showToast } from '../../../components/toast';
 import { useAsyncAction } from '../../../components/useAsyncAction';
+import type { ItemSheetProps } from '../../../components/useSheetItem';
 import type { Rating } from '../../../domain/entries';
 import { formatDuration, joinDetails } from '../../../i18n/format';
 import { useAppDispatch } from '../../../store/hooks';
@@ -15,14 +16,12 @@ import { saveRevision } from '../../../store/reader/thunks';
 
 export type UnratedRevision = Omit<FinishedRevision, 'rating'>;
 
-interface RatingSheetProps {
-  isVisible: boolean;
+interface RatingSheetProps extends ItemSheetProps {
   revision: UnratedRevision;
   onSaved: (nextPage: number | null) => void;
-  onCancel: () => void;
 }
 
-export function RatingSheet({ isVisible, revision, onSaved, onCancel }: RatingSheetProps) {
+export function RatingSheet({ revision, onSaved, ...sheetProps }: RatingSheetProps) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { page, durationSec, mistakes, recordingId } = revision;
@@ -49,14 +48,13 @@ export function RatingSheet({ isVisible, revision, onSaved, onCancel }: RatingSh
 
   return (
     <BottomSheet
-      isVisible={isVisible}
+      {...sheetProps}
       title={t('reader.rating.title', { page })}
       subtitle={joinDetails(
         formatDuration(durationSec),
         mistakes.length > 0 && t('reader.rating.mistakeCount', { count: mistakes.length }),
         recordingId !== null && t('reader.rating.recordingSaved'),
       )}
-      onClose={onCancel}
     >
       {save.hasFailed && <Notice variant="error" message={t('common.saveFailed')} />}
       <RatingPicker onSelect={(rating) => void save.run(rating)} />

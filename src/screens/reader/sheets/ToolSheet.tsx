@@ -6,18 +6,17 @@ import { BottomSheet } from '../../../components/BottomSheet';
 import { Button } from '../../../components/Button';
 import { ListRow } from '../../../components/list/ListRow';
 import { ListSection } from '../../../components/list/ListSection';
+import type { ItemSheetProps } from '../../../components/useSheetItem';
 import { SimilarWording } from '../similar/SimilarWording';
 
 export type Tool =
   { name: 'options' } | { name: 'gestures' } | { name: 'similar'; verseKeys: string[] };
 
-interface ToolSheetProps {
+interface ToolSheetProps extends ItemSheetProps {
   tool: Tool;
   page: number;
   memorizedVerseKeys: string[];
-  isVisible: boolean;
   onOpenTool: (tool: Tool) => void;
-  onClose: () => void;
 }
 
 /** One sheet whose content changes, because iOS cannot present a modal while another closes. */
