@@ -7,8 +7,9 @@ import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { Sheet } from '../../components/Sheet';
 import { SheetTabs } from '../../components/SheetTabs';
+import { RecordingsTab } from '../recordings/RecordingsTab';
 
-const TAB_NAMES = ['calendar', 'insights'] as const;
+const TAB_NAMES = ['calendar', 'insights', 'recordings'] as const;
 
 export function ProgressScreen() {
   const { t } = useTranslation();
@@ -24,6 +25,7 @@ export function ProgressScreen() {
       <Sheet>
         {selectedTab === 'calendar' && <CalendarTab />}
         {selectedTab === 'insights' && <InsightsTab />}
+        {selectedTab === 'recordings' && <RecordingsTab />}
       </Sheet>
     </Screen>
   );
