@@ -119,7 +119,8 @@ function monitorRecorder(recorder: AudioRecorder, options: RecorderOptions): () 
     // Android runs no timer in the background.
     AppState.addEventListener('change', pollRecorder),
     recorder.addListener('recordingStatusUpdate', () => {
-      durationMs = Math.min(Date.now() - startedAt, options.maxDurationSec * 1000);
+      const elapsedSec = Math.round((Date.now() - startedAt) / 1000);
+      durationMs = Math.min(elapsedSec, options.maxDurationSec) * 1000;
       options.onEnd();
     }),
   ];

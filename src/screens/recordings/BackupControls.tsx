@@ -7,6 +7,7 @@ import { Notice } from '../../components/Notice';
 import { useAsyncAction } from '../../components/useAsyncAction';
 import type { Recording } from '../../domain/recordings';
 import { backupRetryRequested } from '../../store/backup/events';
+import { selectUploadRefusals } from '../../store/backup/slice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectBackupStatus } from '../../store/recordings/selectors';
 import { setBackupMark } from '../../store/recordings/thunks';
@@ -17,6 +18,7 @@ export function BackupControls({ recording }: { recording: Recording }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const status = useAppSelector((state) => selectBackupStatus(state, recording));
+  const refusal = useAppSelector(selectUploadRefusals)[recording.id];
   const markAction = useAsyncAction((isMarked: boolean) =>
     dispatch(setBackupMark(recording, isMarked)),
   );
@@ -43,7 +45,7 @@ export function BackupControls({ recording }: { recording: Recording }) {
       {status === 'failed' && (
         <Notice
           variant="error"
-          message={t('recordings.backup.failedMessage')}
+          message={t(refusal ? `account.backup.${refusal}` : 'recordings.backup.failedMessage')}
           action={{ label: t('common.retry'), onPress: () => dispatch(backupRetryRequested()) }}
         />
       )}

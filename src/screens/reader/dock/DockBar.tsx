@@ -12,7 +12,7 @@ const useStyles = createThemedStyles((colors) => ({
   bar: {
     flexDirection: 'row',
     alignItems: 'center',
-    marginBottom: spacing.xs,
+    paddingTop: spacing.sm,
     paddingBottom: spacing.xs,
     paddingStart: spacing.sm,
     borderBottomWidth: 1,
