@@ -1,0 +1,92 @@
+import { createAudioPlayer } from 'expo-audio';
+import { EventEmitter } from 'node:events';
+
+import { DevicePlayer } from './player';
+
+jest.mock('expo-audio', () => ({
+  createAudioPlayer: jest.fn(),
+  setAudioModeAsync: async () => {},
+  setIsAudioActiveAsync: async () => {},
+}));
+
+const waitForEventLoop = () => new Promise((resolve) => setImmediate(resolve));
+
+/** Requests playback from 3 s of a file that has not loaded yet. */
+async function requestPlayback() {
+  const events = new EventEmitter();
+  const native = {
+    isLoaded: false,
+    addListener(event: string, listener: () => void) {
+      events.on(event, listener);
+      return { remove: () => events.off(event, listener) };
+    },
+    clearLockScreenControls: jest.fn(),
+    pause: jest.fn(),
+    play: jest.fn(),
+    replace: jest.fn(),
+    seekTo: jest.fn(),
+    setActiveForLockScreen: jest.fn(),
+    setPlaybackRate: jest.fn(),
+  };
+  jest.mocked(createAudioPlayer).mockReturnValue(native as never);
+
+  async function emitStatus(status: object) {
+    events.emit('playbackStatusUpdate', status);
+    await waitForEventLoop();
+  }
+  async function finishLoading() {
+    native.isLoaded = true;
+    await emitStatus({ currentTime: 0, timeControlStatus: 'paused' });
+  }
+
+  const player = new DevicePlayer();
+  const onStatus = jest.fn();
+  const metadata = { title: 'Page 1', artist: 'Reciter' };
+  player.play({ uri: 'file:///1.mp3', startMs: 3000, speed: 1, metadata, onStatus });
+  await waitForEventLoop();
+  return { player, native, onStatus, emitStatus, finishLoading };
+}
+
+test('it seeks with no tolerance after the file has loaded', async () => {
+  const { native, finishLoading } = await requestPlayback();
+  expect(native.seekTo).not.toHaveBeenCalled();
+
+  await finishLoading();
+
+  expect(native.seekTo).toHaveBeenCalledWith(3, 0, 0);
+});
+
+test("the previous file's status is not reported", async () => {
+  const { onStatus, emitStatus } = await requestPlayback();
+
+  await emitStatus({ currentTime: 90, isLoaded: true, didJustFinish: true });
+
+  expect(onStatus).not.toHaveBeenCalled();
+});
+
+test('buffering at the start position is not reported as a pause', async () => {
+  const { onStatus, emitStatus, finishLoading } = await requestPlayback();
+  await finishLoading();
+
+  await emitStatus({ currentTime: 3, timeControlStatus: 'paused' });
+
+  expect(onStatus.mock.calls).toEqual([[{ state: 'playing', positionMs: 3000 }]]);
+});
+
+test.each(['pause', 'stop'] as const)('%s during loading prevents playback', async (command) => {
+  const { player, native, finishLoading } = await requestPlayback();
+
+  player[command]();
+  await finishLoading();
+
+  expect(native.play).not.toHaveBeenCalled();
+});
+
+test('a file that cannot load is reported as failed', async () => {
+  jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+  const { onStatus, emitStatus } = await requestPlayback();
+
+  await emitStatus({ error: 'Source error' });
+
+  expect(onStatus.mock.calls).toEqual([[{ state: 'failed', positionMs: 0 }]]);
+});
