@@ -1,0 +1,35 @@
+import { expect, type Locator, type Page } from '@playwright/test';
+
+import { getButton, openTab } from './app';
+import { finishPage } from './reader';
+import { openExtraPage } from './today';
+
+/** Starts a recording in the reader, and lets it run for `seconds`. */
+export async function startRecording(page: Page, seconds: number) {
+  await getButton(page, 'Record').click();
+  await expect(getButton(page, 'Stop recording')).toBeVisible();
+  await page.waitForTimeout(seconds * 1000);
+}
+
+/** Records and finishes a memorized page, starting from Today and returning to it. */
+export async function recordPage(page: Page, pageNumber: number, seconds = 2) {
+  await openExtraPage(page, pageNumber);
+  await startRecording(page, seconds);
+  await finishPage(page);
+  await expect(getButton(page, 'Finish')).toBeHidden();
+}
+
+export async function openRecordings(page: Page) {
+  await openTab(page, 'Progress');
+  await openTab(page, 'Recordings');
+}
+
+export function getRecordingRow(page: Page, pageNumber: number): Locator {
+  return getButton(page, new RegExp(`^Page ${pageNumber}, .*, \\d\\d:\\d\\d, `));
+}
+
+export async function deleteRecordingFiles(page: Page) {
+  await page.evaluate(() =>
+    devControls.services.fileStore.deleteDirectory({ root: 'document', path: 'recordings' }),
+  );
+}
