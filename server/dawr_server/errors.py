@@ -14,6 +14,7 @@ from dawr_server.schemas import ErrorBody
 
 MAX_REPORTED_ERRORS = 3
 MAX_ERROR_LENGTH = 300
+UNPARSED_BODY_MESSAGE = "body: must be a JSON object, with Content-Type application/json"
 
 logger = logging.getLogger(__name__)
 
@@ -46,7 +47,10 @@ def describe_validation_error(error: ValidationError) -> str:
 
 
 def handle_validation_error(error: ValidationError) -> Response:
-    return create_error_response(422, "invalid_request", describe_validation_error(error))
+    # flask-openapi validates None in place of a body that it cannot parse.
+    is_unparsed_body = any(not item["loc"] and item["input"] is None for item in error.errors())
+    message = UNPARSED_BODY_MESSAGE if is_unparsed_body else describe_validation_error(error)
+    return create_error_response(422, "invalid_request", message)
 
 
 def handle_api_error(error: ApiError) -> Response:

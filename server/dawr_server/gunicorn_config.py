@@ -13,4 +13,6 @@ worker_class = "gthread"
 # Each open socket holds a thread.
 threads = ProductionSettings().max_sockets_per_worker + HTTP_THREAD_COUNT
 worker_connections = threads + 1000
+# An open socket never finishes by itself, so a restart always waits this many seconds.
+graceful_timeout = 5
 control_socket_disable = True

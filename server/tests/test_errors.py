@@ -36,6 +36,12 @@ def test_malformed_json_is_a_validation_error(client, body):
     assert get_error(post_body(client, body)) == (422, "invalid_request")
 
 
+def test_body_of_another_content_type_names_the_expected_one(client):
+    response = client.post("/auth/code", data={"email": "a@example.com"})
+
+    assert "application/json" in response.json["message"]
+
+
 def test_unknown_field_is_named(client):
     response = post_body(client, b'{"email": "a@example.com", "lat": 51.5}')
 

@@ -7,7 +7,7 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from typing import TypedDict
 
-from sqlalchemy import bindparam, select, text
+from sqlalchemy import Integer, bindparam, select, text
 
 from dawr_server.database import db
 from dawr_server.sync.models import StoredChange
@@ -30,7 +30,9 @@ SELECT_BY_ROW_PATHS = SELECT_CHANGES.where(StoredChange.row_path.in_(bindparam("
 SELECT_BY_VERSION_RANGE = (
     SELECT_CHANGES.where(StoredChange.version.between(bindparam("first"), bindparam("last")))
     .order_by(StoredChange.version)
-    .limit(bindparam("limit"))
+    # Given a known limit above its row estimate, PostgreSQL sorts the whole range for each batch.
+    # A subquery hides the limit, so the planner reads the index in order.
+    .limit(select(bindparam("limit", type_=Integer)).scalar_subquery())
 )
 
 ChangeJsonByVersion = dict[int, str]
