@@ -2,6 +2,8 @@ import { randomInt, randomUUID } from 'node:crypto';
 
 import { InMemoryAccount } from './InMemoryAccount';
 
+const ACCOUNT_ROUTE_PATTERN = / \/(account|auth|recordings|sync)\b/;
+
 /** The server's sign-in, sync, recording and account routes, behind a `fetch` function. */
 export class InMemoryServer {
   readonly url = 'http://localhost';
@@ -14,7 +16,8 @@ export class InMemoryServer {
     const route = `${request.method} ${new URL(request.url).pathname}`;
     if (route === 'POST /auth/code') return this.sendCode(await request.json());
     if (route === 'POST /auth/verify') return this.verifyCode(await request.json());
-    return this.handleAccountRequest(route, request);
+    if (ACCOUNT_ROUTE_PATTERN.test(route)) return this.handleAccountRequest(route, request);
+    return createErrorResponse(404, 'not_found');
   };
 
   get sessionCount() {

@@ -3,6 +3,7 @@ import { startApp } from '../../src/store/session/thunks';
 import { syncAccount } from '../../src/store/sync/thunks';
 import { createGuestStore, createTestStore, type TestDevice } from '../createTestStore';
 import { createTestServices } from '../fakes/createTestServices';
+import { FakeTimer } from '../fakes/FakeTimer';
 import { InMemoryServer } from '../fakes/InMemoryServer';
 
 export const EMAIL = 'maryam@example.com';
@@ -52,9 +53,9 @@ export async function addDevice(server: TestServer, email = EMAIL) {
   return device;
 }
 
-/** Starts the app again on the same storage. */
+/** Starts the app again on the same storage. The timers of the closed app never fire. */
 export async function restartApp({ services }: TestDevice) {
-  const device = createTestStore(services);
+  const device = createTestStore({ ...services, timer: new FakeTimer() });
   await device.store.dispatch(startApp());
   return device;
 }

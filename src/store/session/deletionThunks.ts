@@ -8,6 +8,7 @@ import { clearBackups, listRecordingIds } from '../../sync/backupRows';
 import { EXPORT_DIRECTORY } from '../../sync/exportFile/format';
 import { mergeUser } from '../../sync/mergeUser';
 import type { AccountContext } from '../../sync/types';
+import { locationCleared } from '../location/slice';
 import type { AppThunk } from '../types';
 
 /** Deletes the signed-in user's account. The device is cleared only after the server confirms. */
@@ -21,7 +22,7 @@ export function deleteAccount(): AppThunk<Promise<void>> {
     );
 }
 
-/** Erases one user's rows and files from this device, and returns to Welcome. */
+/** Erases one user's rows and files, and the saved location, and returns to Welcome. */
 export function eraseDeviceData(userId: string): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { database, services: { fileStore } }) => {
     // The files go first: if the app closes now, the rows still name those that remain.
@@ -30,6 +31,7 @@ export function eraseDeviceData(userId: string): AppThunk<Promise<void>> {
     }
     await fileStore.deleteDirectory(EXPORT_DIRECTORY);
     await database.transaction((db) => eraseUser(db, userId));
+    dispatch(locationCleared());
     await dispatch(closeSession());
   };
 }
