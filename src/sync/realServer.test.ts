@@ -16,6 +16,8 @@ import { runSimulation, stepsArbitrary } from '../../test/sync/simulation';
 import { getRecordingFile } from '../domain/recordings';
 import { downloadRecording } from '../store/backup/thunks';
 
+jest.setTimeout(240_000);
+
 let server: RealServer;
 
 beforeAll(async () => {
@@ -46,7 +48,7 @@ test('three devices with clocks a day apart converge on a faulty network, and lo
     for (const rows of await Promise.all(devices.map(readAllRows)))
       expect(rows).toEqual(serverRows);
   });
-  await fc.assert(property, { seed: 5, numRuns: 6, endOnFailure: true });
+  await fc.assert(property, { seed: 5, numRuns: 8, endOnFailure: true });
 });
 
 test('a server restored from an older backup gets back what a device has', async () => {
