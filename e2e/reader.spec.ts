@@ -69,7 +69,7 @@ test('"Open the next page after rating" is remembered and runs through the day',
   page,
 }) => {
   await toggleReaderOption(page, 'Open the next page after rating');
-  await page.reload();
+  await page.goto('/');
   await openReader(page, 582);
 
   for (const pageNumber of [582, 583, 584, 585]) {

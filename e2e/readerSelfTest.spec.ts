@@ -54,7 +54,7 @@ test('a tap reveals one word, and a tap on a marker reveals through its ayah', a
 
 test('the gestures are explained only once', async ({ page }) => {
   await startSelfTest(page);
-  await page.reload();
+  await page.goto('/');
   await openReader(page, 582);
 
   await getButton(page, 'Hide text').click();
