@@ -6,11 +6,16 @@ export function getPageRow(page: Page, pageNumber: number): Locator {
   return getButton(page, new RegExp(`^Page ${pageNumber},`));
 }
 
-/** Asserts the page numbers of the listed rows, in order. */
+/** Asserts the page numbers of the listed rows, from top to bottom. */
 export async function expectListedPages(page: Page, pageNumbers: number[]) {
-  await expect(getButton(page, /^Page \d+,/)).toHaveText(
-    pageNumbers.map((pageNumber) => new RegExp(`^${pageNumber}\\D`)),
-  );
+  // FlashList recycles rows, so their order in the DOM is not their order on the screen.
+  const readPageNumbers = () =>
+    getButton(page, /^Page \d+,/).evaluateAll((rows) =>
+      rows
+        .sort((a, b) => a.getBoundingClientRect().y - b.getBoundingClientRect().y)
+        .map((row) => parseInt(row.textContent)),
+    );
+  await expect.poll(readPageNumbers).toEqual(pageNumbers);
 }
 
 /** Opens any memorized page in the reader, starting from Today. */

@@ -1,10 +1,9 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 
 import { AppRoot } from './AppRoot';
 import { createGuestStore, createTestStore } from '../../test/createTestStore';
 import { renderWithProviders } from '../../test/renderWithProviders';
-
-afterEach(() => jest.restoreAllMocks());
 
 async function restartWithFailingDatabase() {
   jest.spyOn(console, 'error').mockImplementation(() => {});
@@ -34,4 +33,15 @@ test('a retry after a failed start opens Today with the saved plan', async () =>
   await userEvent.press(await screen.findByRole('button', { name: 'Try again' }));
 
   expect(await screen.findByText('4 pages to go')).toBeOnTheScreen();
+});
+
+test('dawr://today opens Today from another screen', async () => {
+  const addLinkListener = jest.spyOn(Linking, 'addEventListener');
+  await renderWithProviders(<AppRoot />, await createGuestStore());
+  await userEvent.press(await screen.findByRole('tab', { name: 'Settings' }));
+
+  const [, onLink] = addLinkListener.mock.lastCall!;
+  await act(async () => onLink({ url: 'dawr://today' }));
+
+  expect(screen.getByRole('tab', { name: 'Today' })).toBeSelected();
 });

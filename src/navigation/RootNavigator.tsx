@@ -2,7 +2,6 @@ import { DarkTheme, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { useMemo } from 'react';
 
-import { linking } from './linking';
 import type { RootStackParams } from './routes';
 import { TabNavigator } from './TabNavigator';
 import { useIsReduceMotionEnabled } from '../components/ReduceMotionProvider';
@@ -45,7 +44,7 @@ export function RootNavigator() {
   );
 
   return (
-    <NavigationContainer theme={theme} linking={linking} direction={isRtl() ? 'rtl' : 'ltr'}>
+    <NavigationContainer theme={theme} direction={isRtl() ? 'rtl' : 'ltr'}>
       <Stack.Navigator
         screenOptions={{
           headerShown: false,

@@ -8,10 +8,12 @@ import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { MemorizedScreen } from '../screens/memorized/MemorizedScreen';
 import { ProgressScreen } from '../screens/progress/ProgressScreen';
 import { CoachScreen } from '../screens/coach/CoachScreen';
+import { useOpenTodayOnLink } from './useOpenTodayOnLink';
 
 const Tab = createBottomTabNavigator<TabParams>();
 
 export function TabNavigator() {
+  useOpenTodayOnLink();
   useOpenTodayOnReminderTap();
   return (
     <Tab.Navigator

@@ -1,0 +1,17 @@
+import { useEffect } from 'react';
+import { Linking } from 'react-native';
+
+import { useRootNavigation } from './routes';
+
+const TODAY_LINK_PATTERN = /^dawr:\/\/today\/?$/i;
+
+/** Handles a widget's link while the app runs. A cold start opens Today by default. */
+export function useOpenTodayOnLink(): void {
+  const navigation = useRootNavigation();
+  useEffect(() => {
+    const subscription = Linking.addEventListener('url', ({ url }) => {
+      if (TODAY_LINK_PATTERN.test(url)) navigation.popTo('Tabs', { screen: 'Today' });
+    });
+    return () => subscription.remove();
+  }, [navigation]);
+}
