@@ -2,6 +2,7 @@ import type { RevisionEntry } from '../entries';
 import type { MemorizedPage } from '../memorizedPages';
 import helpTopics from './helpTopics.json';
 import type { CoachMessage } from './messages';
+import { listWeakPages } from '../progress/strengths';
 
 export const SUMMARY_DAY_COUNT = 7;
 export const MAX_SENT_MESSAGE_COUNT = 20;
@@ -33,7 +34,7 @@ export function buildCoachSummary(progress: CoachProgress): CoachSummary {
       .slice(-MAX_SENT_ENTRY_COUNT)
       .map(({ page, rating, durationSec }) => ({ page, rating, durationSec })),
     currentStreak: progress.currentStreak,
-    weakPages: listWeakPages(progress.memorizedPages),
+    weakPages: listWeakPages(progress.memorizedPages).map(({ page }) => page),
     helpText: buildHelpText(),
   };
 }
@@ -41,15 +42,6 @@ export function buildCoachSummary(progress: CoachProgress): CoachSummary {
 /** Returns the end of `thread` (oldest first) as it is sent: without IDs or times. */
 export function listSentMessages(thread: CoachMessage[]): Pick<CoachMessage, 'role' | 'text'>[] {
   return thread.slice(-MAX_SENT_MESSAGE_COUNT).map(({ role, text }) => ({ role, text }));
-}
-
-function listWeakPages(pages: MemorizedPage[]): number[] {
-  return pages
-    .filter(({ strength }) => strength === 'weak')
-    .sort(
-      (a, b) => (a.lastRevisedDate ?? '').localeCompare(b.lastRevisedDate ?? '') || a.page - b.page,
-    )
-    .map(({ page }) => page);
 }
 
 /** The server cuts the last topics first when a long question leaves too little context. */
