@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-import { showSaveFailure } from './showSaveFailure';
+import { showSaveFailure } from '../../components/toast';
 import { useAsyncAction } from '../../components/useAsyncAction';
 import { getThreadStatus } from '../../domain/coach/threadStatus';
 import { askCoach, requestReply } from '../../store/coach/askThunks';

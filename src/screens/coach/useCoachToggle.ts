@@ -1,4 +1,4 @@
-import { showSaveFailure } from './showSaveFailure';
+import { showSaveFailure } from '../../components/toast';
 import { useAppDispatch } from '../../store/hooks';
 import { changeSetting } from '../../store/settings/thunks';
 
