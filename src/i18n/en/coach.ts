@@ -3,7 +3,7 @@ export const coach = {
   guest: {
     title: 'Sign in to use the coach',
     message:
-      'The coach can sum up your week, suggest what to revise first and explain how Dawr works. Your pages and history come with you.',
+      'It can sum up your week and suggest what to revise first. Your pages and history come with you when you sign in.',
     signIn: 'Sign in',
   },
   off: {
@@ -21,7 +21,7 @@ export const coach = {
     weakPages: 'Your weak pages',
     messages: 'The last {{messages, number}} messages of this chat',
     helpText: 'A fixed guide to how Dawr works',
-    never: 'Never your recordings, location or e-mail address.',
+    never: 'Never your e-mail address, location or recordings.',
   },
   empty: {
     title: 'How can I help?',
