@@ -13,7 +13,7 @@ const OUTER_STAR_PATH = buildStarPath(EMBLEM_SIZE / 2, EMBLEM_SIZE / 2 - 1);
 const INNER_STAR_PATH = buildStarPath(EMBLEM_SIZE / 2, EMBLEM_SIZE / 2 - 8);
 
 interface EmptyStateProps {
-  icon: IconName;
+  icon?: IconName;
   title: string;
   message: string;
   /** The buttons for the next step. */
@@ -29,13 +29,15 @@ export function EmptyState({ icon, title, message, children }: EmptyStateProps) 
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
     >
-      <View style={styles.emblem}>
-        <Svg width={EMBLEM_SIZE} height={EMBLEM_SIZE} style={StyleSheet.absoluteFill}>
-          <Path d={OUTER_STAR_PATH} fill="none" stroke={colors.accent} strokeOpacity={0.55} />
-          <Path d={INNER_STAR_PATH} fill={colors.lightOverlay} />
-        </Svg>
-        <Icon name={icon} size={34} color="accent" />
-      </View>
+      {icon && (
+        <View style={styles.emblem}>
+          <Svg width={EMBLEM_SIZE} height={EMBLEM_SIZE} style={StyleSheet.absoluteFill}>
+            <Path d={OUTER_STAR_PATH} fill="none" stroke={colors.accent} strokeOpacity={0.55} />
+            <Path d={INNER_STAR_PATH} fill={colors.lightOverlay} />
+          </Svg>
+          <Icon name={icon} size={34} color="accent" />
+        </View>
+      )}
       <AppText role="heading" variant="heading" isCentered>
         {title}
       </AppText>

@@ -2,7 +2,7 @@ import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
 import { PERSIST, persistReducer } from 'redux-persist';
 import autoMergeLevel2 from 'redux-persist/lib/stateReconciler/autoMergeLevel2';
 
-import { queryApi } from './queryApi';
+import { queryApi, serverQueryApi } from './queryApi';
 import { persistedSlices, rootReducer } from './rootReducer';
 import { startListeners } from './startListeners';
 import type { AppDispatch, RootState, ThunkDependencies } from './types';
@@ -40,6 +40,6 @@ export function createStore(
         serializableCheck: { ignoredActions: [PERSIST], warnAfter: 500 },
       })
         .prepend(listeners.middleware)
-        .concat(queryApi.middleware),
+        .concat(queryApi.middleware, serverQueryApi.middleware),
   });
 }

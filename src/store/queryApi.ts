@@ -26,3 +26,13 @@ export const queryApi = createApi({
   tagTypes: ['UserData'],
   endpoints: () => ({}),
 });
+
+/**
+ * The same for data from the server. A pending query delays its cache's invalidations, so a slow
+ * request in `queryApi` would leave the history stale.
+ */
+export const serverQueryApi = createApi({
+  reducerPath: 'serverQueries',
+  baseQuery: dispatchQueryThunk,
+  endpoints: () => ({}),
+});

@@ -3,7 +3,7 @@ import { combineSlices } from '@reduxjs/toolkit';
 import { appearanceSlice } from './appearance/slice';
 import { connectivitySlice } from './connectivity/slice';
 import { planSlice } from './plan/slice';
-import { queryApi } from './queryApi';
+import { queryApi, serverQueryApi } from './queryApi';
 import { sessionSlice } from './session/slice';
 import { settingsSlice } from './settings/slice';
 import { remindersSlice } from './reminders/slice';
@@ -35,6 +35,7 @@ export const rootReducer = combineSlices(
   connectivitySlice,
   planSlice,
   queryApi,
+  serverQueryApi,
   sessionSlice,
   settingsSlice,
 );
