@@ -67,6 +67,15 @@ test('a long thread loads its oldest message on scroll, and renders only a part'
   await expect(page.getByText('Message 150')).toHaveCount(0);
 });
 
+test('the newest message stays in view when a keyboard takes half the screen', async ({ page }) => {
+  await openCoach(page, buildCoachThread(40));
+  await page.getByText('Message 40').waitFor();
+
+  await page.setViewportSize({ width: 390, height: 480 });
+
+  await expect(page.getByText('Message 40')).toBeInViewport({ ratio: 1 });
+});
+
 test('sending is disabled while offline', async ({ page }) => {
   await openCoach(page);
   await getComposer(page).fill('Hello');

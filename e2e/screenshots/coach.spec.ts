@@ -42,7 +42,7 @@ test('Coach switched off', async ({ page }) => {
   await openCoach(page);
   await openTab(page, 'Settings');
   const coachSwitch = page.getByRole('switch', { name: 'Coach' });
-  await coachSwitch.scrollIntoViewIfNeeded();
+  await coachSwitch.evaluate((element) => element.scrollIntoView({ block: 'center' }));
   await captureScreen(page, 'coach-setting');
   await coachSwitch.click();
   await openTab(page, 'Coach');
@@ -79,6 +79,7 @@ test('Coach with long texts', async ({ page }) => {
   await openCoach(page);
   await mockCoachResponse(page, 200, { text: LONG_REPLY });
   await getButton(page, 'How did my week go?').click();
+  await getMessages(page, 'assistant').waitFor();
   await captureScreen(page, 'coach-long-reply');
   await getComposer(page).fill('I keep mixing up the endings of these ayahs. '.repeat(45));
   await captureScreen(page, 'coach-long-draft');
@@ -93,15 +94,19 @@ test('Coach without an answer', async ({ page }) => {
   let abortRequest = async () => {};
   await page.route(COACH_URL, (route) => void (abortRequest = () => route.abort()));
   await getButton(page, 'How did my week go?').click();
+  await page.getByText('The coach is thinking').waitFor();
   await captureScreen(page, 'coach-waiting');
   await abortRequest();
+  await getButton(page, 'Edit').waitFor();
   await captureScreen(page, 'coach-error');
   await page.reload();
   await openTab(page, 'Coach');
+  await getButton(page, 'Edit').waitFor();
   await captureScreen(page, 'coach-unanswered');
   await page.unroute(COACH_URL);
   await updateDevSettings(page, { isDiskFull: true });
   await getButton(page, 'Try again').click();
+  await page.getByText('That could not be saved').waitFor();
   await captureScreen(page, 'coach-save-failed');
 });
 
@@ -110,6 +115,7 @@ for (const [name, { status, code }] of Object.entries(REFUSALS)) {
     await openCoach(page);
     await mockCoachResponse(page, status, { code, message: code });
     await getButton(page, 'How did my week go?').click();
+    await getButton(page, 'Edit').waitFor();
     await captureScreen(page, `coach-${name}`);
   });
 }

@@ -22,7 +22,7 @@ ENGLISH_REPLIES = {
 
 ARABIC_REPLIES = {
     "week": (
-        "عدد مراجعاتك في آخر 7 أيام {revision_count}: القوية {strong}، والمتوسطة {okay}، "
+        "عدد مراجعاتك في آخر 7 أيام هو {revision_count}: القوية {strong}، والمتوسطة {okay}، "
         "والضعيفة {weak}. وعدد أيامك المتتالية {streak}. {advice}"
     ),
     "empty_week": "لم تسجّل مراجعة في آخر 7 أيام، وصفحة واحدة اليوم بداية طيبة. {advice}",

@@ -3,12 +3,12 @@ export const coach = {
   guest: {
     title: 'Sign in to use the coach',
     message:
-      'It can sum up your week and suggest what to revise first. Your pages and history come with you when you sign in.',
+      'It can sum up your week and suggest what to revise first. Signing in keeps your pages and history.',
     signIn: 'Sign in',
   },
   off: {
     title: 'The coach is off',
-    message: 'It is an AI that can sum up your week, suggest what to revise and explain Dawr.',
+    message: 'It is an AI that sums up your week and suggests what to revise first.',
     turnOn: 'Turn on the coach',
   },
   sharedData: {

@@ -14,12 +14,14 @@ import { ErrorState } from '../../components/ErrorState';
 import { LoadingState } from '../../components/LoadingState';
 import { useIsKeyboardVisible } from '../../components/useIsKeyboardVisible';
 import { spacing } from '../../theme/tokens';
+import { useIsCompact } from '../../theme/useIsCompact';
 
 export function CoachChat() {
   const { t } = useTranslation();
   const { messages, status, ...thread } = useCoachThread();
   // With the keyboard open, a small phone has room for the thread and the composer only.
   const isKeyboardVisible = useIsKeyboardVisible();
+  const isCompact = useIsCompact();
   const canSend = messages !== undefined && status.kind === 'ready';
 
   function renderThreadEnd() {
@@ -35,7 +37,7 @@ export function CoachChat() {
     if (messages.length === 0) {
       return (
         <EmptyState
-          icon="chatbubble-ellipses-outline"
+          icon={isCompact || isKeyboardVisible ? undefined : 'chatbubble-ellipses-outline'}
           title={t('coach.empty.title')}
           message={t('coach.empty.message')}
         >
@@ -65,10 +67,5 @@ export function CoachChat() {
 }
 
 const styles = StyleSheet.create({
-  dock: {
-    gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    paddingTop: spacing.xs,
-    paddingBottom: spacing.md,
-  },
+  dock: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
 });

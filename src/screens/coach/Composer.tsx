@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { AppText } from '../../components/AppText';
 import { IconButton } from '../../components/IconButton';
+import { Notice } from '../../components/Notice';
 import { TextField } from '../../components/TextField';
 import { countExcessCharacters, isValidQuestion } from '../../domain/coach/messages';
 import { detectTextDirection } from '../../domain/coach/textDirection';
@@ -30,9 +30,7 @@ export function Composer({ canSend, onSend }: ComposerProps) {
   return (
     <>
       {excessCount > 0 && (
-        <AppText role="alert" variant="caption" color="weak">
-          {t('coach.composer.tooLong', { count: excessCount })}
-        </AppText>
+        <Notice variant="error" message={t('coach.composer.tooLong', { count: excessCount })} />
       )}
       <View style={styles.row}>
         <View style={styles.field}>

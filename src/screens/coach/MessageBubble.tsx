@@ -9,6 +9,12 @@ import type { CoachMessage } from '../../domain/coach/messages';
 import { addDirectionMarks, detectTextDirection } from '../../domain/coach/textDirection';
 import { isRtl } from '../../i18n/i18n';
 
+// Android aligns text by `direction`, and iOS by `writingDirection`. Arabic needs taller lines.
+const TEXT_STYLES = {
+  ltr: { direction: 'ltr', writingDirection: 'ltr' },
+  rtl: { direction: 'rtl', writingDirection: 'rtl', lineHeight: 25 },
+} as const;
+
 interface MessageBubbleProps {
   author: CoachMessage['role'];
   text: string;
@@ -24,8 +30,7 @@ export const MessageBubble = memo(function MessageBubble({ author, text }: Messa
         selectable
         accessibilityHint={t(`coach.thread.${author}`)}
         color={author === 'user' ? 'controlBackground' : 'text'}
-        // Android aligns text by `direction`, and iOS by `writingDirection`.
-        style={{ direction, writingDirection: direction }}
+        style={TEXT_STYLES[direction]}
       >
         {addDirectionMarks(text, direction)}
       </AppText>

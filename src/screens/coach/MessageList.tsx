@@ -2,6 +2,7 @@ import { type ReactElement, useEffect, useRef } from 'react';
 import { FlatList, type ListRenderItemInfo, StyleSheet, View } from 'react-native';
 
 import { DateHeading } from './DateHeading';
+import { FadedEdges } from './FadedEdges';
 import { MessageBubble } from './MessageBubble';
 import { useIsReduceMotionEnabled } from '../../components/ReduceMotionProvider';
 import type { CoachMessage } from '../../domain/coach/messages';
@@ -30,7 +31,12 @@ export function MessageList({ messages, footer, onOldestReached }: MessageListPr
   // Has no effect on a reply that fits. The list records the row's height after this event.
   function scrollToStartOfNewestReply() {
     requestAnimationFrame(() =>
-      listRef.current?.scrollToIndex({ index: 0, viewPosition: 1, animated }),
+      listRef.current?.scrollToIndex({
+        index: 0,
+        viewPosition: 1,
+        viewOffset: -spacing.sm,
+        animated,
+      }),
     );
   }
 
@@ -48,24 +54,26 @@ export function MessageList({ messages, footer, onOldestReached }: MessageListPr
   }
 
   return (
-    <FlatList
-      ref={listRef}
-      inverted
-      data={messages}
-      renderItem={renderMessage}
-      ListHeaderComponent={footer}
-      onEndReached={onOldestReached}
-      windowSize={7}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
-      // On Android, clipping makes the text unselectable.
-      removeClippedSubviews={false}
-      contentContainerStyle={styles.content}
-    />
+    <FadedEdges>
+      <FlatList
+        ref={listRef}
+        inverted
+        data={messages}
+        renderItem={renderMessage}
+        ListHeaderComponent={footer}
+        onEndReached={onOldestReached}
+        windowSize={7}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        // On Android, clipping makes the text unselectable.
+        removeClippedSubviews={false}
+        contentContainerStyle={styles.content}
+      />
+    </FadedEdges>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
+  content: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
   row: { paddingVertical: 6 },
 });

@@ -11,6 +11,7 @@ import {
   SUMMARY_DAY_COUNT,
 } from '../../domain/coach/request';
 import { spacing } from '../../theme/tokens';
+import { useIsCompact } from '../../theme/useIsCompact';
 
 type SharedField = keyof CoachSummary | 'messages';
 
@@ -29,6 +30,7 @@ const LIMITS = { days: SUMMARY_DAY_COUNT, messages: MAX_SENT_MESSAGE_COUNT };
 /** Lists everything that is sent with a question. */
 export function SharedDataList() {
   const { t } = useTranslation();
+  const variant = useIsCompact() ? 'caption' : 'body';
   return (
     <Card style={styles.card}>
       <AppText role="heading" variant="caption" color="textMuted">
@@ -37,13 +39,15 @@ export function SharedDataList() {
       {FIELDS.map((field) => (
         <View key={field} style={styles.row}>
           <Icon name={ICONS_BY_FIELD[field]} color="accent" />
-          <AppText style={styles.label}>{t(`coach.sharedData.${field}`, LIMITS)}</AppText>
+          <AppText variant={variant} style={styles.label}>
+            {t(`coach.sharedData.${field}`, LIMITS)}
+          </AppText>
         </View>
       ))}
       <Divider />
       <View style={styles.row}>
         <Icon name="lock-closed" color="strong" />
-        <AppText color="strong" style={styles.label}>
+        <AppText variant={variant} color="strong" style={styles.label}>
           {t('coach.sharedData.never')}
         </AppText>
       </View>
