@@ -4,6 +4,7 @@ import { version } from './package.json';
 
 const APPLICATION_ID = 'app.dawr.mobile';
 const BRAND_COLOR = '#036670';
+const MOTION_PURPOSE = 'Dawr reads the compass to point to the Qibla.';
 
 const config: ExpoConfig = {
   name: 'Dawr',
@@ -18,6 +19,7 @@ const config: ExpoConfig = {
   icon: './assets/images/icon.png',
   ios: {
     bundleIdentifier: APPLICATION_ID,
+    appleTeamId: process.env.APPLE_TEAM_ID,
     config: { usesNonExemptEncryption: false },
   },
   android: {
@@ -27,7 +29,10 @@ const config: ExpoConfig = {
       monochromeImage: './assets/images/monochrome-icon.png',
       backgroundColor: BRAND_COLOR,
     },
+    // Without it, the compass updates only five times a second.
+    permissions: ['android.permission.HIGH_SAMPLING_RATE_SENSORS'],
     blockedPermissions: [
+      'android.permission.ACTIVITY_RECOGNITION',
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.WRITE_EXTERNAL_STORAGE',
@@ -39,6 +44,17 @@ const config: ExpoConfig = {
       { image: './assets/images/splash.png', imageWidth: 180, backgroundColor: BRAND_COLOR },
     ],
     'expo-sqlite',
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission:
+          'Dawr works out prayer times and the Qibla on this phone. It never sends your location anywhere.',
+        locationAlwaysPermission: false,
+        locationAlwaysAndWhenInUsePermission: false,
+        motionUsagePermission: MOTION_PURPOSE,
+      },
+    ],
+    ['expo-sensors', { motionPermission: MOTION_PURPOSE }],
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-audio',

@@ -5,8 +5,11 @@ import { createElement } from 'react';
 import { parseApiUrl } from './src/api/parseApiUrl';
 import { App } from './src/App';
 import { createDeviceServices } from './src/services/createDeviceServices';
+import { Platform } from 'react-native';
+import { registerAndroidWidgetTask } from './src/widgets/android/widgetHost';
 
 const services = createDeviceServices(parseApiUrl(process.env.EXPO_PUBLIC_API_URL));
 
 void preventAutoHideAsync();
 registerRootComponent(() => createElement(App, { services }));
+if (Platform.OS === 'android') registerAndroidWidgetTask();

@@ -12,6 +12,7 @@ import { Touchable } from '../src/components/Touchable';
 import { spacing } from '../src/theme/tokens';
 import { SampleHistorySection } from './samples/SampleHistorySection';
 import { TestLoginSection } from './account/TestLoginSection';
+import { PrayerDevSection } from './prayer/PrayerDevSection';
 
 const PERMISSIONS: Permission[] = ['microphone', 'location', 'notifications'];
 
@@ -64,6 +65,7 @@ export function DevMenu() {
         </ListSection>
         <SampleHistorySection onLoaded={() => setIsOpen(false)} />
         <TestLoginSection onSignedIn={() => setIsOpen(false)} />
+        <PrayerDevSection />
       </BottomSheet>
     </>
   );

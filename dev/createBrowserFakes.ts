@@ -6,6 +6,8 @@ import { createFakeFileStore } from './files/createFakeFileStore';
 import { fakeSharing } from './files/fakeSharing';
 import { createFakeRecorder } from './audio/createFakeRecorder';
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { fakeCompass } from './prayer/fakeCompass';
+import { fakeWidgets } from './prayer/fakeWidgets';
 
 /** Returns a fake for each capability that a browser lacks. */
 export function createBrowserFakes(): Partial<Services> {
@@ -22,6 +24,8 @@ export function createBrowserFakes(): Partial<Services> {
     sharing: fakeSharing,
     recorder: createFakeRecorder(),
     secureStore: AsyncStorage,
+    compass: fakeCompass,
+    widgets: fakeWidgets,
     wakeLock: { acquire: () => () => {} },
   };
 }

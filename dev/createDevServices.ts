@@ -10,6 +10,7 @@ import { createDeviceServices } from '../src/services/createDeviceServices';
 import type { Services } from '../src/services/services';
 import { addFileFaults } from './files/addFileFaults';
 import { addMicrophoneDenial } from './audio/addMicrophoneDenial';
+import { addLocationDenial } from './prayer/locationDenial';
 
 const isBrowser = Platform.OS === 'web';
 
@@ -23,6 +24,7 @@ export function createDevServices(): Services {
     ...services,
     ...addOfflineMode(services),
     clock: offsetClock,
+    location: addLocationDenial(services.location),
     fileStore: addFileFaults(services.fileStore),
     recorder: addMicrophoneDenial(services.recorder),
     openSqlConnection: async () => addDiskFullMode(await services.openSqlConnection()),

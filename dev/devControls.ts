@@ -1,9 +1,10 @@
 import { advanceDays, advanceSeconds, setClock } from './clock';
 import { updateDevSettings } from './devSettings';
 import type { Services } from '../src/services/services';
+import { updateFakeCompass } from './prayer/fakeCompass';
 
 function createDevControls(services: Services) {
-  return { services, advanceDays, advanceSeconds, setClock, updateDevSettings };
+  return { services, advanceDays, advanceSeconds, setClock, updateDevSettings, updateFakeCompass };
 }
 
 declare global {

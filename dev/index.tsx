@@ -8,6 +8,8 @@ import { DevMenu } from './DevMenu';
 import { loadDevSettings } from './devSettings';
 import { App } from '../src/App';
 import type { Services } from '../src/services/services';
+import { Platform } from 'react-native';
+import { registerAndroidWidgetTask } from '../src/widgets/android/widgetHost';
 
 async function loadServices(): Promise<Services> {
   await loadDevSettings();
@@ -29,3 +31,4 @@ function DevApp() {
 
 void preventAutoHideAsync();
 registerRootComponent(DevApp);
+if (Platform.OS === 'android') registerAndroidWidgetTask();

@@ -23,6 +23,7 @@ import { RestoreScreen } from '../screens/signIn/RestoreScreen';
 import { selectIsRestoring, selectIsSignedIn } from '../store/session/selectors';
 import type { RootState } from '../store/types';
 import { EditPagesScreen } from '../screens/memorized/EditPagesScreen';
+import { PrayerScreen } from '../screens/prayer/PrayerScreen';
 
 const Stack = createStackNavigator<RootStackParams>();
 
@@ -62,6 +63,7 @@ export function RootNavigator() {
             <Stack.Screen name="ExtraPage" component={ExtraPageScreen} />
             <Stack.Screen name="LogPages" component={LogPagesScreen} />
             <Stack.Screen name="EditPages" component={EditPagesScreen} />
+            <Stack.Screen name="Prayer" component={PrayerScreen} />
             <Stack.Screen name="About" component={AboutScreen} />
             <Stack.Screen name="Privacy" component={PrivacyScreen} />
             <Stack.Screen name="Licenses" component={LicensesScreen} />

@@ -18,6 +18,9 @@ import { DevicePlayer } from './player';
 import { deviceSecureStore } from './secureStore';
 import { createSyncSocket } from './syncSocket';
 import { deviceTimer } from './timer';
+import { deviceCompass } from './compass';
+import { deviceWidgets } from './widgets';
+import { deviceLocation } from './location';
 
 export function createDeviceServices(apiUrl: string): Services {
   return {
@@ -40,6 +43,9 @@ export function createDeviceServices(apiUrl: string): Services {
     secureStore: deviceSecureStore,
     syncSocket: createSyncSocket(apiUrl),
     timer: deviceTimer,
+    compass: deviceCompass,
+    widgets: deviceWidgets,
+    location: deviceLocation,
     wakeLock: deviceWakeLock,
   };
 }

@@ -15,6 +15,9 @@ import type { Player } from './player';
 import type { SecureStore } from './secureStore';
 import type { SyncSocket } from './syncSocket';
 import type { Timer } from './timer';
+import type { Compass } from './compass';
+import type { Widgets } from './widgets';
+import type { LocationService } from './location';
 
 /** Every device capability. An entry point passes them to `App`. */
 export interface Services {
@@ -40,5 +43,8 @@ export interface Services {
   secureStore: SecureStore;
   syncSocket: SyncSocket;
   timer: Timer;
+  compass: Compass;
+  widgets: Widgets;
+  location: LocationService;
   wakeLock: WakeLock;
 }

@@ -15,9 +15,11 @@ import { backupSlice } from './backup/slice';
 import { reciterPreferencesSlice } from './reciter/preferencesSlice';
 import { reciterPlaybackSlice } from './reciter/playbackSlice';
 import { recorderSlice } from './recorder/slice';
+import { locationSlice } from './location/slice';
 
 /** Preferences of this device. All other state comes from SQLite. */
 export const persistedSlices = [
+  locationSlice,
   reciterPreferencesSlice,
   coachDraftSlice,
   readerSlice,

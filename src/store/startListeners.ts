@@ -5,10 +5,14 @@ import { addReminderListeners } from './reminders/listeners';
 import { addSyncListeners } from './sync/listeners';
 import { addReciterListeners } from './reciter/listeners';
 import { addRecorderListeners } from './recorder/listeners';
+import { addLocationListeners } from './location/listeners';
+import { addWidgetListeners } from './widgets/listeners';
 
 export function startListeners(startListening: StartListening): void {
   addPlanListeners(startListening);
   addQueryListeners(startListening);
+  addWidgetListeners(startListening);
+  addLocationListeners(startListening);
   addRecorderListeners(startListening);
   addReciterListeners(startListening);
   addSyncListeners(startListening);

@@ -12,6 +12,9 @@ import { FakeRecorder } from './FakeRecorder';
 import { FakePlayer } from './FakePlayer';
 import { FakeSyncSocket } from './FakeSyncSocket';
 import { FakeTimer } from './FakeTimer';
+import { FakeCompass } from './FakeCompass';
+import { FakeWidgets } from './FakeWidgets';
+import { FakeLocation } from './FakeLocation';
 
 export type TestServices = ReturnType<typeof createTestServices>;
 
@@ -41,6 +44,9 @@ export function createTestServices() {
     secureStore: new InMemoryStorage(),
     syncSocket: new FakeSyncSocket(),
     timer: new FakeTimer(),
+    compass: new FakeCompass(),
+    widgets: new FakeWidgets(),
+    location: new FakeLocation(),
     wakeLock: { acquire: jest.fn(() => jest.fn()) },
   } satisfies Services;
 }

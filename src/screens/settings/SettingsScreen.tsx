@@ -17,6 +17,7 @@ import { AccountActionsSection } from '../account/AccountActionsSection';
 import { ExportRow } from '../dataTransfer/ExportRow';
 import { ImportRow } from '../dataTransfer/ImportRow';
 import { AudioSection } from './audio/AudioSection';
+import { PrayerSettingsSection } from '../prayer/settings/PrayerSettingsSection';
 
 export function SettingsScreen() {
   const { t } = useTranslation();
@@ -30,6 +31,7 @@ export function SettingsScreen() {
             <ReminderRow />
             <ContinueFromRow />
           </ListSection>
+          <PrayerSettingsSection />
           <AudioSection />
           <ListSection title={t('appearance.title')}>
             <ThemeSwatches />

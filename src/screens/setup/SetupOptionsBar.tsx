@@ -10,6 +10,7 @@ import type { Setup } from '../../store/plan/thunks';
 import { spacing } from '../../theme/tokens';
 import { ReminderSheet } from '../reminders/ReminderSheet';
 import { ContinueFromPill } from '../routines/continueFrom/ContinueFromPill';
+import { LocationPill } from '../prayer/location/LocationPill';
 
 export type SetupOptions = Omit<Setup, 'pages'>;
 
@@ -52,6 +53,7 @@ export function SetupOptionsBar({ selection, options, onChange }: SetupOptionsBa
           aria-label={formatList([t('reminders.title'), reminderLabel])}
           onPress={() => setOpenSheet('reminder')}
         />
+        <LocationPill />
         <ContinueFromPill
           selection={selection}
           page={options.continueFromPage}

@@ -9,6 +9,7 @@ import { useAppSelector } from '../../store/hooks';
 import { selectStreak, selectTodayDate } from '../../store/plan/selectors';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { radii, spacing } from '../../theme/tokens';
+import { HijriDate } from '../prayer/HijriDate';
 
 /** A longer date does not fit beside the streak, so it is abbreviated. */
 const MAX_DATE_LENGTH = 18;
@@ -25,6 +26,7 @@ export function TodayHeader() {
         <Title>
           {fullDate.length <= MAX_DATE_LENGTH ? fullDate : formatDate(date, 'shortWeekdayDayMonth')}
         </Title>
+        <HijriDate date={date} />
       </View>
       <View accessible role="img" aria-label={t('today.streak', { count })} style={styles.streak}>
         <Icon name={count > 0 ? 'flame' : 'flame-outline'} size={16} color="accent" />

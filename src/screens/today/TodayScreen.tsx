@@ -10,6 +10,7 @@ import { useIsCompact } from '../../theme/useIsCompact';
 import { useAppSelector } from '../../store/hooks';
 import { selectCurrentPause } from '../../store/plan/routineSelectors';
 import { PausedSummary } from '../routines/PausedSummary';
+import { PrayerStrip } from '../prayer/PrayerStrip';
 
 export function TodayScreen() {
   const pause = useAppSelector(selectCurrentPause);
@@ -19,6 +20,7 @@ export function TodayScreen() {
       <View style={[styles.overview, { gap, paddingBottom: gap }]}>
         <TodayHeader />
         {pause ? <PausedSummary pause={pause} /> : <TodaySummary />}
+        <PrayerStrip />
       </View>
       <Sheet>
         <TodayPageList />
