@@ -8,13 +8,12 @@ import { Icon } from '../Icon';
 /** A page cell without its number, for legends. */
 export function StrengthSample({ strength, size = 24 }: { strength: Strength; size?: number }) {
   const colors = useColors();
-  const { fill, text, icon, border = fill } = PAGE_APPEARANCES[strength];
+  const { fill, text, icon } = PAGE_APPEARANCES[strength];
   return (
     <View
       style={[
         styles.sample,
-        { width: size, height: size, borderRadius: size * 0.3 },
-        { backgroundColor: colors[fill], borderColor: colors[border] },
+        { width: size, height: size, borderRadius: size * 0.3, backgroundColor: colors[fill] },
       ]}
     >
       {icon && <Icon name={icon} size={size * 0.65} color={text} />}
@@ -23,5 +22,5 @@ export function StrengthSample({ strength, size = 24 }: { strength: Strength; si
 }
 
 const styles = StyleSheet.create({
-  sample: { alignItems: 'center', justifyContent: 'center', borderWidth: 1.5 },
+  sample: { alignItems: 'center', justifyContent: 'center' },
 });

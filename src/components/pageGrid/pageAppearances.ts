@@ -10,7 +10,7 @@ interface PageAppearance {
   fill: ColorName;
   text: ColorName;
   border?: ColorName;
-  /** Distinguishes the ratings without colour. */
+  /** Distinguishes the strengths without colour. */
   icon?: IconName;
 }
 
@@ -19,7 +19,7 @@ export const PAGE_APPEARANCES: Record<PageState, PageAppearance> = {
   some: { fill: 'controlBackground', text: 'accent', border: 'accent' },
   all: { fill: 'accent', text: 'controlBackground' },
   unmemorized: { fill: 'sheetBackground', text: 'textMuted', border: 'divider' },
-  new: { fill: 'cardBackground', text: 'text', border: 'outline' },
+  new: { fill: 'activityLow', text: 'text', icon: 'leaf-outline' },
   strong: { fill: 'strong', text: 'controlBackground', icon: 'checkmark' },
   okay: { fill: 'okay', text: 'controlBackground', icon: 'remove' },
   weak: { fill: 'weak', text: 'controlBackground', icon: 'alert' },

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
+import { PAGE_APPEARANCES } from '../../components/pageGrid/pageAppearances';
 import { StrengthSample } from '../../components/pageGrid/StrengthSample';
 import { PillButton } from '../../components/PillButton';
 import { STRENGTHS } from '../../domain/progress/strengths';
@@ -34,7 +35,7 @@ export function StrengthSummary({ onEdit }: { onEdit: () => void }) {
       </View>
       <View style={styles.bar}>
         {STRENGTHS.filter((strength) => counts[strength] > 0).map((strength) => {
-          const backgroundColor = strength === 'new' ? colors.track : colors[strength];
+          const backgroundColor = colors[PAGE_APPEARANCES[strength].fill];
           const flexGrow = counts[strength];
           return <View key={strength} style={[styles.segment, { flexGrow, backgroundColor }]} />;
         })}
