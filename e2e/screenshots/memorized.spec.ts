@@ -1,0 +1,46 @@
+import { getButton, getCheckbox, openApp, openTab, updateDevSettings } from '../support/app';
+import { openPageEditor } from '../support/progress';
+import { loadSampleHistory } from '../support/samples';
+import { captureScreen } from '../support/screenshot';
+import { setUpJuz30 } from '../support/setup';
+import { test } from '../support/test';
+import { getPageRow } from '../support/today';
+
+test.beforeEach(({ page }) => openApp(page));
+
+test('The strength map', async ({ page }) => {
+  await loadSampleHistory(page, 'threeMonths');
+  await openTab(page, 'Memorized');
+  await captureScreen(page, 'memorized');
+  await getPageRow(page, 564).click();
+  await captureScreen(page, 'memorized-page');
+});
+
+test('The strength map of a beginner', async ({ page }) => {
+  await loadSampleHistory(page, 'beginner');
+  await openTab(page, 'Memorized');
+  await captureScreen(page, 'memorized-beginner');
+  await getPageRow(page, 601).click();
+  await captureScreen(page, 'memorized-page-unmarked');
+});
+
+test('The page editor', async ({ page }) => {
+  await setUpJuz30(page);
+  await openPageEditor(page);
+  await captureScreen(page, 'memorized-edit');
+  for (const pageNumber of [575, 576, 577, 578, 579, 580, 581, 590]) {
+    await getCheckbox(page, `Page ${pageNumber}`).click();
+  }
+  await captureScreen(page, 'memorized-edit-changed');
+  await getButton(page, 'Back').click();
+  await captureScreen(page, 'memorized-edit-discard');
+  await getButton(page, 'Keep editing').click();
+  await updateDevSettings(page, { isDiskFull: true });
+  await getButton(page, 'Save').click();
+  await captureScreen(page, 'memorized-edit-failed');
+  await updateDevSettings(page, { isDiskFull: false });
+  await getButton(page, 'Save').click();
+  await captureScreen(page, 'memorized-saved');
+  await getPageRow(page, 581).click();
+  await captureScreen(page, 'memorized-page-new');
+});
