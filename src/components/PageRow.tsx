@@ -6,7 +6,7 @@ import { Chip, type ChipProps } from './Chip';
 import { StarBadge } from './StarBadge';
 import { Touchable } from './Touchable';
 import { formatList } from '../i18n/format';
-import { formatArabicSurahName, formatSurahName, formatSurahNames } from '../i18n/surahNames';
+import { formatSecondarySurahName, formatSurahName, formatSurahNames } from '../i18n/surahNames';
 import { getPagePortion } from '../mushaf/pageIndex';
 import { sizes, spacing } from '../theme/tokens';
 
@@ -32,6 +32,8 @@ export function PageRow({
   const { t } = useTranslation();
   const surahNames = formatSurahNames(surahNumbers);
   const lastSurahNumber = surahNumbers.at(-1);
+  const arabicName =
+    lastSurahNumber === undefined ? undefined : formatSecondarySurahName(lastSurahNumber);
   const labelParts = [t('common.page', { page }), surahNames, status.label].concat(detail ?? []);
   return (
     <Touchable aria-label={formatList(labelParts)} onPress={() => onPress()} style={styles.row}>
@@ -55,9 +57,7 @@ export function PageRow({
           )}
         </View>
       </View>
-      {lastSurahNumber !== undefined && (
-        <AppText variant="arabicName">{formatArabicSurahName(lastSurahNumber)}</AppText>
-      )}
+      {arabicName !== undefined && <AppText variant="arabicName">{arabicName}</AppText>}
     </Touchable>
   );
 }

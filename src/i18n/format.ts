@@ -1,13 +1,23 @@
 import { format } from 'date-fns/format';
+import { ar as arabicDateLocale } from 'date-fns/locale/ar';
 import { parseISO } from 'date-fns/parseISO';
 
 import type { formats } from './en/formats';
-import { i18n } from './i18n';
+import { i18n, isArabic, localizeNumber } from './i18n';
+import { toArabicIndicDigits } from '../domain/digits';
 
-type DatePattern = keyof typeof formats.date;
+type DatePattern = Exclude<keyof typeof formats.date, 'twelveHourTime'>;
 
+let timePattern: 'time' | 'twelveHourTime' = 'time';
+
+/** Sets the clock format of the `time` pattern. */
+export function setUses24HourClock(uses24HourClock: boolean): void {
+  timePattern = uses24HourClock ? 'time' : 'twelveHourTime';
+}
+
+/** Formats without a thousands separator. */
 export function formatNumber(value: number): string {
-  return String(value);
+  return localizeNumber(String(value));
 }
 
 /** Formats a `YYYY-MM-DD` date. */
@@ -17,7 +27,10 @@ export function formatDate(date: string, pattern: DatePattern): string {
 
 /** Formats epoch milliseconds or a `Date` in the device's time zone. */
 export function formatInstant(instant: number | Date, pattern: DatePattern): string {
-  return format(instant, i18n.t(`formats.date.${pattern}`));
+  const template = i18n.t(`formats.date.${pattern === 'time' ? timePattern : pattern}`);
+  return isArabic()
+    ? toArabicIndicDigits(format(instant, template, { locale: arabicDateLocale }))
+    : format(instant, template);
 }
 
 /** Formats an `HH:mm` time. */
@@ -43,7 +56,7 @@ export function formatDuration(durationSec: number): string {
   if (hours === 0 && (seconds > 0 || minutes === 0)) {
     parts.push(i18n.t('formats.seconds', { seconds }));
   }
-  return parts.join(' ');
+  return parts.join(i18n.t('formats.durationSeparator'));
 }
 
 export function formatList(items: readonly string[]): string {
@@ -52,7 +65,7 @@ export function formatList(items: readonly string[]): string {
 
 /** Joins the facts of one line, such as `Page 590 · Juz 30`, and omits the falsy ones. */
 export function joinDetails(...details: (string | false | null | undefined)[]): string {
-  return details.filter(Boolean).join(' · ');
+  return details.filter(Boolean).join(i18n.t('formats.detailSeparator'));
 }
 
 function splitDuration(durationSec: number) {

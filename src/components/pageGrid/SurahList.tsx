@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { PortionRow } from './PortionRow';
 import type { MarkedPage } from '../../domain/memorizedPages';
 import { getSelectionState, type PageSelection } from '../../domain/mushaf/selection';
-import { formatArabicSurahName, formatSurahName } from '../../i18n/surahNames';
+import { formatSecondarySurahName, formatSurahName } from '../../i18n/surahNames';
 import { getSurah, getSurahPortions } from '../../mushaf/pageIndex';
 import { searchSurahs } from '../../mushaf/searchSurahs';
 import { SearchableList } from '../SearchableList';
@@ -30,7 +30,7 @@ export function SurahList({ selection, onToggle }: SurahListProps) {
             ? t('common.page', { page: firstPage })
             : t('pageGrid.pageRange', { firstPage, lastPage })
         }
-        arabicName={formatArabicSurahName(surahNumber)}
+        arabicName={formatSecondarySurahName(surahNumber)}
         state={getSelectionState(selection, portions)}
         onToggle={() => onToggle(portions)}
       />

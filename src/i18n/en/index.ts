@@ -1,10 +1,12 @@
 import { about } from './about';
 import { account } from './account';
+import { appearance } from './appearance';
 import { coach } from './coach';
 import { common } from './common';
 import { cycle } from './cycle';
 import { dataTransfer } from './dataTransfer';
 import { formats } from './formats';
+import { language } from './language';
 import { memorized } from './memorized';
 import { pageGrid } from './pageGrid';
 import { prayer } from './prayer';
@@ -19,7 +21,6 @@ import { setup } from './setup';
 import { today } from './today';
 import { welcome } from './welcome';
 import { widgets } from './widgets';
-import { appearance } from './appearance';
 
 export const en = {
   about,
@@ -30,6 +31,7 @@ export const en = {
   cycle,
   dataTransfer,
   formats,
+  language,
   memorized,
   pageGrid,
   prayer,

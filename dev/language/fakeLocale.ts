@@ -1,0 +1,18 @@
+import { deviceLocale, type LocaleService } from '../../src/services/locale';
+
+const DIRECTION_KEY = 'layoutDirection';
+
+/** In a browser, `I18nManager` is a stub and expo-localization reports no clock format. */
+export const fakeLocale: LocaleService = {
+  getLanguageCodes: deviceLocale.getLanguageCodes,
+  uses24HourClock: () =>
+    !new Intl.DateTimeFormat(navigator.language, { hour: 'numeric' }).resolvedOptions().hour12,
+  getLayoutDirection: () => (localStorage.getItem(DIRECTION_KEY) === 'rtl' ? 'rtl' : 'ltr'),
+
+  restartApp(direction) {
+    localStorage.setItem(DIRECTION_KEY, direction);
+    location.reload();
+    // The page runs until it unloads, and must not open the database in that time.
+    return new Promise(() => {});
+  },
+};

@@ -1,0 +1,24 @@
+export const formats = {
+  // date-fns patterns.
+  date: {
+    weekdayDayMonth: 'EEEE، d MMMM',
+    shortWeekdayDayMonth: 'EEEE d MMMM',
+    dayMonth: 'd MMMM',
+    dayMonthYear: 'd MMMM yyyy',
+    monthYear: 'LLLL yyyy',
+    shortMonth: 'LLLL',
+    year: 'yyyy',
+    shortWeekdayShortMonth: 'EEEE d MMMM',
+    weekday: 'EEEE',
+    weekdayInitial: 'EEEEE',
+    time: 'HH:mm',
+    twelveHourTime: 'h:mm\u00a0a',
+  },
+  listSeparator: '، ',
+  // A middle dot would read as the Arabic-Indic digit zero.
+  detailSeparator: ' | ',
+  durationSeparator: ' و',
+  seconds: '{{seconds, number}} ث',
+  minutes: '{{minutes, number}} د',
+  hours: '{{hours, number}} س',
+};

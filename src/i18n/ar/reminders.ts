@@ -1,0 +1,15 @@
+export const reminders = {
+  title: 'التذكير اليومي',
+  description: 'يذكّرك بصفحات وِردك، ولا يصلك إن أتممته',
+  enable: 'ذكّرني',
+  blocked: 'إشعارات دَوْر متوقفة على هذا الهاتف.',
+  notification: {
+    title: 'وِرد اليوم',
+    body_zero: 'للمراجعة: {{pages}}',
+    body_one: 'صفحة واحدة للمراجعة: {{pages}}',
+    body_two: 'صفحتان للمراجعة: {{pages}}',
+    body_few: '{{count, number}} صفحات للمراجعة: {{pages}}',
+    body_many: '{{count, number}} صفحة للمراجعة: {{pages}}',
+    body_other: '{{count, number}} صفحة للمراجعة: {{pages}}',
+  },
+};

@@ -1,0 +1,15 @@
+import type { Direction } from '../../src/domain/language';
+import type { LocaleService } from '../../src/services/locale';
+
+export class FakeLocale implements LocaleService {
+  languageCodes = ['en'];
+  is24HourClock = true;
+  layoutDirection: Direction = 'ltr';
+
+  getLanguageCodes = () => this.languageCodes;
+  uses24HourClock = () => this.is24HourClock;
+  getLayoutDirection = () => this.layoutDirection;
+  restartApp = jest.fn(async (direction: Direction) => {
+    this.layoutDirection = direction;
+  });
+}
