@@ -15,30 +15,17 @@ const PREFERENCE_KEY = 'language';
 /** The direction of an automatic restart that has not taken effect yet. */
 const PENDING_DIRECTION_KEY = 'pendingLayoutDirection';
 
-/**
- * Activates the language at start-up. If the native layout direction does not match it, the app
- * restarts, but only once: a restart that has no effect is not repeated.
- */
+/** Activates the language. Call it before anything else at start-up, since it may restart the app. */
 export function loadLanguage(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { services }) => {
     const { locale, preferenceStorage } = services;
-    const [storedPreference, pendingDirection]: unknown[] = await Promise.all([
-      preferenceStorage.getItem(PREFERENCE_KEY),
-      preferenceStorage.getItem(PENDING_DIRECTION_KEY),
-    ]);
-    const preference = parseLanguagePreference(storedPreference);
+    const preference = parseLanguagePreference(await preferenceStorage.getItem(PREFERENCE_KEY));
     const language = resolveLanguage(preference, locale.getLanguageCodes());
     setUses24HourClock(locale.uses24HourClock());
     await activateLanguage(language);
     dispatch(languagePreferenceChanged(preference));
-
-    const direction = getDirection(language);
-    if (direction === locale.getLayoutDirection()) {
-      if (pendingDirection) await preferenceStorage.removeItem(PENDING_DIRECTION_KEY);
-    } else if (direction !== pendingDirection) {
-      // The root view sets its own direction, so the app is usable without the restart.
-      await restartOnce(services, direction).catch(console.warn);
-    }
+    // On a full disk, the wrong direction is better than an app that does not open.
+    await alignLayoutDirection(services, getDirection(language)).catch(console.warn);
   };
 }
 
@@ -52,7 +39,13 @@ export function chooseLanguage(preference: LanguagePreference): AppThunk<Promise
   };
 }
 
-async function restartOnce({ locale, preferenceStorage }: Services, direction: Direction) {
-  await preferenceStorage.setItem(PENDING_DIRECTION_KEY, direction);
-  await locale.restartApp(direction);
+/** Restarts if the native layout has another direction. A restart without effect is not repeated. */
+async function alignLayoutDirection({ locale, preferenceStorage }: Services, direction: Direction) {
+  const pendingDirection: unknown = await preferenceStorage.getItem(PENDING_DIRECTION_KEY);
+  if (direction === locale.getLayoutDirection()) {
+    if (pendingDirection) await preferenceStorage.removeItem(PENDING_DIRECTION_KEY);
+  } else if (direction !== pendingDirection) {
+    await preferenceStorage.setItem(PENDING_DIRECTION_KEY, direction);
+    await locale.restartApp(direction);
+  }
 }
