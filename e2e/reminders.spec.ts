@@ -32,9 +32,8 @@ test("denied reminders start once they are allowed in the phone's settings", asy
   await openApp(page, { deniedPermissions: ['notifications'] });
   await setUpJuz30(page);
   await openTab(page, 'Settings');
-  await expect(page.getByText('Notifications for Dawr are off')).toBeVisible();
 
-  await getButton(page, 'Open Settings').click();
+  await getButton(page, /^Notifications are off,/).click();
 
   await expectNextReminderAt(page, '2027-01-09T06:30Z');
 });

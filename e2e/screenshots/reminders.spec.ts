@@ -1,4 +1,4 @@
-import { getButton, openApp, openTab } from '../support/app';
+import { getButton, openApp, openTab, waitForSheetToClose } from '../support/app';
 import { captureScreen } from '../support/screenshot';
 import { setUpJuz30 } from '../support/setup';
 import { test } from '../support/test';
@@ -14,5 +14,6 @@ test('the reminder setting', async ({ page }) => {
 
   await page.getByRole('switch', { name: 'Remind me' }).click();
   await getButton(page, 'Done').click();
+  await waitForSheetToClose(page);
   await captureScreen(page, 'reminders-off');
 });

@@ -5,6 +5,7 @@ import {
   openApp,
   openTab,
   updateDevSettings,
+  waitForSheetToClose,
 } from '../support/app';
 import { chooseMenuAction, submitContinuePage, submitPageRange } from '../support/routines';
 import { loadSampleHistory } from '../support/samples';
@@ -50,6 +51,7 @@ test('lightening and pausing', async ({ page }) => {
   await captureScreen(page, 'routines-menu');
 
   await getButton(page, /^Pause the plan,/).click();
+  await waitForSheetToClose(page);
   await captureScreen(page, 'routines-paused');
 
   await getButton(page, 'Resume').click();
@@ -75,5 +77,6 @@ test('continuing from a page', async ({ page }) => {
   await captureScreen(page, 'routines-continue-error');
 
   await submitContinuePage(page, '293');
+  await waitForSheetToClose(page);
   await captureScreen(page, 'routines-continue-pending');
 });

@@ -46,9 +46,9 @@ export const routines = {
     from: 'From {{date}}',
     emptyTitle: 'Your place is kept',
     emptyMessage_zero: 'No day counts as missed, and your streak waits for you.',
-    emptyMessage_one: 'No day counts as missed. Page {{pages}} is next, whenever you are ready.',
+    emptyMessage_one: 'Page {{pages}} is next, whenever you are ready. No day counts as missed.',
     emptyMessage_other:
-      'No day counts as missed. Pages {{pages}} are next, whenever you are ready.',
+      'Pages {{pages}} are next, whenever you are ready. No day counts as missed.',
   },
   resume: {
     label: 'Resume the plan',
@@ -59,9 +59,9 @@ export const routines = {
     title: 'Continue from a page',
     pill: 'From page {{page, number}}',
     pending: 'Tomorrow starts at page {{page, number}}',
-    setupSubtitle: 'In the middle of a round? Today starts at the page you choose.',
+    setupSubtitle: 'In the middle of a round? Pick the next page.',
     setupClear: 'Start from my first page',
-    settingsSubtitle: 'Tomorrow starts at the page you choose, with nothing carried over.',
+    settingsSubtitle: 'Tomorrow starts afresh at this page',
     settingsClear: 'Keep my current place',
     pageLabel: 'Page number',
     hint: 'Type a page, or pick the start of a juz',

@@ -1,9 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { ListRow } from '../../components/list/ListRow';
-import { Notice } from '../../components/Notice';
 import { useAsyncAction } from '../../components/useAsyncAction';
 import type { LocalTime } from '../../domain/dates';
 import { formatTimeOfDay } from '../../i18n/format';
@@ -11,7 +9,6 @@ import { useServices } from '../../services/ServicesContext';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectAreRemindersBlocked, selectReminderTime } from '../../store/reminders/selectors';
 import { changeReminderTime } from '../../store/reminders/thunks';
-import { spacing } from '../../theme/tokens';
 import { ReminderSheet } from '../reminders/ReminderSheet';
 
 export function ReminderRow() {
@@ -36,12 +33,13 @@ export function ReminderRow() {
         onPress={() => setIsSheetVisible(true)}
       />
       {isBlocked && (
-        <View style={styles.notice}>
-          <Notice
-            message={t('reminders.blocked')}
-            action={{ label: t('common.openSettings'), onPress: openSystemSettings }}
-          />
-        </View>
+        <ListRow
+          icon="alert-circle-outline"
+          label={t('reminders.blocked.label')}
+          description={t('reminders.blocked.description')}
+          isDestructive
+          onPress={openSystemSettings}
+        />
       )}
       <ReminderSheet
         isVisible={isSheetVisible}
@@ -53,5 +51,3 @@ export function ReminderRow() {
     </>
   );
 }
-
-const styles = StyleSheet.create({ notice: { paddingBottom: spacing.md } });

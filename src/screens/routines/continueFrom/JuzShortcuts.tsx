@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
 
+import { PillBar } from '../../../components/PillBar';
 import { PillButton } from '../../../components/PillButton';
 import type { MarkedPage } from '../../../domain/memorizedPages';
 import { getPageJuz } from '../../../domain/mushaf/juz';
-import { spacing } from '../../../theme/tokens';
 
 interface JuzShortcutsProps {
   /** In ascending order. */
@@ -20,13 +19,7 @@ export function JuzShortcuts({ pages, selectedPage, onSelect }: JuzShortcutsProp
     .map(({ page }) => ({ page, juz: getPageJuz(page) }))
     .filter(({ juz }, index, all) => juz !== all[index - 1]?.juz);
   return (
-    <ScrollView
-      horizontal
-      keyboardShouldPersistTaps="handled"
-      showsHorizontalScrollIndicator={false}
-      style={styles.bar}
-      contentContainerStyle={styles.pills}
-    >
+    <PillBar>
       {shortcuts.map(({ page, juz }) => (
         <PillButton
           key={juz}
@@ -35,11 +28,6 @@ export function JuzShortcuts({ pages, selectedPage, onSelect }: JuzShortcutsProp
           onPress={() => onSelect(page)}
         />
       ))}
-    </ScrollView>
+    </PillBar>
   );
 }
-
-const styles = StyleSheet.create({
-  bar: { marginHorizontal: -spacing.gutter },
-  pills: { gap: spacing.sm, paddingHorizontal: spacing.gutter },
-});

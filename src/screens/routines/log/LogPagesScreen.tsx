@@ -9,7 +9,7 @@ import { Screen } from '../../../components/Screen';
 import { Sheet } from '../../../components/Sheet';
 import { SheetTabs } from '../../../components/SheetTabs';
 import { StackHeader } from '../../../components/StackHeader';
-import { showToast } from '../../../components/toast';
+import { showSaveFailure, showToast } from '../../../components/toast';
 import { useAsyncAction } from '../../../components/useAsyncAction';
 import { addDays } from '../../../domain/dates';
 import type { PageRating } from '../../../domain/entries';
@@ -26,12 +26,8 @@ export function LogPagesScreen({ navigation }: RootScreenProps<'LogPages'>) {
   const { haptics } = useServices();
   const today = useAppSelector(selectTodayDate);
   const draft = useLogDraft();
+  const isToday = draft.date === today;
   const [isSheetVisible, setIsSheetVisible] = useState(false);
-
-  const undoEntries = (entryIds: string[]) =>
-    dispatch(undoLoggedRevisions(entryIds)).catch(() =>
-      showToast({ variant: 'error', message: t('common.saveFailed') }),
-    );
 
   const saveAction = useAsyncAction(async (ratings: PageRating[]) => {
     // The sheet still receives taps while it closes.
@@ -42,7 +38,10 @@ export function LogPagesScreen({ navigation }: RootScreenProps<'LogPages'>) {
     showToast({
       variant: 'success',
       message: t('routines.log.saved', { count: ratings.length }),
-      action: { label: t('common.undo'), onPress: () => undoEntries(entryIds) },
+      action: {
+        label: t('common.undo'),
+        onPress: () => dispatch(undoLoggedRevisions(entryIds)).catch(showSaveFailure),
+      },
     });
     navigation.goBack();
   });
@@ -63,11 +62,12 @@ export function LogPagesScreen({ navigation }: RootScreenProps<'LogPages'>) {
         onSelect={draft.setDate}
       />
       <Sheet>
-        <LogPageGrid draft={draft} isToday={draft.date === today} />
+        <LogPageGrid draft={draft} isToday={isToday} />
       </Sheet>
       <LogFooter pages={draft.selectedPages} onContinue={() => setIsSheetVisible(true)} />
       <LogRatingSheet
         isVisible={isSheetVisible}
+        dateLabel={t(isToday ? 'routines.log.today' : 'routines.log.yesterday')}
         pages={draft.selectedPages}
         errorMessage={saveAction.hasFailed ? t('common.saveFailed') : undefined}
         onSubmit={saveAction.run}

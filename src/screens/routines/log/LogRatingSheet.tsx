@@ -9,6 +9,7 @@ import { Notice } from '../../../components/Notice';
 import { RatingPicker } from '../../../components/RatingPicker';
 import type { PageRating } from '../../../domain/entries';
 import { cycleException, listPageRatings, type RatingExceptions } from '../../../domain/pageLog';
+import { joinDetails } from '../../../i18n/format';
 import { formatPageRanges } from '../../../i18n/formatPageRanges';
 
 interface LogRatingFormProps {
@@ -19,17 +20,26 @@ interface LogRatingFormProps {
 
 interface LogRatingSheetProps extends LogRatingFormProps {
   isVisible: boolean;
+  dateLabel: string;
   onClose: () => void;
 }
 
-export function LogRatingSheet({ isVisible, onClose, ...formProps }: LogRatingSheetProps) {
+export function LogRatingSheet({
+  isVisible,
+  dateLabel,
+  onClose,
+  ...formProps
+}: LogRatingSheetProps) {
   const { t } = useTranslation();
   const count = formProps.pages.length;
   return (
     <BottomSheet
       isVisible={isVisible}
       title={t('routines.rating.title', { count })}
-      subtitle={t('routines.rating.pages', { count, pages: formatPageRanges(formProps.pages) })}
+      subtitle={joinDetails(
+        dateLabel,
+        t('routines.rating.pages', { count, pages: formatPageRanges(formProps.pages) }),
+      )}
       onClose={onClose}
     >
       <LogRatingForm {...formProps} />
@@ -60,12 +70,12 @@ function LogRatingForm({ pages, errorMessage, onSubmit }: LogRatingFormProps) {
       {hasExceptions && (
         <RatingExceptionGrid pages={pages} exceptions={exceptions} onPressPage={cyclePage} />
       )}
+      {errorMessage !== undefined && <Notice variant="error" message={errorMessage} />}
       <RatingPicker
         onSelect={(rating) =>
           onSubmit(listPageRatings(pages, rating, hasExceptions ? exceptions : {}))
         }
       />
-      {errorMessage !== undefined && <Notice variant="error" message={errorMessage} />}
     </>
   );
 }
