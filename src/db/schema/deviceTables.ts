@@ -1,5 +1,7 @@
 import { integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
+import type { MushafPage } from '../../mushaf/bundledPages';
+
 export const users = sqliteTable('users', {
   id: text().primaryKey(),
   email: text(),
@@ -25,8 +27,8 @@ export const syncStates = sqliteTable('syncStates', {
 export const pageCache = sqliteTable('pageCache', {
   page: integer().primaryKey(),
   dataVersion: integer().notNull(),
-  verses: text({ mode: 'json' }).$type<{ verseKey: string; text: string }[]>().notNull(),
-  lines: text({ mode: 'json' }).$type<unknown[]>().notNull(),
+  verses: text({ mode: 'json' }).$type<MushafPage['verses']>().notNull(),
+  lines: text({ mode: 'json' }).$type<MushafPage['lines']>().notNull(),
   fetchedAt: integer().notNull(),
 });
 
