@@ -46,6 +46,9 @@ async function openMigratedConnection(openConnection: OpenSqlConnection): Promis
   const connection = await openConnection();
   try {
     await connection.execute('pragma journal_mode = wal');
+    // In KiB. A bulk write of entries touches one index leaf per Mushaf page, and these
+    // do not fit in the default 2 MB.
+    await connection.execute('pragma cache_size = -16000; pragma temp_store = memory');
     await applyMigrations(connection);
     // Enabled last, because a migration that rebuilds `users` would cascade to every row.
     await connection.execute('pragma foreign_keys = on');
