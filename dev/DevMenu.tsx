@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { advanceDays, advanceSeconds, offsetClock } from './clock';
 import { type Permission, updateDevSettings, useDevSettings } from './devSettings';
+import { useThemeControl } from './themeControl';
 import { BottomSheet } from '../src/components/BottomSheet';
 import { Icon } from '../src/components/Icon';
 import { ListSection } from '../src/components/list/ListSection';
@@ -20,6 +21,7 @@ const PERMISSIONS: Permission[] = ['microphone', 'location', 'notifications'];
 export function DevMenu() {
   const [isOpen, setIsOpen] = useState(false);
   const { isOffline, isDiskFull, deniedPermissions } = useDevSettings();
+  useThemeControl();
 
   function setPermissionDenied(permission: Permission, isDenied: boolean) {
     const others = deniedPermissions.filter((denied) => denied !== permission);

@@ -6,6 +6,7 @@ import { createFakeFileStore } from './files/createFakeFileStore';
 import { fakeSharing } from './files/fakeSharing';
 import { createFakeRecorder } from './audio/createFakeRecorder';
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { fakeLocale } from './language/fakeLocale';
 import { fakeCompass } from './prayer/fakeCompass';
 import { fakeWidgets } from './prayer/fakeWidgets';
 
@@ -25,6 +26,7 @@ export function createBrowserFakes(): Partial<Services> {
     recorder: createFakeRecorder(),
     secureStore: AsyncStorage,
     compass: fakeCompass,
+    locale: fakeLocale,
     widgets: fakeWidgets,
     wakeLock: { acquire: () => () => {} },
   };

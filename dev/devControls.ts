@@ -1,10 +1,19 @@
 import { advanceDays, advanceSeconds, setClock } from './clock';
 import { updateDevSettings } from './devSettings';
+import { selectTheme } from './themeControl';
 import type { Services } from '../src/services/services';
 import { updateFakeCompass } from './prayer/fakeCompass';
 
 function createDevControls(services: Services) {
-  return { services, advanceDays, advanceSeconds, setClock, updateDevSettings, updateFakeCompass };
+  return {
+    services,
+    advanceDays,
+    advanceSeconds,
+    selectTheme,
+    setClock,
+    updateDevSettings,
+    updateFakeCompass,
+  };
 }
 
 declare global {

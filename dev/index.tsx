@@ -1,15 +1,18 @@
 import { registerRootComponent } from 'expo';
 import { preventAutoHideAsync } from 'expo-splash-screen';
-import { useEffect, useState } from 'react';
+import { Fragment, useEffect, useState } from 'react';
 
 import { createDevServices } from './createDevServices';
 import { exposeDevControls } from './devControls';
 import { DevMenu } from './DevMenu';
 import { loadDevSettings } from './devSettings';
+import { FakeLayoutRoot } from './language/FakeLayoutRoot';
 import { App } from '../src/App';
 import type { Services } from '../src/services/services';
 import { Platform } from 'react-native';
 import { registerAndroidWidgetTask } from '../src/widgets/android/widgetHost';
+
+const LayoutRoot = Platform.OS === 'web' ? FakeLayoutRoot : Fragment;
 
 async function loadServices(): Promise<Services> {
   await loadDevSettings();
@@ -23,9 +26,11 @@ function DevApp() {
   useEffect(() => void loadServices().then(setServices), []);
   if (!services) return null;
   return (
-    <App services={services}>
-      <DevMenu />
-    </App>
+    <LayoutRoot>
+      <App services={services}>
+        <DevMenu />
+      </App>
+    </LayoutRoot>
   );
 }
 

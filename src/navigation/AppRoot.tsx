@@ -8,6 +8,7 @@ import { ToastHost } from '../components/toast';
 import { ErrorScreen } from '../screens/error/ErrorScreen';
 import { useServices } from '../services/ServicesContext';
 import { useAppDispatch } from '../store/hooks';
+import { loadLanguage } from '../store/language/thunks';
 import { startApp } from '../store/session/thunks';
 import { subscribeToDeviceEvents } from '../store/subscribeToDeviceEvents';
 import { fontAssets } from '../theme/fontAssets';
@@ -25,7 +26,7 @@ export function AppRoot() {
   );
 }
 
-/** Keeps the splash screen until the fonts and the user's data are loaded. */
+/** Keeps the splash screen until the language, the fonts and the user's data are loaded. */
 function AppLoader() {
   const dispatch = useAppDispatch();
   const { hideSplashScreen } = useServices();
@@ -35,7 +36,7 @@ function AppLoader() {
   useEffect(() => dispatch(subscribeToDeviceEvents()), [dispatch]);
 
   useEffect(() => {
-    const appStart = dispatch(startApp());
+    const appStart = dispatch(loadLanguage()).then(() => dispatch(startApp()));
     const fontLoading = loadFonts(fontAssets);
     // The error screen needs the fonts too.
     appStart

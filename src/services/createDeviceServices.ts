@@ -20,6 +20,7 @@ import { createSyncSocket } from './syncSocket';
 import { deviceTimer } from './timer';
 import { deviceCompass } from './compass';
 import { deviceWidgets } from './widgets';
+import { deviceLocale } from './locale';
 import { deviceLocation } from './location';
 
 export function createDeviceServices(apiUrl: string): Services {
@@ -45,6 +46,7 @@ export function createDeviceServices(apiUrl: string): Services {
     timer: deviceTimer,
     compass: deviceCompass,
     widgets: deviceWidgets,
+    locale: deviceLocale,
     location: deviceLocation,
     wakeLock: deviceWakeLock,
   };

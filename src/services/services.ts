@@ -17,6 +17,7 @@ import type { SyncSocket } from './syncSocket';
 import type { Timer } from './timer';
 import type { Compass } from './compass';
 import type { Widgets } from './widgets';
+import type { LocaleService } from './locale';
 import type { LocationService } from './location';
 
 /** Every device capability. An entry point passes them to `App`. */
@@ -45,6 +46,7 @@ export interface Services {
   timer: Timer;
   compass: Compass;
   widgets: Widgets;
+  locale: LocaleService;
   location: LocationService;
   wakeLock: WakeLock;
 }

@@ -15,6 +15,7 @@ import { backupSlice } from './backup/slice';
 import { reciterPreferencesSlice } from './reciter/preferencesSlice';
 import { reciterPlaybackSlice } from './reciter/playbackSlice';
 import { recorderSlice } from './recorder/slice';
+import { languageSlice } from './language/slice';
 import { locationSlice } from './location/slice';
 
 /** Preferences of this device. All other state comes from SQLite. */
@@ -35,6 +36,7 @@ export const rootReducer = combineSlices(
   coachSlice,
   syncSlice,
   connectivitySlice,
+  languageSlice,
   planSlice,
   queryApi,
   serverQueryApi,

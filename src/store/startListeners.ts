@@ -5,6 +5,7 @@ import { addReminderListeners } from './reminders/listeners';
 import { addSyncListeners } from './sync/listeners';
 import { addReciterListeners } from './reciter/listeners';
 import { addRecorderListeners } from './recorder/listeners';
+import { addLanguageListeners } from './language/listeners';
 import { addLocationListeners } from './location/listeners';
 import { addWidgetListeners } from './widgets/listeners';
 
@@ -12,6 +13,7 @@ export function startListeners(startListening: StartListening): void {
   addPlanListeners(startListening);
   addQueryListeners(startListening);
   addWidgetListeners(startListening);
+  addLanguageListeners(startListening);
   addLocationListeners(startListening);
   addRecorderListeners(startListening);
   addReciterListeners(startListening);

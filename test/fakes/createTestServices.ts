@@ -14,6 +14,7 @@ import { FakeSyncSocket } from './FakeSyncSocket';
 import { FakeTimer } from './FakeTimer';
 import { FakeCompass } from './FakeCompass';
 import { FakeWidgets } from './FakeWidgets';
+import { FakeLocale } from './FakeLocale';
 import { FakeLocation } from './FakeLocation';
 
 export type TestServices = ReturnType<typeof createTestServices>;
@@ -46,6 +47,7 @@ export function createTestServices() {
     timer: new FakeTimer(),
     compass: new FakeCompass(),
     widgets: new FakeWidgets(),
+    locale: new FakeLocale(),
     location: new FakeLocation(),
     wakeLock: { acquire: jest.fn(() => jest.fn()) },
   } satisfies Services;

@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { AboutRow } from './AboutRow';
 import { CycleRow } from './CycleRow';
+import { LanguageRow } from './language/LanguageRow';
 import { ReminderRow } from './ReminderRow';
 import { ThemeSwatches } from './ThemeSwatches';
 import { ListSection } from '../../components/list/ListSection';
@@ -35,6 +36,7 @@ export function SettingsScreen() {
           <AudioSection />
           <ListSection title={t('appearance.title')}>
             <ThemeSwatches />
+            <LanguageRow />
           </ListSection>
           <AccountSection>
             <CoachSettingsRow />
