@@ -1,8 +1,9 @@
-import { expect, type Page } from '@playwright/test';
+import { type Browser, expect, type Page } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
 
-import { getButton } from './app';
+import { getButton, openApp } from './app';
 import { SERVER_URL } from './ports';
+import { markJuz30, saveSetup } from './setup';
 
 /** Returns the address of an account that no other test uses. */
 export function createEmail(): string {
@@ -33,4 +34,31 @@ export async function signIn(page: Page, email = createEmail()): Promise<string>
   await expect(page.getByText('Check your e-mail')).toHaveCount(0);
   await expect(page.getByText('Cancel sign-in')).toHaveCount(0);
   return email;
+}
+
+/** Goes from Welcome to Today with a new account that has juz 30, and returns its address. */
+export async function setUpAccount(page: Page): Promise<string> {
+  const email = await signIn(page);
+  await markJuz30(page);
+  await saveSetup(page);
+  return email;
+}
+
+/** Opens a fresh install with its own storage. The caller closes it. */
+export async function openSecondDevice(browser: Browser): Promise<Page> {
+  const page = await browser.newPage();
+  await openApp(page);
+  return page;
+}
+
+export function getSyncRow(page: Page) {
+  return getButton(page, /^Sync now,/);
+}
+
+export function getSheetButton(page: Page, name: string | RegExp) {
+  return getButton(page.locator('[aria-modal]'), name);
+}
+
+export async function expectWelcome(page: Page) {
+  await expect(getButton(page, 'Continue as guest')).toBeVisible();
 }

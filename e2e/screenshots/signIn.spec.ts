@@ -1,0 +1,68 @@
+import { SAMPLE_PROFILES } from '../../dev/samples/sampleProfiles';
+import { getCodeField, readLastCode, requestCode } from '../support/account';
+import { getButton, openApp, openTab, updateDevSettings } from '../support/app';
+import { SERVER_URL } from '../support/ports';
+import { captureScreen } from '../support/screenshot';
+import { openServerAccount } from '../support/serverAccount';
+import { stubServerError } from '../support/serverErrors';
+import { setUpJuz30 } from '../support/setup';
+import { test } from '../support/test';
+
+test.beforeEach(({ page }) => openApp(page));
+
+test('Sign-in', async ({ page }) => {
+  await setUpJuz30(page);
+  await openTab(page, 'Settings');
+  await getButton(page, /^Sign in with e-mail/).click();
+  await captureScreen(page, 'sign-in');
+
+  await page.getByRole('textbox').fill('maryam@example');
+  await getButton(page, 'Send code').click();
+  await captureScreen(page, 'sign-in-invalid');
+
+  await stubServerError(page, '/auth/code', 429, 'too_many_requests');
+  await page.getByRole('textbox').fill('maryam@example.com');
+  await getButton(page, 'Send code').click();
+  await captureScreen(page, 'sign-in-rate-limited');
+});
+
+test('Code', async ({ page }) => {
+  await requestCode(page, 'maryam@example.com');
+  await getCodeField(page).fill('204');
+  await captureScreen(page, 'code');
+
+  for (const [status, code] of [
+    [400, 'code_incorrect'],
+    [400, 'code_expired'],
+    [429, 'too_many_attempts'],
+  ] as const) {
+    await stubServerError(page, '/auth/verify', status, code);
+    await getCodeField(page).fill('204817');
+    await page.getByRole('alert').waitFor();
+    await captureScreen(page, `code-${code.split('_').at(-1)}`);
+  }
+
+  await getButton(page, 'Send a new code').click();
+  await page.getByText('A new code is on its way.').waitFor();
+  await captureScreen(page, 'code-resent');
+
+  await updateDevSettings(page, { isOffline: true });
+  await getCodeField(page).fill('204817');
+  await captureScreen(page, 'code-offline');
+});
+
+test('Restore', async ({ page }) => {
+  const account = await openServerAccount();
+  await account.pushHistory({ ...SAMPLE_PROFILES.tenYears, dayCount: 50 });
+  // Only the first request is answered.
+  await page.route(`${SERVER_URL}/sync`, async (route) => {
+    if (route.request().postDataJSON().cursor === 0) await route.continue();
+  });
+  await requestCode(page, account.email);
+  await getCodeField(page).fill(await readLastCode(account.email));
+  await page.getByText(/^\d\d%$/).waitFor();
+  await captureScreen(page, 'restore');
+
+  await updateDevSettings(page, { isOffline: true });
+  await captureScreen(page, 'restore-offline');
+});

@@ -1,0 +1,15 @@
+import type { Page } from '@playwright/test';
+
+import { SERVER_URL } from './ports';
+
+/** Answers each later request for the glob `path` with one of the server's errors. */
+export async function stubServerError(page: Page, path: string, status: number, code: string) {
+  const headers = {
+    'Access-Control-Allow-Origin': '*',
+    'Access-Control-Expose-Headers': 'Retry-After',
+    'Retry-After': '840',
+  };
+  await page.route(SERVER_URL + path, (route) =>
+    route.fulfill({ status, headers, json: { code, message: code } }),
+  );
+}
