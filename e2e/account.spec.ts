@@ -8,8 +8,9 @@ import {
   signIn,
 } from './support/account';
 import { getButton, openApp, openTab } from './support/app';
-import { closeSheet, revisePage } from './support/reader';
-import { getRecordingRow, openRecordings, recordPage } from './support/recordings';
+import { queueRecording } from './support/backup';
+import { revisePage } from './support/reader';
+import { getRecordingRow, openRecordings } from './support/recordings';
 import { openServerAccount } from './support/serverAccount';
 import { setUpJuz30 } from './support/setup';
 import { expect, test } from './support/test';
@@ -18,13 +19,7 @@ import { getPageRow } from './support/today';
 test.beforeEach(({ page }) => openApp(page));
 
 async function backUpRecording(page: Page) {
-  await recordPage(page, 600, 3);
-  await openTab(page, 'Settings');
-  await page.getByRole('switch', { name: 'Back up recordings' }).click();
-  await openRecordings(page);
-  await getRecordingRow(page, 600).click();
-  await page.getByRole('switch', { name: 'Back up', exact: true }).click();
-  await closeSheet(page);
+  await queueRecording(page);
   await expect(getRecordingRow(page, 600)).toContainText('Backed up');
 }
 

@@ -3,9 +3,10 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { createTestStore, type TestDevice } from './createTestStore';
-import { createTestServices } from './fakes/createTestServices';
+import { InMemoryServer } from './fakes/InMemoryServer';
 import { openInMemorySqlConnection } from './fakes/openInMemorySqlConnection';
 import { selectState } from './sync/actions';
+import { createConnectedServices } from './sync/devices';
 import { listAllRecordings } from './sync/recordings';
 import { getSyncState } from '../src/db/repositories/syncStates';
 import { importData } from '../src/store/dataTransfer/thunks';
@@ -24,7 +25,10 @@ describe.each(['version-0.1.0'])('%s', (directory) => {
 
   async function openDatabase() {
     const connection = await openInMemorySqlConnection(readFixture('dawr.sqlite3'));
-    const services = { ...createTestServices(), openSqlConnection: async () => connection };
+    const services = {
+      ...createConnectedServices(new InMemoryServer()),
+      openSqlConnection: async () => connection,
+    };
     await writeStoredSession(services.secureStore, { userId: expected.userId, token: 'token' });
     const device = createTestStore(services);
     await device.store.dispatch(startApp());

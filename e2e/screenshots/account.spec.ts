@@ -2,7 +2,9 @@ import type { Locator, Page } from '@playwright/test';
 
 import { expectWelcome, getSyncRow, setUpAccount, signIn } from '../support/account';
 import { getButton, openApp, openTab, updateDevSettings } from '../support/app';
+import { queueRecording } from '../support/backup';
 import { importFile, openRestoreSheet } from '../support/dataTransfer';
+import { SERVER_URL } from '../support/ports';
 import { closeSheet } from '../support/reader';
 import { captureScreen } from '../support/screenshot';
 import { stubServerError } from '../support/serverErrors';
@@ -55,6 +57,27 @@ test('the sync states and confirmations of an account', async ({ page }) => {
   await captureScreen(page, 'account-delete');
   await getButton(page, 'Delete everything').click();
   await captureScreen(page, 'account-delete-offline');
+});
+
+test('a rejected change', async ({ page }) => {
+  await openAccountSettings(page);
+  await page.route(`${SERVER_URL}/sync`, (route) =>
+    route.continue({
+      postData: route.request().postData()!.replace('backupEnabled', 'unknownKey'),
+    }),
+  );
+  await page.getByRole('switch', { name: 'Back up recordings' }).click();
+  await page.getByText('The server refused 1 change').waitFor();
+  await captureScreen(page, 'account-rejected-change');
+});
+
+test('a full backup', async ({ page }) => {
+  await stubServerError(page, '/recordings/*', 413, 'storage_quota_exceeded');
+  await setUpAccount(page);
+  await queueRecording(page);
+  await openTab(page, 'Settings');
+  await scrollToCenter(page.getByText('Your backup space is full'));
+  await captureScreen(page, 'account-backup-full');
 });
 
 test('a server failure, then an expired session', async ({ page }) => {

@@ -3,7 +3,7 @@ import { getCodeField, readLastCode, requestCode } from '../support/account';
 import { getButton, openApp, openTab, updateDevSettings } from '../support/app';
 import { SERVER_URL } from '../support/ports';
 import { captureScreen } from '../support/screenshot';
-import { openServerAccount } from '../support/serverAccount';
+import { buildHistoryRows, openServerAccount } from '../support/serverAccount';
 import { stubServerError } from '../support/serverErrors';
 import { setUpJuz30 } from '../support/setup';
 import { test } from '../support/test';
@@ -53,7 +53,7 @@ test('Code', async ({ page }) => {
 
 test('Restore', async ({ page }) => {
   const account = await openServerAccount();
-  await account.pushHistory({ ...SAMPLE_PROFILES.tenYears, dayCount: 50 });
+  await account.pushRows(buildHistoryRows({ ...SAMPLE_PROFILES.tenYears, dayCount: 50 }));
   // Only the first request is answered.
   await page.route(`${SERVER_URL}/sync`, async (route) => {
     if (route.request().postDataJSON().cursor === 0) await route.continue();
@@ -62,6 +62,10 @@ test('Restore', async ({ page }) => {
   await getCodeField(page).fill(await readLastCode(account.email));
   await page.getByText(/^\d\d%$/).waitFor();
   await captureScreen(page, 'restore');
+
+  await getButton(page, 'Try again').waitFor();
+  await page.route(`${SERVER_URL}/sync`, (route) => route.abort());
+  await captureScreen(page, 'restore-timeout');
 
   await updateDevSettings(page, { isOffline: true });
   await captureScreen(page, 'restore-offline');

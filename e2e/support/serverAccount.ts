@@ -12,6 +12,8 @@ import type { Change } from '../../src/sync/types';
 const MAX_BATCH_SIZE = 1000;
 const RECORDINGS_DIRECTORY = path.resolve('test-results/server-data/recordings');
 
+type RowsByTable = Partial<Record<Change['table'], object[]>>;
+
 /** Signs in over HTTP, to prepare or inspect an account on the real server. */
 export async function openServerAccount(email = createEmail()) {
   const network = { apiUrl: SERVER_URL, fetch };
@@ -37,9 +39,11 @@ export async function openServerAccount(email = createEmail()) {
       return existsSync(directory) ? readdirSync(directory) : [];
     },
 
-    /** Pushes a simulated history, and returns its number of rows. */
-    async pushHistory(profile: SampleProfile) {
-      const allChanges = buildHistoryChanges(profile);
+    /** Pushes rows that lack `updatedAt` and `deletedAt`, and returns their number. */
+    async pushRows(rowsByTable: RowsByTable) {
+      const allChanges = Object.entries(rowsByTable).flatMap(([table, rows]) =>
+        rows.map((row) => ({ table, row: { ...row, updatedAt: 1, deletedAt: null } }) as Change),
+      );
       let position = { epoch: null as string | null, cursor: 0 };
       for (let start = 0; start < allChanges.length; start += MAX_BATCH_SIZE) {
         const changes = allChanges.slice(start, start + MAX_BATCH_SIZE);
@@ -54,9 +58,9 @@ export async function openServerAccount(email = createEmail()) {
   };
 }
 
-function buildHistoryChanges(profile: SampleProfile): Change[] {
+export function buildHistoryRows(profile: SampleProfile): RowsByTable {
   const { pages, days, entries, pauses } = simulateHistory(profile, '2027-01-08', '');
-  const rowsByTable = {
+  return {
     settings: [{ key: 'cycleDays', value: profile.cycleDays }],
     memorizedPages: pages.map(({ lastRevisedDate, strength, ...row }) => row),
     pauses,
@@ -64,7 +68,4 @@ function buildHistoryChanges(profile: SampleProfile): Change[] {
     revisionEntries: entries.map((entry) => ({ ...entry, id: crypto.randomUUID() })),
     scheduleDays: days,
   };
-  return Object.entries(rowsByTable).flatMap(([table, rows]) =>
-    rows.map((row) => ({ table, row: { ...row, updatedAt: 1, deletedAt: null } }) as Change),
-  );
 }

@@ -14,6 +14,17 @@ function getAuthorization(services: ReturnType<typeof createServices>) {
 const requestHealth = (services: ReturnType<typeof createServices>) =>
   unwrapResponse(createApiClient(services).GET('/health'));
 
+/** Returns the function that fires the timeout of a given length. */
+function mockTimeouts() {
+  const controllersByTimeout = new Map<number, AbortController>();
+  jest.spyOn(AbortSignal, 'timeout').mockImplementation((timeoutMs) => {
+    const controller = new AbortController();
+    controllersByTimeout.set(timeoutMs, controller);
+    return controller.signal;
+  });
+  return (timeoutMs: number) => controllersByTimeout.get(timeoutMs)!.abort();
+}
+
 afterEach(() => jest.restoreAllMocks());
 
 test('a public route gets no token', async () => {
@@ -31,20 +42,31 @@ test('an account route gets the bearer token', async () => {
 test.each([
   ['/sync', 10_000],
   ['/coach', 60_000],
-] as const)('%s times out after %i ms', async (path, timeoutMs) => {
-  const createSignal = jest.spyOn(AbortSignal, 'timeout');
-  await createAccountApiClient(createServices(), 'secret').POST(path, { body: {} as never });
-  expect(createSignal).toHaveBeenCalledWith(timeoutMs);
+] as const)('no response from %s in %i ms is a network error', async (path, timeoutMs) => {
+  const fireTimeout = mockTimeouts();
+  const services = createServices();
+  services.fetch.mockImplementation(
+    (_input, init) =>
+      new Promise((_resolve, reject) => init?.signal?.addEventListener('abort', reject)),
+  );
+  const request = createAccountApiClient(services, 'secret').POST(path, { body: {} as never });
+
+  fireTimeout(timeoutMs);
+
+  await expect(unwrapResponse(request)).rejects.toMatchObject({ code: 'network_error' });
 });
 
-test('a timeout is a network error', async () => {
-  jest.spyOn(AbortSignal, 'timeout').mockReturnValue(AbortSignal.abort());
+test.each([
+  [10_000, false],
+  [120_000, true],
+])('a body that has started is aborted after %i ms: %s', async (timeoutMs, expected) => {
+  const fireTimeout = mockTimeouts();
   const services = createServices();
-  services.fetch.mockImplementation(async (_input, init) => {
-    init?.signal?.throwIfAborted();
-    return Response.json({});
-  });
-  await expect(requestHealth(services)).rejects.toMatchObject({ code: 'network_error' });
+  await createApiClient(services).GET('/health', { parseAs: 'stream' });
+
+  fireTimeout(timeoutMs);
+
+  expect(services.fetch.mock.lastCall![1]?.signal?.aborted).toBe(expected);
 });
 
 test('a truncated body is a network error', async () => {

@@ -4,6 +4,8 @@ import type { paths } from './schema';
 
 const DEFAULT_TIMEOUT_MS = 10_000;
 const COACH_TIMEOUT_MS = 60_000;
+/** Enough for a pull of 1,000 rows, about 270 kB, at 20 kbit/s. */
+const BODY_TIMEOUT_MS = 120_000;
 
 type AccountPath = '/account' | '/auth/session' | '/coach' | '/recordings/{id}' | '/sync';
 
@@ -31,11 +33,19 @@ export function getAuthorizationHeaders(token: string): Record<string, string> {
 }
 
 function getClientOptions(services: NetworkServices) {
-  return {
-    baseUrl: services.apiUrl,
-    fetch(request: Request) {
-      const timeoutMs = request.url.endsWith('/coach') ? COACH_TIMEOUT_MS : DEFAULT_TIMEOUT_MS;
-      return services.fetch(request, { signal: AbortSignal.timeout(timeoutMs) });
-    },
-  };
+  return { baseUrl: services.apiUrl, fetch: (request: Request) => sendRequest(services, request) };
+}
+
+/** Aborts a request whose response does not start in time, or whose body then does not end. */
+async function sendRequest(services: NetworkServices, request: Request): Promise<Response> {
+  const controller = new AbortController();
+  const abortRequest = () => controller.abort();
+  const timeoutMs = request.url.endsWith('/coach') ? COACH_TIMEOUT_MS : DEFAULT_TIMEOUT_MS;
+  const responseTimeout = AbortSignal.timeout(timeoutMs);
+  responseTimeout.addEventListener('abort', abortRequest);
+
+  const response = await services.fetch(request, { signal: controller.signal });
+  responseTimeout.removeEventListener('abort', abortRequest);
+  AbortSignal.timeout(BODY_TIMEOUT_MS).addEventListener('abort', abortRequest);
+  return response;
 }

@@ -36,3 +36,11 @@ test.each([
 ])('extracts the code of %j', (text, expected) => {
   expect(extractCode(text)).toBe(expected);
 });
+
+test('a typed digit is appended to the previous ones', () => {
+  expect(extractCode('987', '98')).toBe('987');
+});
+
+test('a pasted code replaces the previous digits', () => {
+  expect(extractCode('98012345', '98')).toBe('012345');
+});

@@ -4,6 +4,8 @@ import { InMemoryAccount } from './InMemoryAccount';
 
 const ACCOUNT_ROUTE_PATTERN = / \/(account|auth|recordings|sync)\b/;
 
+const RECITERS = [1, 2].map((id) => ({ id, name: `Reciter ${id}` }));
+
 /** The server's sign-in, sync, recording and account routes, behind a `fetch` function. */
 export class InMemoryServer {
   readonly url = 'http://localhost';
@@ -16,6 +18,7 @@ export class InMemoryServer {
     const route = `${request.method} ${new URL(request.url).pathname}`;
     if (route === 'POST /auth/code') return this.sendCode(await request.json());
     if (route === 'POST /auth/verify') return this.verifyCode(await request.json());
+    if (route === 'GET /reciters') return Response.json({ reciters: RECITERS });
     if (ACCOUNT_ROUTE_PATTERN.test(route)) return this.handleAccountRequest(route, request);
     return createErrorResponse(404, 'not_found');
   };

@@ -2,7 +2,7 @@ export const account = {
   signIn: {
     action: 'Sign in with e-mail',
     title: 'Sign in',
-    subtitle: 'Keep your history safe and use it on any phone',
+    subtitle: 'Keep your history safe, on any phone',
     emailLabel: 'E-mail address',
     emailPlaceholder: 'name@example.com',
     sendCode: 'Send code',
@@ -22,7 +22,7 @@ export const account = {
   errors: {
     invalidEmail: 'Enter an address like name@example.com.',
     incompleteCode: 'Enter every digit of the code.',
-    incorrectCode: 'That code isn’t right. Check the latest e-mail and try again.',
+    incorrectCode: 'That code isn’t right. Check the latest e-mail.',
     expiredCode: 'That code has expired. Ask for a new one.',
     tooManyAttempts: 'Too many tries with this code. Ask for a new one.',
     tooManyRequests: 'Too many requests. Try again in {{duration}}.',
@@ -30,10 +30,10 @@ export const account = {
     server: 'Dawr’s server is having trouble. Try again in a few minutes.',
   },
   restore: {
-    title: 'Restoring your history',
-    message: 'Your pages, revisions and settings are on their way to this phone.',
+    title: 'Loading your account',
+    message: 'Any pages, revisions and settings in it are on their way to this phone.',
     percent: '{{percent, number}}%',
-    failedTitle: 'Restore paused',
+    failedTitle: 'Loading paused',
     failedMessage: 'Nothing is lost. It will carry on from where it stopped.',
     cancel: 'Cancel sign-in',
   },
@@ -47,6 +47,7 @@ export const account = {
     keep: 'Keep them as a guest',
   },
   section: 'Account',
+  signedIn: 'Signed in',
   guestHint: 'Your history is only on this phone',
   sync: {
     syncNow: 'Sync now',
@@ -57,7 +58,7 @@ export const account = {
     pending_other: '{{count, number}} changes waiting',
     lastSyncedToday: 'Last synced today at {{time}}',
     lastSyncedOn: 'Last synced {{date}} at {{time}}',
-    offline: 'You’re offline. Dawr will sync when you’re back.',
+    offline: 'You’re offline. Dawr will sync as soon as you have a connection.',
     network: 'The server can’t be reached. Dawr will keep trying.',
     server: 'The server is having trouble. Dawr will keep trying.',
     storage: 'Changes could not be saved. Free some space on this phone.',
@@ -67,7 +68,7 @@ export const account = {
   backup: {
     label: 'Back up recordings',
     description: 'Uploads the ones you mark',
-    needsAccount: 'Needs an account',
+    needsAccount: 'Sign in to back up',
     quotaExceeded: 'Your backup space is full. Remove a backup to make room.',
     tooLarge: 'A recording is too large to back up. It stays on this phone.',
   },

@@ -19,7 +19,11 @@ export function AccountSection({ children }: PropsWithChildren) {
     <ListSection title={t('account.section')}>
       {email ? (
         <>
-          <ListRowContent icon="person-circle-outline" label={email} />
+          <ListRowContent
+            icon="person-circle-outline"
+            label={t('account.signedIn')}
+            description={email}
+          />
           <SyncStatusRow />
         </>
       ) : (

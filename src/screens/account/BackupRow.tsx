@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { RowNotice } from '../../components/list/RowNotice';
 import { SwitchRow } from '../../components/list/SwitchRow';
 import { useAsyncAction } from '../../components/useAsyncAction';
-import { useRootNavigation } from '../../navigation/routes';
 import { selectUploadRefusals } from '../../store/backup/slice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectIsSignedIn } from '../../store/session/selectors';
@@ -13,7 +12,6 @@ import { changeSetting } from '../../store/settings/thunks';
 export function BackupRow() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const navigation = useRootNavigation();
   const isSignedIn = useAppSelector(selectIsSignedIn);
   const isOn = useAppSelector(selectSettings).backupEnabled && isSignedIn;
   const [refusal] = Object.values(useAppSelector(selectUploadRefusals));
@@ -27,7 +25,8 @@ export function BackupRow() {
         label={t('account.backup.label')}
         description={t(isSignedIn ? 'account.backup.description' : 'account.backup.needsAccount')}
         isOn={isOn}
-        onChange={isSignedIn ? saveAction.run : () => navigation.navigate('SignIn')}
+        isDisabled={!isSignedIn}
+        onChange={saveAction.run}
       />
       {saveAction.hasFailed && <RowNotice variant="error" message={t('common.saveFailed')} />}
       {isOn && refusal && <RowNotice message={t(`account.backup.${refusal}`)} />}

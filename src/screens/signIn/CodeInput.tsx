@@ -45,7 +45,7 @@ export function CodeInput({ code, isInvalid, onChange }: CodeInputProps) {
       <TextInput
         aria-label={t('account.code.label')}
         value={code}
-        onChangeText={(text) => onChange(extractCode(text))}
+        onChangeText={(text) => onChange(extractCode(text, code))}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
         autoFocus
@@ -75,6 +75,11 @@ const useStyles = createThemedStyles((colors) => ({
   activeCell: { borderColor: colors.accent },
   invalidCell: { borderColor: colors.weak },
   caret: { width: 2, height: 24, backgroundColor: colors.accent },
-  // iOS sends no touch to a view whose opacity is 0.01 or less.
-  input: { opacity: 0.02, color: 'transparent' },
+  input: {
+    // iOS sends no touch to a view whose opacity is 0.01 or less.
+    opacity: 0.02,
+    color: 'transparent',
+    // With text this small, any tap puts the caret after the last digit.
+    fontSize: 1,
+  },
 }));

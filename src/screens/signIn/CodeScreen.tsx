@@ -9,11 +9,15 @@ import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import type { RootScreenProps } from '../../navigation/routes';
 
+const DEFAULT_HINT = { textKey: 'account.code.hint', color: 'textMuted' } as const;
+const RESENT_HINT = { textKey: 'account.code.resent', color: 'strong' } as const;
+
 export function CodeScreen({ navigation, route }: RootScreenProps<'Code'>) {
   const { t } = useTranslation();
   const { email } = route.params;
   const { verifyAction, resendAction, ...form } = useCodeForm(email);
   const isInvalid = verifyAction.errorMessage !== undefined;
+  const hint = form.codeStatus === 'resent' ? RESENT_HINT : DEFAULT_HINT;
 
   return (
     <SignInLayout
@@ -26,24 +30,33 @@ export function CodeScreen({ navigation, route }: RootScreenProps<'Code'>) {
         role={isInvalid ? 'alert' : undefined}
         aria-live="polite"
         variant="caption"
-        color={isInvalid ? 'weak' : 'textMuted'}
+        color={isInvalid ? 'weak' : hint.color}
         isCentered
       >
-        {verifyAction.errorMessage ?? t('account.code.hint')}
+        {verifyAction.errorMessage ?? t(hint.textKey)}
       </AppText>
-      <Button
-        label={t('account.code.submit')}
-        isLoading={verifyAction.isPending}
-        onPress={form.submitCode}
-      />
-      {form.wasResent && <Notice variant="success" message={t('account.code.resent')} />}
+      {form.codeStatus === 'unusable' ? (
+        <Button
+          label={t('account.code.resend')}
+          isLoading={resendAction.isPending}
+          onPress={resendAction.run}
+        />
+      ) : (
+        <>
+          <Button
+            label={t('account.code.submit')}
+            isLoading={verifyAction.isPending}
+            onPress={form.submitCode}
+          />
+          <ResendCodeButton
+            key={form.resendAvailableAt}
+            availableAt={form.resendAvailableAt}
+            isDisabled={resendAction.isPending}
+            onPress={resendAction.run}
+          />
+        </>
+      )}
       {resendAction.errorMessage && <Notice variant="error" message={resendAction.errorMessage} />}
-      <ResendCodeButton
-        key={form.resendAvailableAt}
-        availableAt={form.resendAvailableAt}
-        isDisabled={resendAction.isPending}
-        onPress={resendAction.run}
-      />
     </SignInLayout>
   );
 }

@@ -20,12 +20,6 @@ import { useAccountAction } from '../account/useAccountAction';
 
 const RING_SIZE = 140;
 
-const FAILURE_MESSAGE_KEYS = {
-  network: 'account.errors.network',
-  server: 'account.errors.server',
-  storage: 'account.sync.storage',
-} as const;
-
 /** Shown from a sign-in until the account's rows are on the device. */
 export function RestoreScreen() {
   const { t } = useTranslation();
@@ -33,9 +27,9 @@ export function RestoreScreen() {
   const insets = useSafeAreaInsets();
   const { wakeLock } = useServices();
   const status = useAppSelector(selectSyncStatus);
-  const failure = useAppSelector(selectIsOnline) ? status.failure : 'network';
+  const failure = useAppSelector(selectIsOnline) ? status.failure : 'offline';
   const cancelAction = useAccountAction(() => dispatch(cancelSignIn()));
-  const errorMessage = cancelAction.errorMessage ?? (failure && t(FAILURE_MESSAGE_KEYS[failure]));
+  const errorMessage = cancelAction.errorMessage ?? (failure && t(`account.sync.${failure}`));
 
   useEffect(() => wakeLock.acquire(), [wakeLock]);
 
@@ -63,7 +57,7 @@ export function RestoreScreen() {
           </AppText>
         </View>
         {errorMessage && <Notice variant="error" message={errorMessage} />}
-        {failure && (
+        {failure && failure !== 'offline' && (
           <Button
             label={t('common.retry')}
             isLoading={status.isSyncing}

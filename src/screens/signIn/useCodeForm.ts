@@ -16,18 +16,18 @@ export function useCodeForm(email: string) {
   const { clock } = useServices();
   const [code, setCode] = useState('');
   const [resendAvailableAt, setResendAvailableAt] = useState(() => clock.now() + RESEND_DELAY_MS);
-  const [wasResent, setWasResent] = useState(false);
+  const [codeStatus, setCodeStatus] = useState<'sent' | 'resent' | 'unusable'>('sent');
 
   const verifyAction = useAccountAction(async (completeCode: string) => {
-    setWasResent(false);
+    setCodeStatus('sent');
     try {
       await dispatch(verifyCode(email, completeCode));
     } catch (error) {
       const errorCode = getApiErrorCode(error);
-      const needsNewCode = errorCode === 'code_expired' || errorCode === 'too_many_attempts';
-      if (needsNewCode) setResendAvailableAt(0);
+      const isUnusable = errorCode === 'code_expired' || errorCode === 'too_many_attempts';
+      if (isUnusable) setCodeStatus('unusable');
       // After any other failure the typed code may still be right.
-      if (needsNewCode || errorCode === 'code_incorrect') setCode('');
+      if (isUnusable || errorCode === 'code_incorrect') setCode('');
       throw error;
     }
   });
@@ -36,7 +36,7 @@ export function useCodeForm(email: string) {
     await dispatch(requestCode(email));
     changeCode('');
     setResendAvailableAt(clock.now() + RESEND_DELAY_MS);
-    setWasResent(true);
+    setCodeStatus('resent');
   });
 
   function changeCode(newCode: string) {
@@ -50,5 +50,13 @@ export function useCodeForm(email: string) {
     else verifyAction.setErrorMessage(t('account.errors.incompleteCode'));
   }
 
-  return { code, changeCode, submitCode, verifyAction, resendAction, resendAvailableAt, wasResent };
+  return {
+    code,
+    changeCode,
+    submitCode,
+    verifyAction,
+    resendAction,
+    resendAvailableAt,
+    codeStatus,
+  };
 }

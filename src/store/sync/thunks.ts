@@ -42,7 +42,7 @@ export function syncAccount(): AppThunk<Promise<void>> {
     );
 }
 
-export function getSyncFailure(error: unknown): SyncFailure {
+function getSyncFailure(error: unknown): SyncFailure {
   if (!(error instanceof ApiError)) return 'storage';
   return error.code === NETWORK_ERROR_CODE ? 'network' : 'server';
 }

@@ -1,3 +1,5 @@
+import * as v from 'valibot';
+
 import { EXPORT_FORMAT, EXPORT_VERSION, ImportError, MAX_IMPORT_MEGABYTES } from './format';
 import { exportFileSchema, headerSchema } from './schema';
 import type { PickedFile } from '../../services/fileStore';
@@ -10,16 +12,16 @@ export async function parseExportFile(file: PickedFile): Promise<Change[]> {
   }
   const content = parseJson(await readText(file));
 
-  const header = headerSchema.safeParse(content);
-  if (!header.success) throw new ImportError({ kind: 'foreign' });
-  if (Number(header.data.version) > EXPORT_VERSION) throw new ImportError({ kind: 'newerVersion' });
-
-  const result = exportFileSchema.safeParse(content);
-  if (!result.success) {
-    const path = result.error.issues[0]?.path.join('.') ?? '';
-    throw new ImportError({ kind: 'invalidValue', path });
+  if (!v.is(headerSchema, content)) throw new ImportError({ kind: 'foreign' });
+  if (typeof content.version === 'number' && content.version > EXPORT_VERSION) {
+    throw new ImportError({ kind: 'newerVersion' });
   }
-  return Object.entries(result.data.tables).flatMap(([table, rows]) =>
+
+  const result = v.safeParse(exportFileSchema, content, { abortEarly: true });
+  if (!result.success) {
+    throw new ImportError({ kind: 'invalidValue', path: v.getDotPath(result.issues[0]) ?? '' });
+  }
+  return Object.entries(result.output.tables).flatMap(([table, rows]) =>
     rows.map((row) => ({ table, row }) as Change),
   );
 }

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 import { EXPORT_FORMAT, EXPORT_VERSION } from './format';
 import { RATINGS } from '../../domain/entries';
@@ -13,108 +13,115 @@ import {
 } from '../../domain/settings';
 import type { Change } from '../types';
 
-export type ExportedTableName = Exclude<Change['table'], 'recordings'>;
+type Schema<Output> = v.GenericSchema<unknown, Output>;
 
-type ExportedTables = { [Name in ExportedTableName]: Extract<Change, { table: Name }>['row'][] };
+type ExportedTables = {
+  [Name in Exclude<Change['table'], 'recordings'>]: Extract<Change, { table: Name }>['row'][];
+};
 
-const createIntegerSchema = (min: number, max: number) => z.int().check(z.gte(min), z.lte(max));
-
-// These bounds allow for a wrong clock, but not for a date that would take minutes to plan from.
-const instant = createIntegerSchema(0, Date.parse('2200-01-01'));
-const date = z.iso.date().check(z.refine((text) => text >= '1969' && text < '2200'));
-
-const count = z.int().check(z.gte(0));
-const uuid = z.guid().check(z.toLowerCase());
-const page = createIntegerSchema(1, PAGE_COUNT);
-const pages = z.array(page).check(z.maxLength(PAGE_COUNT));
-const minutes = createIntegerSchema(-60, 60);
-const versionFields = { updatedAt: instant, deletedAt: z.nullable(instant) };
-
-function createSettingSchema<Key extends SettingKey>(
-  key: Key,
-  value: z.ZodMiniType<Settings[Key]>,
-) {
-  return z.object({ key: z.literal(key), value, ...versionFields });
+function createIntegerSchema(min: number, max = Number.MAX_SAFE_INTEGER) {
+  return v.pipe(v.number(), v.integer(), v.minValue(min), v.maxValue(max));
 }
 
-const setting = z.discriminatedUnion('key', [
-  createSettingSchema('cycleDays', createIntegerSchema(MIN_CYCLE_DAYS, MAX_CYCLE_DAYS)),
-  createSettingSchema(
-    'reminderTime',
-    z.nullable(z.iso.time({ precision: z.TimePrecision.Minute })),
-  ),
-  createSettingSchema('calcMethod', z.enum(CALC_METHODS)),
-  createSettingSchema('asrMadhab', z.enum(ASR_MADHABS)),
-  createSettingSchema(
-    'prayerAdjustments',
-    z.object({ fajr: minutes, dhuhr: minutes, asr: minutes, maghrib: minutes, isha: minutes }),
-  ),
-  createSettingSchema('reciterId', z.nullable(count)),
-  createSettingSchema('coachEnabled', z.boolean()),
-  createSettingSchema('backupEnabled', z.boolean()),
-  createSettingSchema('continueFrom', z.nullable(z.object({ page, date }))),
-]);
+/** The range allows for a wrong clock, but not for a date that would take minutes to plan from. */
+function isSupportedDate(text: string): boolean {
+  return text >= '1969' && text < '2200' && new Date(text).toJSON() === `${text}T00:00:00.000Z`;
+}
 
-const memorizedPage = z.object({
+const date = v.pipe(v.string(), v.check(isSupportedDate));
+const instant = createIntegerSchema(0, Date.parse('2200-01-01'));
+const count = createIntegerSchema(0);
+const uuid = v.pipe(v.string(), v.uuid(), v.toLowerCase());
+const page = createIntegerSchema(1, PAGE_COUNT);
+const pages = v.pipe(v.array(page), v.maxLength(PAGE_COUNT));
+const minutes = createIntegerSchema(-60, 60);
+const versionFields = { updatedAt: instant, deletedAt: v.nullable(instant) };
+
+const settingValues: { [Key in SettingKey]: Schema<Settings[Key]> } = {
+  cycleDays: createIntegerSchema(MIN_CYCLE_DAYS, MAX_CYCLE_DAYS),
+  reminderTime: v.nullable(v.pipe(v.string(), v.isoTime())),
+  calcMethod: v.picklist(CALC_METHODS),
+  asrMadhab: v.picklist(ASR_MADHABS),
+  prayerAdjustments: v.object({
+    fajr: minutes,
+    dhuhr: minutes,
+    asr: minutes,
+    maghrib: minutes,
+    isha: minutes,
+  }),
+  reciterId: v.nullable(count),
+  coachEnabled: v.boolean(),
+  backupEnabled: v.boolean(),
+  continueFrom: v.nullable(v.object({ page, date })),
+};
+
+const setting = v.variant(
+  'key',
+  Object.entries(settingValues).map(([key, value]) =>
+    v.object({ key: v.literal(key as SettingKey), value, ...versionFields }),
+  ),
+);
+
+const memorizedPage = v.object({
   page,
   addedAt: date,
   queueStartDate: date,
-  surahNumbers: z.array(createIntegerSchema(1, 114)),
+  surahNumbers: v.array(createIntegerSchema(1, 114)),
   ...versionFields,
 });
 
-const pause = z.object({ startDate: date, resumeDate: z.nullable(date), ...versionFields });
+const pause = v.object({ startDate: date, resumeDate: v.nullable(date), ...versionFields });
 
-const mistake = z.object({
-  verseKey: z.string().check(z.regex(/^[1-9]\d{0,2}:[1-9]\d{0,2}$/)),
+const mistake = v.object({
+  verseKey: v.pipe(v.string(), v.regex(/^[1-9]\d{0,2}:[1-9]\d{0,2}$/)),
   wordIndex: createIntegerSchema(0, 255),
 });
 
-const revisionEntry = z.object({
+const revisionEntry = v.object({
   id: uuid,
   page,
   date,
   startedAt: instant,
   durationSec: count,
-  rating: z.enum(RATINGS),
-  recordingId: z.nullable(uuid),
-  mistakes: z.array(mistake),
+  rating: v.picklist(RATINGS),
+  recordingId: v.nullable(uuid),
+  mistakes: v.array(mistake),
   ...versionFields,
 });
 
-const scheduleDay = z.object({
+const scheduleDay = v.object({
   date,
   assignedPages: pages,
   carriedPages: pages,
   deferredPages: pages,
   pagesToSkip: pages,
   cursorPage: createIntegerSchema(0, PAGE_COUNT),
-  lastEntryDate: z.nullable(date),
+  lastEntryDate: v.nullable(date),
   lastEntryCount: count,
   ...versionFields,
 });
 
-const coachMessage = z.object({
+const coachMessage = v.object({
   id: uuid,
-  role: z.enum(['user', 'assistant']),
-  text: z.string(),
+  role: v.picklist(['user', 'assistant']),
+  text: v.string(),
   createdAt: instant,
   ...versionFields,
 });
 
-const tables: z.ZodMiniType<ExportedTables> = z.object({
-  settings: z.array(setting),
-  memorizedPages: z.array(memorizedPage),
-  pauses: z.array(pause),
-  revisionEntries: z.array(revisionEntry),
-  scheduleDays: z.array(scheduleDay),
-  coachMessages: z.array(coachMessage),
+const tables: Schema<ExportedTables> = v.object({
+  settings: v.array(setting),
+  memorizedPages: v.array(memorizedPage),
+  pauses: v.array(pause),
+  revisionEntries: v.array(revisionEntry),
+  scheduleDays: v.array(scheduleDay),
+  coachMessages: v.array(coachMessage),
 });
 
 /** The fields that every version of the format has. */
-export const headerSchema = z.object({
-  format: z.literal(EXPORT_FORMAT),
-  version: z.optional(z.unknown()),
+export const headerSchema = v.object({
+  format: v.literal(EXPORT_FORMAT),
+  version: v.optional(v.unknown()),
 });
 
-export const exportFileSchema = z.object({ version: z.literal(EXPORT_VERSION), tables });
+export const exportFileSchema = v.object({ version: v.literal(EXPORT_VERSION), tables });
