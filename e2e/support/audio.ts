@@ -1,13 +1,11 @@
 import { expect, type Page } from '@playwright/test';
 
 import { getButton, waitForSheetToClose } from './app';
-import { getWord } from './reader';
+import { getAyahMarker } from './reader';
 
 declare global {
   var lastPlayedAudio: HTMLMediaElement | undefined;
 }
-
-const HIGHLIGHT_COLOR = 'rgb(0, 122, 135)';
 
 /** Exposes the player's audio element, which is not in the document. Call it before `openApp`. */
 export async function observeAudio(page: Page) {
@@ -38,7 +36,7 @@ export async function expectAudioToPass(page: Page, positionSec: number) {
 }
 
 export async function expectHighlightedAyah(page: Page, verseKey: string) {
-  await expect(getWord(page, verseKey, 0)).toHaveCSS('color', HIGHLIGHT_COLOR);
+  await expect(getAyahMarker(page, verseKey)).toHaveAttribute('aria-current', 'true');
 }
 
 export async function chooseOption(page: Page, name: string) {

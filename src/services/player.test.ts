@@ -73,6 +73,17 @@ test('buffering at the start position is not reported as a pause', async () => {
   expect(onStatus.mock.calls).toEqual([[{ state: 'playing', positionMs: 3000 }]]);
 });
 
+test('a status that was sent before a pause is not reported', async () => {
+  const { player, onStatus, emitStatus, finishLoading } = await requestPlayback();
+  await finishLoading();
+  onStatus.mockClear();
+
+  player.pause();
+  await emitStatus({ currentTime: 4, timeControlStatus: 'playing' });
+
+  expect(onStatus).not.toHaveBeenCalled();
+});
+
 test.each(['pause', 'stop'] as const)('%s during loading prevents playback', async (command) => {
   const { player, native, finishLoading } = await requestPlayback();
 

@@ -37,12 +37,15 @@ export class DevicePlayer implements Player {
   private request: PlayRequest | null = null;
   /** Native statuses are stale until `request` has loaded and seeked. */
   private phase: 'preparing' | 'started' | 'cancelled' = 'cancelled';
+  /** A status that was sent before `pause` could otherwise start the next repeat. */
+  private isPausePending = false;
   /** Runs one request's loading and seeking at a time. */
   private preparationQueue = Promise.resolve();
 
   play(request: PlayRequest) {
     this.request = request;
     this.phase = 'preparing';
+    this.isPausePending = false;
     this.speed = request.speed;
     this.preparationQueue = this.preparationQueue
       .then(() => this.startRequest(request))
@@ -54,6 +57,7 @@ export class DevicePlayer implements Player {
 
   pause() {
     if (this.phase === 'preparing') this.phase = 'cancelled';
+    this.isPausePending = true;
     this.native?.pause();
   }
 
@@ -124,6 +128,8 @@ export class DevicePlayer implements Player {
   private reportStatus(status: AudioStatus) {
     if (!this.request || this.phase !== 'started') return;
     const state = getPlayerState(status);
+    if (this.isPausePending && state === 'playing') return;
+    this.isPausePending = false;
     const positionMs = Math.round(status.currentTime * 1000);
     // The native player reports a pause while it fills its buffer after a seek.
     const isBuffering = state === 'paused' && Math.abs(positionMs - this.request.startMs) <= 1;
