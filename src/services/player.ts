@@ -39,20 +39,16 @@ export class DevicePlayer implements Player {
   private phase: 'preparing' | 'started' | 'cancelled' = 'cancelled';
   /** A status that was sent before `pause` could otherwise start the next repeat. */
   private isPausePending = false;
-  /** Runs one request's loading and seeking at a time. */
-  private preparationQueue = Promise.resolve();
 
   play(request: PlayRequest) {
     this.request = request;
     this.phase = 'preparing';
     this.isPausePending = false;
     this.speed = request.speed;
-    this.preparationQueue = this.preparationQueue
-      .then(() => this.startRequest(request))
-      .catch((error) => {
-        console.warn(error);
-        if (this.isPreparing(request)) request.onStatus({ state: 'failed', positionMs: 0 });
-      });
+    this.startRequest(request).catch((error) => {
+      console.warn(error);
+      if (this.isPreparing(request)) request.onStatus({ state: 'failed', positionMs: 0 });
+    });
   }
 
   pause() {
@@ -92,7 +88,6 @@ export class DevicePlayer implements Player {
   }
 
   private async startRequest(request: PlayRequest) {
-    if (!this.isPreparing(request)) return;
     const native = (this.native ??= this.createNativePlayer());
 
     if (this.loadedUri !== request.uri) {

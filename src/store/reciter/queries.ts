@@ -2,7 +2,7 @@ import { AUDIO_CACHE_DIRECTORY, isPageAudioCached } from './audioCache';
 import { refreshReciters } from './audioThunks';
 import type { Reciter } from './preferencesSlice';
 import { RECORDINGS_DIRECTORY } from '../../domain/recordings';
-import { queryApi } from '../queryApi';
+import { queryApi, serverQueryApi } from '../queryApi';
 import type { AppThunk } from '../types';
 
 interface AudioStorageQuery {
@@ -32,11 +32,14 @@ function measureAudioStorage({
   };
 }
 
-export const reciterQueries = queryApi.injectEndpoints({
+export const { useGetAudioStorageQuery } = queryApi.injectEndpoints({
   endpoints: (build) => ({
-    listReciters: build.query<Reciter[], void>({ query: refreshReciters }),
     getAudioStorage: build.query<AudioStorage, AudioStorageQuery>({ query: measureAudioStorage }),
   }),
 });
 
-export const { useGetAudioStorageQuery, useListRecitersQuery } = reciterQueries;
+export const { useListRecitersQuery } = serverQueryApi.injectEndpoints({
+  endpoints: (build) => ({
+    listReciters: build.query<Reciter[], void>({ query: refreshReciters }),
+  }),
+});
