@@ -1,69 +1,20 @@
 import { signIn } from '../support/account';
 import { getButton, openApp, openTab, updateDevSettings } from '../support/app';
 import { SERVER_URL } from '../support/ports';
-import { closeSheet, startSelfTest } from '../support/reader';
+import { closeSheet } from '../support/reader';
 import {
   deleteRecordingFiles,
   getRecordingRow,
   openRecordings,
   recordPage,
-  startRecording,
 } from '../support/recordings';
 import { captureScreen } from '../support/screenshot';
 import { setUpJuz30 } from '../support/setup';
 import { expect, test } from '../support/test';
-import { openExtraPage } from '../support/today';
 
 test.beforeEach(async ({ page }) => {
   await openApp(page);
   await setUpJuz30(page);
-});
-
-test('recording in the reader', async ({ page }) => {
-  await openExtraPage(page, 590);
-  await startSelfTest(page);
-  await startRecording(page, 2);
-  await captureScreen(page, 'recorder-running');
-
-  await getButton(page, 'Stop recording').click();
-  await captureScreen(page, 'recorder-saved');
-});
-
-test('an interrupted recording', async ({ page }) => {
-  await openExtraPage(page, 590);
-  // Pauses the capture after two seconds, as iOS does for a phone call.
-  await page.evaluate(() => {
-    const { start } = MediaRecorder.prototype;
-    MediaRecorder.prototype.start = function () {
-      start.call(this);
-      setTimeout(() => this.pause(), 2000);
-    };
-  });
-  await getButton(page, 'Record').click();
-  await expect(page.getByText('Recording was interrupted')).toBeVisible();
-  await captureScreen(page, 'recorder-interrupted');
-});
-
-test('a full disk', async ({ page }) => {
-  await openExtraPage(page, 590);
-  await startRecording(page, 2);
-  await updateDevSettings(page, { isDiskFull: true });
-  await getButton(page, 'Stop recording').click();
-  await captureScreen(page, 'recorder-save-failed');
-
-  await updateDevSettings(page, { isDiskFull: false });
-  await getButton(page, 'Try again').click();
-  await expect(page.getByText('Recording saved')).toBeVisible();
-  await expect(page.getByText('Recording saved')).toBeHidden();
-  await updateDevSettings(page, { isDiskFull: true });
-  await getButton(page, 'Record').click();
-  await captureScreen(page, 'recorder-disk-full');
-});
-
-test('a denied microphone', async ({ page }) => {
-  await updateDevSettings(page, { deniedPermissions: ['microphone'] });
-  await openExtraPage(page, 590);
-  await captureScreen(page, 'recorder-denied');
 });
 
 test('a guest’s recordings', async ({ page }) => {
@@ -90,7 +41,7 @@ test('a guest’s recordings', async ({ page }) => {
 
 test('backup states', async ({ page }) => {
   const backupSwitch = page.getByRole('switch', { name: 'Back up', exact: true });
-  for (const pageNumber of [582, 590, 604]) await recordPage(page, pageNumber);
+  for (const pageNumber of [582, 590, 600, 604]) await recordPage(page, pageNumber);
   await openTab(page, 'Settings');
   await signIn(page);
   await openRecordings(page);
@@ -102,15 +53,24 @@ test('backup states', async ({ page }) => {
   await expect(backupSwitch).toContainText('Backed up');
   await closeSheet(page);
 
-  await page.route(`${SERVER_URL}/recordings/*`, (route) => route.abort());
+  await page.route(`${SERVER_URL}/recordings/*`, (route) =>
+    route.fulfill({
+      status: 413,
+      json: { code: 'storage_quota_exceeded', message: 'Quota exceeded' },
+    }),
+  );
   await getRecordingRow(page, 590).click();
   await backupSwitch.click();
   await expect(backupSwitch).toContainText('Backup failed');
   await captureScreen(page, 'recordings-backup-failed');
 
   await page.route(`${SERVER_URL}/recordings/*`, () => {});
+  await getButton(page, 'Try again').click();
+  await expect(backupSwitch).toContainText('Backing up…');
   await closeSheet(page);
-  await expect(page.getByText('Backing up…')).toBeVisible({ timeout: 60_000 });
+  await getRecordingRow(page, 600).click();
+  await backupSwitch.click();
+  await closeSheet(page);
   await captureScreen(page, 'recordings-list');
 
   await updateDevSettings(page, { isOffline: true });

@@ -30,7 +30,7 @@ export const reciter = {
     description: {
       page: 'Plays this page from its first ayah.',
       ayah: 'Repeats each ayah before moving to the next.',
-      range: 'Plays the ayahs you choose, on this page or across pages.',
+      range: 'Plays the ayahs you choose, even across pages.',
     },
     playCountLabel: 'Times to play',
     playCount_one: 'Once',
@@ -61,7 +61,7 @@ export const reciter = {
     pagesMissing: 'This reciter has no audio for some of today’s pages',
     cache: 'Downloaded audio',
     clearCache: 'Clear downloaded audio',
-    clearTitle: 'Clear downloaded audio?',
+    clearTitle: 'Clear downloads?',
     clearMessage:
       'This frees {{size}}. A page downloads again when you listen to it. Your recordings are kept.',
     clearFailed: 'The audio could not be cleared. Try again.',

@@ -24,9 +24,10 @@ export const recordings = {
   },
   backup: {
     label: 'Back up',
+    signIn: 'Sign in',
     turnOn: 'Turn on',
     status: {
-      unmarked: 'On this phone',
+      unmarked: 'Only on this phone',
       signedOut: 'Sign in to back up',
       backupOff: 'Backup is off',
       waiting: 'Waiting to back up',
@@ -34,7 +35,7 @@ export const recordings = {
       uploaded: 'Backed up',
       failed: 'Backup failed',
     },
-    signedOutMessage: 'It will be backed up once you sign in and turn on backup in Settings.',
+    signedOutMessage: 'Backup needs an account.',
     backupOffMessage: 'Marked recordings are uploaded only while backup is on.',
     failedMessage: 'The upload did not finish. The recording is safe on this phone.',
     changeFailed: 'That could not be changed. Check your connection and free space.',

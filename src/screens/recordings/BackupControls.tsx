@@ -13,8 +13,13 @@ import { selectBackupStatus } from '../../store/recordings/selectors';
 import { setBackupMark } from '../../store/recordings/thunks';
 import { changeSetting } from '../../store/settings/thunks';
 
+interface BackupControlsProps {
+  recording: Recording;
+  onSignIn: () => void;
+}
+
 /** The backup mark, and the next step if a marked recording cannot be uploaded. */
-export function BackupControls({ recording }: { recording: Recording }) {
+export function BackupControls({ recording, onSignIn }: BackupControlsProps) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const status = useAppSelector((state) => selectBackupStatus(state, recording));
@@ -35,7 +40,12 @@ export function BackupControls({ recording }: { recording: Recording }) {
           onChange={(isOn) => void markAction.run(isOn)}
         />
       </ListSection>
-      {status === 'signedOut' && <Notice message={t('recordings.backup.signedOutMessage')} />}
+      {status === 'signedOut' && (
+        <Notice
+          message={t('recordings.backup.signedOutMessage')}
+          action={{ label: t('recordings.backup.signIn'), onPress: onSignIn }}
+        />
+      )}
       {status === 'backupOff' && (
         <Notice
           message={t('recordings.backup.backupOffMessage')}

@@ -11,7 +11,7 @@ import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { useAsyncAction } from '../../components/useAsyncAction';
 import type { ItemSheetProps } from '../../components/useSheetItem';
-import { joinDetails } from '../../i18n/format';
+import { useRootNavigation } from '../../navigation/routes';
 import { useAppDispatch } from '../../store/hooks';
 import type { ListedRecording } from '../../store/recordings/queries';
 import { deleteRecording, shareRecording } from '../../store/recordings/thunks';
@@ -24,6 +24,7 @@ export function RecordingSheet({
 }: ItemSheetProps & { recording: ListedRecording }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const navigation = useRootNavigation();
   const surahNames = useSurahNames(recording.page);
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
   const shareAction = useAsyncAction(() => dispatch(shareRecording(recording)));
@@ -31,6 +32,11 @@ export function RecordingSheet({
     await dispatch(deleteRecording(recording.id));
     sheetProps.onClose();
   });
+
+  function openSignIn() {
+    sheetProps.onClose();
+    navigation.navigate('SignIn');
+  }
 
   if (isConfirmingDeletion) {
     return (
@@ -50,11 +56,7 @@ export function RecordingSheet({
           isLoading={deleteAction.isPending}
           onPress={() => void deleteAction.run()}
         />
-        <Button
-          label={t('common.cancel')}
-          variant="secondary"
-          onPress={() => setIsConfirmingDeletion(false)}
-        />
+        <Button label={t('common.cancel')} variant="secondary" onPress={sheetProps.onClose} />
       </BottomSheet>
     );
   }
@@ -62,14 +64,14 @@ export function RecordingSheet({
     <BottomSheet
       {...sheetProps}
       title={t('common.page', { page: recording.page })}
-      subtitle={joinDetails(surahNames, formatRecordedAt(recording.createdAt))}
+      subtitle={`${surahNames}\n${formatRecordedAt(recording.createdAt)}`}
     >
       {recording.isFileMissing ? (
         <Notice variant="error" message={t('recordings.fileMissingMessage')} />
       ) : (
         <>
           <RecordingPlayer recording={recording} />
-          <BackupControls recording={recording} />
+          <BackupControls recording={recording} onSignIn={openSignIn} />
         </>
       )}
       {shareAction.hasFailed && <Notice variant="error" message={t('recordings.shareFailed')} />}

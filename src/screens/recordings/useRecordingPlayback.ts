@@ -26,23 +26,26 @@ export function useRecordingPlayback(recording: Recording) {
     setPositionMs(isOver ? 0 : status.positionMs);
   }
 
-  async function playFrom(startMs: number) {
-    try {
-      uriRef.current ??= await dispatch(loadRecordingUri(recording));
-    } catch (error) {
-      console.warn(error);
-      return setState(recording.remoteKey === null ? 'failed' : 'downloadFailed');
-    }
+  function startPlayer(uri: string, startMs: number) {
+    uriRef.current = uri;
     if (!isMountedRef.current) return;
     const title = t('common.page', { page: recording.page });
     const metadata = { title, artist: t('recordings.lockScreenArtist') };
-    player.play({ uri: uriRef.current, startMs, speed: 1, metadata, onStatus: handleStatus });
+    player.play({ uri, startMs, speed: 1, metadata, onStatus: handleStatus });
+  }
+
+  function playFrom(startMs: number) {
+    if (uriRef.current) return startPlayer(uriRef.current, startMs);
+    dispatch(loadRecordingUri(recording)).then(
+      (uri) => startPlayer(uri, startMs),
+      () => setState(recording.remoteKey === null ? 'failed' : 'downloadFailed'),
+    );
   }
 
   const playFromStart = useEffectEvent(() => playFrom(0));
   useEffect(() => {
     isMountedRef.current = true;
-    void playFromStart();
+    playFromStart();
     return () => {
       isMountedRef.current = false;
       player.stop();
@@ -54,7 +57,7 @@ export function useRecordingPlayback(recording: Recording) {
     positionMs,
     play() {
       setState(uriRef.current ? 'playing' : 'loading');
-      void playFrom(positionMs);
+      playFrom(positionMs);
     },
     pause() {
       player.pause();
@@ -63,7 +66,7 @@ export function useRecordingPlayback(recording: Recording) {
     seekTo(targetMs: number) {
       const clampedMs = Math.min(Math.max(targetMs, 0), recording.durationSec * 1000);
       setPositionMs(clampedMs);
-      if (state === 'playing') void playFrom(clampedMs);
+      if (state === 'playing') playFrom(clampedMs);
     },
   };
 }

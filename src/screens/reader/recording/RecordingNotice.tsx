@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { showStopToast } from './showStopToast';
 import { IconButton } from '../../../components/IconButton';
 import { TextButton } from '../../../components/TextButton';
 import { useServices } from '../../../services/ServicesContext';
@@ -14,7 +15,6 @@ import { recorderActions } from '../../../store/recorder/slice';
 import { stopAndSaveRecording } from '../../../store/recorder/stopThunks';
 import { DockBar } from '../dock/DockBar';
 import { DockNotice } from '../dock/DockNotice';
-import { showStopToast } from './showStopToast';
 
 const ICONS = {
   limitReached: 'checkmark-circle-outline',
