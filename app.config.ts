@@ -64,7 +64,9 @@ const config: ExpoConfig = {
         enableBackgroundRecording: true,
       },
     ],
+    './plugins/withoutPushEntitlement.ts',
     ['expo-notifications', { icon: './assets/images/notification-icon.png', color: BRAND_COLOR }],
+    './plugins/withWidgets.ts',
   ],
 };
 
