@@ -14,6 +14,9 @@ import {
 } from 'react-native-android-widget';
 import { SvgXml } from 'react-native-svg';
 
+/** The line height of Readex Pro in an Android `TextView`, which includes the font padding. */
+const LINE_HEIGHT_RATIO = 1.67;
+
 /** Draws Android widget elements with React Native views. Flexbox approximates `LinearLayout`. */
 export function renderWidgetNode(node: ReactNode): ReactNode {
   if (!isValidElement(node)) return null;
@@ -55,9 +58,13 @@ function renderSvg({ style, svg }: SvgWidgetProps) {
 }
 
 function renderText({ style = {}, text, maxLines }: TextWidgetProps) {
-  const { color, fontFamily, fontSize, textAlign } = style;
+  const { color, fontFamily, fontSize = 12, marginVertical, textAlign } = style;
+  const lineHeight = fontSize * LINE_HEIGHT_RATIO;
   return (
-    <Text numberOfLines={maxLines} style={{ color, fontFamily, fontSize, textAlign }}>
+    <Text
+      numberOfLines={maxLines}
+      style={{ color, fontFamily, fontSize, lineHeight, marginVertical, textAlign }}
+    >
       {text}
     </Text>
   );

@@ -16,9 +16,9 @@ test.each([
   expect(formatCountdown(new Date('2027-01-08T13:53'), Date.parse(now))).toBe(expected);
 });
 
-test('an estimated time has a tilde', () => {
+test('an estimated time is marked as approximate', () => {
   const time = new Date('2027-01-08T13:53');
-  expect(formatPrayerTime({ name: 'asr', time, isEstimate: true })).toBe('~13:53');
+  expect(formatPrayerTime({ name: 'asr', time, isEstimate: true })).toBe('≈13:53');
 });
 
 test('a bearing that rounds to 360 is shown as 0°', () => {

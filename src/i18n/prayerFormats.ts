@@ -7,7 +7,7 @@ import type { PrayerTime } from '../domain/prayer/types';
 
 const MINUTE_MS = 60_000;
 
-/** Returns `13:53`, or `~13:53` for an estimate. */
+/** Returns `13:53`, or `≈13:53` for an estimate. */
 export function formatPrayerTime({ time, isEstimate }: PrayerTime): string {
   const timeText = formatInstant(time, 'time');
   return isEstimate ? i18n.t('prayer.estimatedTime', { time: timeText }) : timeText;

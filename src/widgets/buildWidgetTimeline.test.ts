@@ -101,7 +101,7 @@ describe('entry content', () => {
 
   test('marks an estimated time', () => {
     const timeline = buildTimeline({ prayerOptions: { ...LONDON_PRAYER_OPTIONS, ...TROMSO } });
-    expect(getEntryAt(timeline).prayer?.timeText).toMatch(/^~/);
+    expect(getEntryAt(timeline).prayer?.timeText).toMatch(/^≈/);
   });
 
   test('has a next prayer in the last minute of the timeline', () => {

@@ -10,7 +10,7 @@ export const prayer = {
   },
   nameAndTime: '{{name}} {{time}}',
   countdown: 'in {{duration}}',
-  estimatedTime: '~{{time}}',
+  estimatedTime: '≈{{time}}',
   yesterday: 'Yesterday',
   tomorrow: 'Tomorrow',
   substitution: {
@@ -59,9 +59,9 @@ export const prayer = {
       unavailable: 'This phone has no compass',
     },
     calibrationHint: 'Move your phone in a figure of eight, away from metal and magnets.',
+    magneticNorthAction: 'Turn on',
     noSensorHint: 'Point the top of your phone to the north. The arrow then shows the Qibla.',
-    magneticNorthHint:
-      'Without your phone’s location, the arrow follows magnetic north, which in some regions is far from true north.',
+    magneticNorthHint: 'The arrow follows magnetic north. True north needs your phone’s location.',
   },
   location: {
     title: 'Location',
@@ -76,24 +76,24 @@ export const prayer = {
     locate: 'Use my location',
     enter: 'Enter coordinates',
     remove: 'Remove location',
-    denied: 'Location access is off. Allow it, or enter your city’s coordinates.',
+    denied: 'Location access is off.',
     unavailable:
       'Your position could not be found. Check that location is on, or enter your city’s coordinates.',
-    pasteHint: 'You can paste both at once from a maps app.',
+    formHint: 'Enter your city’s coordinates, or paste both at once from a maps app.',
     save: 'Save location',
     lat: {
       label: 'Latitude',
       placeholder: 'e.g. 21.4225',
       empty: 'Enter a latitude',
       malformed: 'Enter a number such as 51.5074',
-      outOfRange: 'Latitude runs from −90 to 90',
+      outOfRange: 'Must be from −90 to 90',
     },
     lng: {
       label: 'Longitude',
       placeholder: 'e.g. 39.8262',
       empty: 'Enter a longitude',
       malformed: 'Enter a number such as −0.1278',
-      outOfRange: 'Longitude runs from −180 to 180',
+      outOfRange: 'Must be from −180 to 180',
     },
   },
   menu: { title: 'Prayer times', open: 'Prayer settings' },
@@ -126,7 +126,7 @@ export const prayer = {
   },
   adjustments: {
     title: 'Adjust times',
-    description: 'Move each prayer by a few minutes to match your mosque.',
+    description: 'Move each prayer to match your mosque.',
     summary_zero: 'None',
     summary_one: '{{count, number}} prayer',
     summary_other: '{{count, number}} prayers',
@@ -134,6 +134,6 @@ export const prayer = {
     negativeMinutes: '−{{minutes, number}} min',
     decrease: '{{name}} a minute earlier',
     increase: '{{name}} a minute later',
-    reset: 'Reset all',
+    reset: 'Reset',
   },
 } as const;

@@ -20,6 +20,7 @@ export function PrayerScreen({ navigation }: RootScreenProps<'Prayer'>) {
   const { t } = useTranslation();
   const options = useAppSelector(selectPrayerOptions);
   const sheet = usePrayerSheet();
+  const openLocationPanel = () => sheet.openPanel('location');
   return (
     <Screen>
       <StackHeader
@@ -36,7 +37,7 @@ export function PrayerScreen({ navigation }: RootScreenProps<'Prayer'>) {
       />
       {options ? (
         <ScrollView bounces={false} contentContainerStyle={styles.content}>
-          <QiblaCompass bearing={getQiblaBearing(options)} />
+          <QiblaCompass bearing={getQiblaBearing(options)} onRequestLocation={openLocationPanel} />
           <DayTimetable options={options} />
         </ScrollView>
       ) : (
@@ -46,7 +47,7 @@ export function PrayerScreen({ navigation }: RootScreenProps<'Prayer'>) {
             title={t('prayer.location.emptyTitle')}
             message={t('prayer.location.rationale')}
           >
-            <Button label={t('prayer.location.set')} onPress={() => sheet.openPanel('location')} />
+            <Button label={t('prayer.location.set')} onPress={openLocationPanel} />
           </EmptyState>
         </Sheet>
       )}

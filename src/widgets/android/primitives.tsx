@@ -6,6 +6,9 @@ import { FlexWidget, type FlexWidgetStyle, TextWidget } from 'react-native-andro
 import { fontFamilies } from '../../theme/tokens';
 import type { WidgetTimeline } from '../timeline';
 
+/** Android pads each line to the font's tallest glyph. This share of the font size offsets that. */
+const LINE_MARGIN_RATIO = -0.16;
+
 export interface TimelineProps {
   timeline: WidgetTimeline;
 }
@@ -47,6 +50,7 @@ export function Label({ timeline: { colors, isRtl }, text, fontSize, isBold }: L
       truncate="END"
       style={{
         fontSize,
+        marginVertical: fontSize * LINE_MARGIN_RATIO,
         fontFamily: isBold ? fontFamilies.semiBold : fontFamilies.regular,
         color: isBold ? colors.text : colors.textMuted,
         textAlign: isRtl ? 'right' : 'left',

@@ -11,6 +11,8 @@ import { useColors } from '../../../theme/ThemeContext';
 const CARDINAL_POINTS = ['north', 'east', 'south', 'west'] as const;
 const UNRELIABLE_STATUSES: CompassStatus[] = ['starting', 'tilted', 'uncalibrated'];
 
+const MIN_LARGE_DIAL_SIZE = 240;
+
 /** The fixed mark for the direction in which the phone points. */
 const HEADING_MARK_PATH = 'M0 -105V-93';
 
@@ -46,11 +48,11 @@ export function CompassDial({ size, bearing, heading, status }: CompassDialProps
             key={point}
             style={[
               StyleSheet.absoluteFill,
-              { paddingTop: size * 0.125, transform: [{ rotate: `${index * 90}deg` }] },
+              { paddingTop: size * 0.13, transform: [{ rotate: `${index * 90}deg` }] },
             ]}
           >
             <AppText
-              variant="captionBold"
+              variant={size < MIN_LARGE_DIAL_SIZE ? 'label' : 'captionBold'}
               color={point === 'north' ? 'accent' : 'textMuted'}
               allowFontScaling={false}
               isCentered

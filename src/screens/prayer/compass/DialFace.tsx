@@ -1,5 +1,6 @@
-import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
+import Svg, { Circle, G, Path } from 'react-native-svg';
 
+import { KaabaMarker } from './KaabaMarker';
 import { buildStarPath } from '../../../components/starGeometry';
 import { createRange } from '../../../domain/createRange';
 import { toRadians } from '../../../domain/prayer/angles';
@@ -7,7 +8,7 @@ import { useColors } from '../../../theme/ThemeContext';
 import { opacities } from '../../../theme/tokens';
 
 /** The dial has a radius of 100 around the origin, and the Kaaba overlaps its rim. */
-export const DIAL_VIEW_BOX = '-110 -110 220 220';
+export const DIAL_VIEW_BOX = '-114 -114 228 228';
 
 const TICK_OUTER_RADIUS = 94;
 const MINOR_TICKS_PATH = buildTicksPath({ stepDegrees: 5, length: 4 });
@@ -15,7 +16,6 @@ const MAJOR_TICKS_PATH = buildTicksPath({ stepDegrees: 30, length: 8 });
 const STAR_PATH = buildStarPath(0, 56);
 const NEEDLE_PATH = 'M0 -62L18 22L0 10L-18 22Z';
 const NEEDLE_SHADE_PATH = 'M0 -62L18 22L0 10Z';
-const KAABA_COLOR = '#141414';
 
 interface DialFaceProps {
   size: number;
@@ -47,17 +47,7 @@ export function DialFace({ size, bearing, isAligned, isDimmed }: DialFaceProps) 
       <G transform={`rotate(${bearing})`} opacity={isDimmed ? opacities.disabled : 1}>
         <Path d={NEEDLE_PATH} fill={isAligned ? colors.strong : colors.accent} />
         <Path d={NEEDLE_SHADE_PATH} fill={colors.darkOverlay} />
-        <Rect
-          x={-9}
-          y={-106}
-          width={18}
-          height={18}
-          rx={2.5}
-          fill={KAABA_COLOR}
-          stroke={colors.accent}
-        />
-        <Rect x={-9} y={-102} width={18} height={2.5} fill={colors.accent} />
-        <Rect x={1.5} y={-96} width={3.5} height={6} fill={colors.accent} />
+        <KaabaMarker />
       </G>
     </Svg>
   );

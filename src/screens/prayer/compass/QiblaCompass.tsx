@@ -8,9 +8,15 @@ import { Notice } from '../../../components/Notice';
 import { formatBearing } from '../../../i18n/prayerFormats';
 import { spacing } from '../../../theme/tokens';
 
-const DIAL_TO_WINDOW_HEIGHT_RATIO = 0.32;
+const DIAL_TO_WINDOW_HEIGHT_RATIO = 0.33;
 
-export function QiblaCompass({ bearing }: { bearing: number }) {
+interface QiblaCompassProps {
+  bearing: number;
+  /** Called when the user asks for true north, which needs location access. */
+  onRequestLocation: () => void;
+}
+
+export function QiblaCompass({ bearing, onRequestLocation }: QiblaCompassProps) {
   const { t } = useTranslation();
   const { height } = useWindowDimensions();
   const { heading, status, isMagneticNorth } = useQiblaCompass(bearing);
@@ -36,17 +42,21 @@ export function QiblaCompass({ bearing }: { bearing: number }) {
           {t(`prayer.qibla.status.${status}`)}
         </AppText>
       </View>
-      <CompassHint status={status} isMagneticNorth={isMagneticNorth} />
+      <CompassHint
+        status={status}
+        isMagneticNorth={isMagneticNorth}
+        onRequestLocation={onRequestLocation}
+      />
     </View>
   );
 }
 
-interface CompassHintProps {
+interface CompassHintProps extends Pick<QiblaCompassProps, 'onRequestLocation'> {
   status: CompassStatus;
   isMagneticNorth: boolean;
 }
 
-function CompassHint({ status, isMagneticNorth }: CompassHintProps) {
+function CompassHint({ status, isMagneticNorth, onRequestLocation }: CompassHintProps) {
   const { t } = useTranslation();
   if (status === 'unavailable') {
     return <Notice icon="compass-outline" message={t('prayer.qibla.noSensorHint')} />;
@@ -54,10 +64,13 @@ function CompassHint({ status, isMagneticNorth }: CompassHintProps) {
   if (status === 'uncalibrated') {
     return <Notice icon="infinite" message={t('prayer.qibla.calibrationHint')} />;
   }
+  if (!isMagneticNorth) return null;
   return (
-    isMagneticNorth && (
-      <Notice icon="magnet-outline" message={t('prayer.qibla.magneticNorthHint')} />
-    )
+    <Notice
+      icon="magnet-outline"
+      message={t('prayer.qibla.magneticNorthHint')}
+      action={{ label: t('prayer.qibla.magneticNorthAction'), onPress: onRequestLocation }}
+    />
   );
 }
 

@@ -83,7 +83,7 @@ export function CoordinatesForm({ initialCoordinates, onSubmit }: CoordinatesFor
         </View>
       </View>
       <AppText variant="caption" color="textMuted">
-        {t('prayer.location.pasteHint')}
+        {t('prayer.location.formHint')}
       </AppText>
       <Button label={t('prayer.location.save')} onPress={submitForm} />
     </>

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { CoordinatesForm } from './CoordinatesForm';
 import { AppText } from '../../../components/AppText';
@@ -9,6 +10,7 @@ import { ListRowContent } from '../../../components/list/ListRowContent';
 import { ListSection } from '../../../components/list/ListSection';
 import { Notice } from '../../../components/Notice';
 import { useAsyncAction } from '../../../components/useAsyncAction';
+import { useIsKeyboardVisible } from '../../../components/useIsKeyboardVisible';
 import type { Coordinates } from '../../../domain/prayer/coordinates';
 import { formatCoordinates } from '../../../i18n/prayerFormats';
 import { useServices } from '../../../services/ServicesContext';
@@ -16,6 +18,7 @@ import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { selectCoordinates, selectLocation } from '../../../store/location/selectors';
 import { coordinatesEntered, locationCleared } from '../../../store/location/slice';
 import { locateDevice, type LocateResult } from '../../../store/location/thunks';
+import { spacing } from '../../../theme/tokens';
 import type { PanelProps } from '../settings/usePrayerSheet';
 
 /** Explains why Dawr needs a location before any system prompt, and offers typed coordinates. */
@@ -24,6 +27,7 @@ export function LocationPanel({ onDone }: PanelProps) {
   const dispatch = useAppDispatch();
   const { openSystemSettings } = useServices();
   const coordinates = useAppSelector(selectCoordinates);
+  const isKeyboardVisible = useIsKeyboardVisible();
   const [isFormVisible, setIsFormVisible] = useState(false);
   const [result, setResult] = useState<LocateResult>();
 
@@ -41,26 +45,28 @@ export function LocationPanel({ onDone }: PanelProps) {
 
   return (
     <>
-      <AppText variant="caption" color="textMuted" isCentered>
-        {t('prayer.location.rationale')}
-      </AppText>
-      {!isFormVisible && <CurrentLocation />}
-      <Button
-        label={t('prayer.location.locate')}
-        variant={isFormVisible ? 'secondary' : 'primary'}
-        startIcon="locate"
-        isLoading={locatePhone.isPending}
-        onPress={locatePhone.run}
-      />
-      {result === 'denied' && (
-        <Notice
-          message={t('prayer.location.denied')}
-          action={{ label: t('common.openSettings'), onPress: openSystemSettings }}
+      <View style={[styles.introduction, isFormVisible && isKeyboardVisible && styles.hidden]}>
+        <AppText variant="caption" color="textMuted" isCentered>
+          {t('prayer.location.rationale')}
+        </AppText>
+        {!isFormVisible && <CurrentLocation />}
+        <Button
+          label={t('prayer.location.locate')}
+          variant={isFormVisible ? 'secondary' : 'primary'}
+          startIcon="locate"
+          isLoading={locatePhone.isPending}
+          onPress={locatePhone.run}
         />
-      )}
-      {(result === 'unavailable' || locatePhone.hasFailed) && (
-        <Notice variant="error" message={t('prayer.location.unavailable')} />
-      )}
+        {result === 'denied' && (
+          <Notice
+            message={t('prayer.location.denied')}
+            action={{ label: t('common.openSettings'), onPress: openSystemSettings }}
+          />
+        )}
+        {(result === 'unavailable' || locatePhone.hasFailed) && (
+          <Notice variant="error" message={t('prayer.location.unavailable')} />
+        )}
+      </View>
       {isFormVisible ? (
         <CoordinatesForm initialCoordinates={coordinates} onSubmit={saveCoordinates} />
       ) : (
@@ -97,3 +103,9 @@ function CurrentLocation() {
     </ListSection>
   );
 }
+
+const styles = StyleSheet.create({
+  introduction: { gap: spacing.md },
+  // Leaves the space above the keyboard to the form.
+  hidden: { display: 'none' },
+});

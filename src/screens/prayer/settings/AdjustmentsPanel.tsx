@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { PanelProps } from './usePrayerSheet';
 import { AppText } from '../../../components/AppText';
@@ -9,7 +9,6 @@ import { ListRowContent } from '../../../components/list/ListRowContent';
 import { ListSection } from '../../../components/list/ListSection';
 import { Notice } from '../../../components/Notice';
 import { Stepper } from '../../../components/Stepper';
-import { TextButton } from '../../../components/TextButton';
 import { useAsyncAction } from '../../../components/useAsyncAction';
 import { getTimetable } from '../../../domain/prayer/timetable';
 import {
@@ -25,6 +24,7 @@ import { selectPrayerOptions } from '../../../store/location/selectors';
 import { selectTodayDate } from '../../../store/plan/selectors';
 import { selectSettings } from '../../../store/settings/selectors';
 import { changeSetting } from '../../../store/settings/thunks';
+import { spacing } from '../../../theme/tokens';
 
 /** Edits a draft of the adjustments, and previews today's times with it. */
 export function AdjustmentsPanel({ onDone }: PanelProps) {
@@ -55,11 +55,20 @@ export function AdjustmentsPanel({ onDone }: PanelProps) {
         ))}
       </ListSection>
       {saveDraft.hasFailed && <Notice variant="error" message={t('common.saveFailed')} />}
-      <Button label={t('common.save')} isLoading={saveDraft.isPending} onPress={saveDraft.run} />
-      <TextButton
-        label={t('prayer.adjustments.reset')}
-        onPress={() => setDraft(DEFAULT_SETTINGS.prayerAdjustments)}
-      />
+      <View style={styles.buttons}>
+        <Button
+          label={t('prayer.adjustments.reset')}
+          variant="secondary"
+          onPress={() => setDraft(DEFAULT_SETTINGS.prayerAdjustments)}
+          style={styles.button}
+        />
+        <Button
+          label={t('common.save')}
+          isLoading={saveDraft.isPending}
+          onPress={saveDraft.run}
+          style={styles.button}
+        />
+      </View>
     </>
   );
 }
@@ -98,5 +107,9 @@ function AdjustmentRow({ prayerName, preview, minutes, onChange }: AdjustmentRow
   );
 }
 
-// Fits `+60 min`, so that the buttons do not move under the finger.
-const styles = StyleSheet.create({ minutes: { minWidth: 64 } });
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', gap: spacing.md },
+  button: { flex: 1 },
+  // Fits `+60 min`, so that the stepper's buttons do not move as the value changes.
+  minutes: { minWidth: 64 },
+});

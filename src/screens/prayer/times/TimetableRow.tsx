@@ -72,6 +72,13 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radii.input,
   },
   nextRow: { backgroundColor: colors.cardBackground },
-  name: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  time: { minWidth: 64, alignItems: 'flex-end' },
+  name: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+  },
+  // Fits a 12-hour time, so that the Arabic names stay in one column.
+  time: { minWidth: 84, alignItems: 'flex-end' },
 }));
