@@ -29,7 +29,7 @@ export async function readPlan(
   const freshDay = await findLatestFreshDay(scope, date);
   const storedDay = freshDay ?? (await findEarliestDay(scope, date));
   const firstDate = storedDay?.date ?? date;
-  const pages = await listMemorizedPages(scope, firstDate);
+  const pages = await listMemorizedPages(scope, firstDate, 2 * cycleDays);
   const entries = await listEntries(scope, { firstDate, lastDate: date });
 
   const plan = computePlan({ date, today, storedDay, pages, entries, rules });

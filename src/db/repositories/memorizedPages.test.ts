@@ -9,22 +9,26 @@ const LATER_DATES = { addedAt: '2027-03-05', queueStartDate: '2027-03-06' };
 const PAGE_582 = { page: 582, surahNumbers: [78] };
 const PAGE_604 = { page: 604, surahNumbers: [112] };
 
-async function createWithPage604() {
+async function createWithPage604(recentDayCount = 14) {
   const { read, write } = await createTestDatabase();
   await write((scope) => replaceMemorizedPages(scope, [PAGE_604], FIRST_DATES), 1000);
-  return { read, write, listPages: () => read((scope) => listMemorizedPages(scope, '2027-03-05')) };
+  return {
+    read,
+    write,
+    listPages: () => read((scope) => listMemorizedPages(scope, '2027-03-05', recentDayCount)),
+  };
 }
 
-describe('listMemorizedPages', () => {
+describe.each([1, 14])('listMemorizedPages with %i recent days', (recentDayCount) => {
   test('reports a page with no entry as new', async () => {
-    const { listPages } = await createWithPage604();
+    const { listPages } = await createWithPage604(recentDayCount);
     expect(await listPages()).toEqual([
       { ...PAGE_604, ...FIRST_DATES, lastRevisedDate: null, strength: 'new' },
     ]);
   });
 
   test('takes the strength from the latest entry before the date', async () => {
-    const { write, listPages } = await createWithPage604();
+    const { write, listPages } = await createWithPage604(recentDayCount);
     await write((scope) =>
       saveEntries(scope, [
         buildEntry({ page: 604, date: '2027-03-05', rating: 'strong' }),
@@ -37,7 +41,7 @@ describe('listMemorizedPages', () => {
   });
 
   test('ignores a deleted entry', async () => {
-    const { write, listPages } = await createWithPage604();
+    const { write, listPages } = await createWithPage604(recentDayCount);
     const entry = buildEntry({ page: 604 });
     await write((scope) => saveEntries(scope, [entry]));
     await write((scope) => deleteEntries(scope, [entry.id]));

@@ -1,45 +1,28 @@
-import { desc, eq, lt, notInArray, sql } from 'drizzle-orm';
-import { alias } from 'drizzle-orm/sqlite-core';
+import { notInArray } from 'drizzle-orm';
 
-import type { LocalDate } from '../../domain/dates';
-import type { MarkedPage, MemorizedPage, Strength } from '../../domain/memorizedPages';
-import { memorizedPages, revisionEntries } from '../schema';
+import { listLatestRevisions } from './latestRevisions';
+import { addDays, getTrailingRange, type LocalDate } from '../../domain/dates';
+import { applyRevisions, type MarkedPage, type MemorizedPage } from '../../domain/memorizedPages';
+import { memorizedPages } from '../schema';
 import type { ReadScope, WriteScope } from '../scope';
 import { deleteRows, matchLiveRows, saveRows } from '../syncedRows';
 
-const { page, surahNumbers, addedAt, queueStartDate } = memorizedPages;
-const pageColumns = { page, surahNumbers, addedAt, queueStartDate };
-const latestEntry = alias(revisionEntries, 'latestEntry');
-
-/** Returns the pages in ascending order, each with its state as of the start of `date`. */
-export function listMemorizedPages(
-  { db, userId }: ReadScope,
+/**
+ * Returns the pages in ascending order, each with its state as of the start of `date`.
+ * It is fastest if most pages were revised in the `recentDayCount` days before `date`.
+ */
+export async function listMemorizedPages(
+  scope: ReadScope,
   date: LocalDate,
+  recentDayCount: number,
 ): Promise<MemorizedPage[]> {
-  const latestEntryRowId = db
-    .select({ rowId: sql`rowid` })
-    .from(revisionEntries)
-    .where(
-      matchLiveRows(
-        revisionEntries,
-        userId,
-        eq(revisionEntries.page, memorizedPages.page),
-        lt(revisionEntries.date, date),
-      ),
-    )
-    .orderBy(desc(revisionEntries.date), desc(revisionEntries.startedAt), desc(sql`rowid`))
-    .limit(1);
-
-  return db
-    .select({
-      ...pageColumns,
-      lastRevisedDate: latestEntry.date,
-      strength: sql<Strength>`coalesce(${latestEntry.rating}, 'new')`,
-    })
-    .from(memorizedPages)
-    .leftJoin(latestEntry, eq(sql`${latestEntry}.rowid`, latestEntryRowId))
-    .where(matchLiveRows(memorizedPages, userId))
-    .orderBy(memorizedPages.page);
+  const rows = await listPageRows(scope);
+  const pageNumbers = rows.map(({ page }) => page);
+  const recentRange = getTrailingRange(addDays(date, -1), recentDayCount);
+  return applyRevisions(
+    rows.map((row) => ({ ...row, lastRevisedDate: null, strength: 'new' })),
+    await listLatestRevisions(scope, pageNumbers, recentRange),
+  );
 }
 
 /** Makes `markedPages` the user's pages. A page that is new gets `newPageDates`. */
@@ -48,10 +31,7 @@ export async function replaceMemorizedPages(
   markedPages: MarkedPage[],
   newPageDates: Pick<MemorizedPage, 'addedAt' | 'queueStartDate'>,
 ): Promise<void> {
-  const storedRows = await scope.db
-    .select(pageColumns)
-    .from(memorizedPages)
-    .where(matchLiveRows(memorizedPages, scope.userId));
+  const storedRows = await listPageRows(scope);
   const storedRowsByPage = new Map(storedRows.map((row) => [row.page, row]));
 
   // Rewriting an unchanged row would undo its removal on another device.
@@ -64,4 +44,13 @@ export async function replaceMemorizedPages(
 
   const pageNumbers = markedPages.map((markedPage) => markedPage.page);
   await deleteRows(scope, memorizedPages, notInArray(memorizedPages.page, pageNumbers));
+}
+
+function listPageRows({ db, userId }: ReadScope) {
+  const { page, surahNumbers, addedAt, queueStartDate } = memorizedPages;
+  return db
+    .select({ page, surahNumbers, addedAt, queueStartDate })
+    .from(memorizedPages)
+    .where(matchLiveRows(memorizedPages, userId))
+    .orderBy(page);
 }
