@@ -63,9 +63,9 @@ test('Restore', async ({ page }) => {
   await page.getByText(/^\d\d%$/).waitFor();
   await captureScreen(page, 'restore');
 
-  await getButton(page, 'Try again').waitFor();
-  await page.route(`${SERVER_URL}/sync`, (route) => route.abort());
-  await captureScreen(page, 'restore-timeout');
+  await stubServerError(page, '/sync', 429, 'too_many_requests');
+  await page.getByText('The server is having trouble').waitFor();
+  await captureScreen(page, 'restore-failed');
 
   await updateDevSettings(page, { isOffline: true });
   await captureScreen(page, 'restore-offline');

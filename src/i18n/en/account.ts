@@ -41,7 +41,7 @@ export const account = {
   deletedElsewhere: {
     notice: 'Your account was deleted. Its history is still on this phone.',
     review: 'Choose',
-    title: 'Your account was deleted',
+    title: 'Account deleted',
     message: 'The pages, history and recordings of {{email}} are still on this phone.',
     erase: 'Erase from this phone',
     keep: 'Keep them as a guest',
