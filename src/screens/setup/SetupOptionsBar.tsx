@@ -1,13 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
 
 import { CycleSheet } from '../../components/CycleSheet';
+import { PillBar } from '../../components/PillBar';
 import { PillButton } from '../../components/PillButton';
 import type { PageSelection } from '../../domain/mushaf/selection';
 import { formatList, formatTimeOfDay } from '../../i18n/format';
 import type { Setup } from '../../store/plan/thunks';
-import { spacing } from '../../theme/tokens';
 import { ReminderSheet } from '../reminders/ReminderSheet';
 import { ContinueFromPill } from '../routines/continueFrom/ContinueFromPill';
 import { LocationPill } from '../prayer/location/LocationPill';
@@ -35,13 +34,7 @@ export function SetupOptionsBar({ selection, options, onChange }: SetupOptionsBa
 
   return (
     <>
-      <ScrollView
-        horizontal
-        keyboardShouldPersistTaps="handled"
-        showsHorizontalScrollIndicator={false}
-        style={styles.bar}
-        contentContainerStyle={styles.pills}
-      >
+      <PillBar>
         <PillButton
           icon="sync-outline"
           label={t('cycle.every', { count: options.cycleDays })}
@@ -59,7 +52,7 @@ export function SetupOptionsBar({ selection, options, onChange }: SetupOptionsBa
           page={options.continueFromPage}
           onChange={(continueFromPage) => onChange({ continueFromPage })}
         />
-      </ScrollView>
+      </PillBar>
       <CycleSheet
         isVisible={openSheet === 'cycle'}
         initialCycleDays={options.cycleDays}
@@ -76,8 +69,3 @@ export function SetupOptionsBar({ selection, options, onChange }: SetupOptionsBa
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  bar: { marginHorizontal: -spacing.gutter },
-  pills: { gap: spacing.sm, paddingHorizontal: spacing.gutter },
-});

@@ -10,11 +10,12 @@ import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { Sheet } from '../../components/Sheet';
 import { useAsyncAction } from '../../components/useAsyncAction';
-import { useAppDispatch } from '../../store/hooks';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { continueAsGuest } from '../../store/session/thunks';
 import { spacing } from '../../theme/tokens';
 import type { RootScreenProps } from '../../navigation/routes';
 import { SessionEndedNotice } from '../account/SessionEndedNotice';
+import { selectRejectedAccount } from '../../store/session/selectors';
 
 const BENEFITS = [
   { icon: 'calendar-outline', textKey: 'welcome.plan' },
@@ -29,6 +30,8 @@ export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>) {
   const dispatch = useAppDispatch();
   const insets = useSafeAreaInsets();
   const isShortScreen = useWindowDimensions().height < SHORT_SCREEN_HEIGHT;
+  const rejectedAccount = useAppSelector(selectRejectedAccount);
+  const isSessionExpired = rejectedAccount?.rejection === 'expired';
   const guestAction = useAsyncAction(() => dispatch(continueAsGuest()));
 
   return (
@@ -44,21 +47,28 @@ export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>) {
           </AppText>
         </View>
         <Sheet style={[styles.sheet, { paddingBottom: insets.bottom + spacing.lg }]}>
-          {BENEFITS.map(({ icon, textKey }) => (
-            <View key={textKey} style={styles.benefit}>
-              <Icon name={icon} size={22} color="accent" />
-              <AppText variant={isShortScreen ? 'caption' : 'body'} style={styles.benefitText}>
-                {t(textKey)}
-              </AppText>
-            </View>
-          ))}
-          <View style={styles.actions}>
+          {rejectedAccount ? (
             <SessionEndedNotice />
+          ) : (
+            BENEFITS.map(({ icon, textKey }) => (
+              <View key={textKey} style={styles.benefit}>
+                <Icon name={icon} size={22} color="accent" />
+                <AppText variant={isShortScreen ? 'caption' : 'body'} style={styles.benefitText}>
+                  {t(textKey)}
+                </AppText>
+              </View>
+            ))
+          )}
+          <View style={styles.actions}>
             {guestAction.hasFailed && <Notice variant="error" message={t('common.saveFailed')} />}
-            <Button label={t('welcome.continueAsGuest')} onPress={guestAction.run} />
+            <Button
+              label={t('welcome.continueAsGuest')}
+              variant={isSessionExpired ? 'secondary' : 'primary'}
+              onPress={guestAction.run}
+            />
             <Button
               label={t('account.signIn.action')}
-              variant="secondary"
+              variant={isSessionExpired ? 'primary' : 'secondary'}
               onPress={() => navigation.navigate('SignIn')}
             />
           </View>
