@@ -62,7 +62,7 @@ test('acceptance 5: a skipped day resets a streak of 5, and keeps the longest', 
 
 test('entries and the plan survive a restart', async ({ page }) => {
   await revisePage(page, 582, 'Weak');
-  await page.goto('/');
+  await page.reload();
 
   await expectListedPages(page, [582, 583, 584, 585]);
   await expect(getPageRow(page, 582)).toContainText('Weak');

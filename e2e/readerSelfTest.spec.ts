@@ -68,7 +68,7 @@ test("each ayah's first word and the previous page's end serve as cues", async (
   await startSelfTest(page);
 
   await expect(getShownWords(page)).toHaveCount(30);
-  await expect(page.getByTestId('page-cue')).toHaveText(getPageCue(582)!);
+  await expect(page.getByTestId('page-cue')).toHaveText(getPageCue(582)!.text);
 });
 
 test('a long press marks or unmarks a word, and the rating sheet counts marks', async ({

@@ -33,7 +33,7 @@ export function CueBar({ page, layout, mistakes, onCompare }: CueBarProps) {
 
   const compareButton = (
     <TextButton
-      icon="git-compare-outline"
+      icon="swap-horizontal-outline"
       label={t('reader.similar.title')}
       color="pageMistakeText"
       onPress={() => onCompare(markedVerseKeys)}
@@ -47,9 +47,16 @@ export function CueBar({ page, layout, mistakes, onCompare }: CueBarProps) {
   );
   return (
     <View style={[styles.bar, cue !== undefined && styles.ruled, { direction: 'rtl' }]}>
-      <Text testID="page-cue" allowFontScaling={false} style={styles.cue}>
-        {cue}
-      </Text>
+      <View style={styles.cueRow}>
+        {cue?.isPartialVerse && (
+          <AppText aria-hidden variant="label" color="pageOrnament">
+            …
+          </AppText>
+        )}
+        <Text testID="page-cue" allowFontScaling={false} style={styles.cue}>
+          {cue?.text}
+        </Text>
+      </View>
       {hasSimilarWording ? compareButton : caption}
     </View>
   );
@@ -70,6 +77,7 @@ const useStyles = createThemedStyles((colors) => ({
     zIndex: 1,
   },
   ruled: { borderBottomWidth: 1, borderColor: colors.pageBannerBackground },
+  cueRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   cue: {
     fontFamily: fontFamilies.mushaf,
     fontSize: CUE_FONT_SIZE,

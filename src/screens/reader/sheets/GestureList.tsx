@@ -7,7 +7,7 @@ const GESTURES = [
   { name: 'tap', icon: 'eye-outline' },
   { name: 'tapMarker', icon: 'disc-outline' },
   { name: 'holdWord', icon: 'flag-outline' },
-  { name: 'holdMarker', icon: 'git-compare-outline' },
+  { name: 'holdMarker', icon: 'swap-horizontal-outline' },
 ] as const;
 
 export function GestureList() {

@@ -35,7 +35,7 @@ export function ToolSheet({
           <OptionList />
           <ListSection>
             <ListRow
-              icon="git-compare-outline"
+              icon="swap-horizontal-outline"
               label={t('reader.similar.title')}
               onPress={() => onOpenTool({ name: 'similar', verseKeys: memorizedVerseKeys })}
             />
