@@ -3,12 +3,14 @@ import { updateDevSettings } from './devSettings';
 import { selectTheme } from './themeControl';
 import type { Services } from '../src/services/services';
 import { updateFakeCompass } from './prayer/fakeCompass';
+import { navigationRef } from '../src/navigation/navigationRef';
 
 function createDevControls(services: Services) {
   return {
     services,
     advanceDays,
     advanceSeconds,
+    openReader: (page: number) => navigationRef.navigate('Reader', { page }),
     selectTheme,
     setClock,
     updateDevSettings,

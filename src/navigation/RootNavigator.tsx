@@ -24,6 +24,7 @@ import { selectIsRestoring, selectIsSignedIn } from '../store/session/selectors'
 import type { RootState } from '../store/types';
 import { EditPagesScreen } from '../screens/memorized/EditPagesScreen';
 import { PrayerScreen } from '../screens/prayer/PrayerScreen';
+import { navigationRef } from './navigationRef';
 
 const Stack = createStackNavigator<RootStackParams>();
 
@@ -45,7 +46,7 @@ export function RootNavigator() {
   );
 
   return (
-    <NavigationContainer theme={theme} direction={isRtl() ? 'rtl' : 'ltr'}>
+    <NavigationContainer ref={navigationRef} theme={theme} direction={isRtl() ? 'rtl' : 'ltr'}>
       <Stack.Navigator
         screenOptions={{
           headerShown: false,
