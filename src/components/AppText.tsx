@@ -1,9 +1,9 @@
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
-import { isRtl } from '../i18n/i18n';
+import { isArabic } from '../i18n/i18n';
 import { useColors } from '../theme/ThemeContext';
 import type { ColorName } from '../theme/themes';
-import { type TextVariant, typography } from '../theme/tokens';
+import { arabicTypography, type TextVariant, typography } from '../theme/tokens';
 
 const MAX_FONT_SCALE = 1.6;
 
@@ -26,8 +26,7 @@ export function AppText({
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...textProps}
       style={[
-        styles[variant],
-        isRtl() ? styles.rtl : styles.ltr,
+        isArabic() ? [arabicVariants[variant], styles.rtl] : [variants[variant], styles.ltr],
         isCentered && styles.centered,
         { color: colors[color] },
         style,
@@ -36,8 +35,10 @@ export function AppText({
   );
 }
 
+const variants = StyleSheet.create(typography);
+const arabicVariants = StyleSheet.create(arabicTypography);
+
 const styles = StyleSheet.create({
-  ...typography,
   ltr: { writingDirection: 'ltr' },
   rtl: { writingDirection: 'rtl' },
   centered: { textAlign: 'center' },

@@ -52,6 +52,7 @@ export function BottomSheet({
       backdropTransitionInTiming={ANIMATION_DURATION_MS}
       backdropTransitionOutTiming={ANIMATION_DURATION_MS}
       backdropOpacity={0.55}
+      deviceWidth={frame.width}
       deviceHeight={frame.height}
       statusBarTranslucent
       useNativeDriver

@@ -1,8 +1,8 @@
-import Slider from '@react-native-community/slider';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { AppSlider } from './AppSlider';
 import { AppText } from './AppText';
 import { BottomSheet } from './BottomSheet';
 import { Button } from './Button';
@@ -12,8 +12,7 @@ import { Notice } from './Notice';
 import { Stepper } from './Stepper';
 import { getQuota } from '../domain/schedule/quota';
 import { MAX_CYCLE_DAYS, MIN_CYCLE_DAYS } from '../domain/settings';
-import { useColors } from '../theme/ThemeContext';
-import { sizes, spacing } from '../theme/tokens';
+import { spacing } from '../theme/tokens';
 
 interface CycleFormProps {
   initialCycleDays: number;
@@ -44,7 +43,6 @@ export function CycleSheet({ isVisible, onClose, ...formProps }: CycleSheetProps
 
 function CycleForm({ initialCycleDays, pageCount, errorMessage, onConfirm }: CycleFormProps) {
   const { t } = useTranslation();
-  const colors = useColors();
   const [cycleDays, setCycleDays] = useState(initialCycleDays);
   return (
     <>
@@ -64,7 +62,7 @@ function CycleForm({ initialCycleDays, pageCount, errorMessage, onConfirm }: Cyc
             </AppText>
           )}
         </Stepper>
-        <Slider
+        <AppSlider
           accessibilityLabel={t('cycle.title')}
           aria-valuenow={cycleDays}
           minimumValue={MIN_CYCLE_DAYS}
@@ -72,10 +70,6 @@ function CycleForm({ initialCycleDays, pageCount, errorMessage, onConfirm }: Cyc
           step={1}
           value={cycleDays}
           onValueChange={setCycleDays}
-          minimumTrackTintColor={colors.accent}
-          maximumTrackTintColor={colors.track}
-          thumbTintColor={colors.accent}
-          style={styles.slider}
         />
       </Card>
       <CycleSuggestion pageCount={pageCount} cycleDays={cycleDays} onAccept={setCycleDays} />
@@ -87,5 +81,4 @@ function CycleForm({ initialCycleDays, pageCount, errorMessage, onConfirm }: Cyc
 
 const styles = StyleSheet.create({
   card: { gap: spacing.xs, paddingBottom: spacing.sm },
-  slider: { height: sizes.touchTarget },
 });

@@ -7,8 +7,8 @@ import type { ColorName } from '../theme/themes';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 
-// Navigation arrows follow the layout direction. Media controls do not.
-const DIRECTIONAL_ICON_PATTERN = /^(arrow|chevron)-(back|forward)/;
+// Navigation arrows and the question mark are mirrored. Media controls and clocks are not.
+const DIRECTIONAL_ICON_PATTERN = /^((arrow|chevron)-(back|forward)|log-out|help)/;
 
 interface IconProps {
   name: IconName;

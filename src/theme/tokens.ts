@@ -31,3 +31,18 @@ export const typography = {
 };
 
 export type TextVariant = keyof typeof typography;
+
+/**
+ * Readex Pro's Arabic letters descend 0.47 em, almost twice the font's declared descent.
+ * A phone clips them unless the line height is at least 1.7 em.
+ */
+export const arabicTypography: typeof typography = {
+  ...typography,
+  figure: { ...typography.figure, fontSize: 27, lineHeight: 46 },
+  heading: { ...typography.heading, fontSize: 18, lineHeight: 31 },
+  body: { ...typography.body, lineHeight: 26 },
+  bodyBold: { ...typography.bodyBold, lineHeight: 26 },
+  caption: { ...typography.caption, lineHeight: 22 },
+  captionBold: { ...typography.captionBold, lineHeight: 22 },
+  label: { ...typography.label, lineHeight: 19 },
+};

@@ -2,7 +2,7 @@ export const about = {
   title: 'عن دَوْر',
   contents: 'الخصوصية والمصادر والتراخيص',
   version: 'الإصدار {{version}}',
-  description: 'الدَّوْر عند الحفّاظ: مراجعة المحفوظ كله مرة واحدة.',
+  description: 'الدَّوْر عند الحفّاظ ختمة مراجعة كاملة.',
   credits: {
     title: 'المصادر',
     text: {

@@ -6,7 +6,7 @@ export const common = {
   close: 'إغلاق',
   delete: 'حذف',
   done: 'تم',
-  loading: 'جارٍ التحميل',
+  loading: 'يجري التحميل',
   off: 'متوقف',
   openSettings: 'فتح الإعدادات',
   retry: 'أعد المحاولة',

@@ -15,8 +15,8 @@ export const formats = {
     twelveHourTime: 'h:mm\u00a0a',
   },
   listSeparator: '، ',
-  // A middle dot would read as the Arabic-Indic digit zero.
-  detailSeparator: ' | ',
+  // A middle dot would read as the Arabic-Indic digit zero, and a bar as the digit one.
+  detailSeparator: ' – ',
   durationSeparator: ' و',
   seconds: '{{seconds, number}} ث',
   minutes: '{{minutes, number}} د',

@@ -51,7 +51,7 @@ export const prayer = {
     // North and east start with the same letter, so east has its last one.
     cardinalPoints: { north: 'ش', east: 'ق', south: 'ج', west: 'غ' },
     status: {
-      starting: 'جارٍ تحديد الشمال…',
+      starting: 'يجري تحديد الشمال…',
       aligned: 'أنت باتجاه القبلة',
       slightlyLeft: 'استدر قليلًا إلى يسارك',
       slightlyRight: 'استدر قليلًا إلى يمينك',

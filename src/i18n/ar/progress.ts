@@ -26,7 +26,7 @@ export const progress = {
     assignedProgress: '{{doneCount, number}} من {{assignedCount, number}} في الوِرد',
     status: {
       pending: 'لم يبدأ',
-      partial: 'أُنجز بعضه',
+      partial: 'مكتمل جزئيًا',
       done: 'مكتمل',
       missed: 'فائت',
       paused: 'توقف مؤقت',

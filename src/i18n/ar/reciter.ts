@@ -6,7 +6,7 @@ export const reciter = {
   pause: 'إيقاف',
   play: 'تشغيل',
   pauseLoading: 'إيقاف التحميل',
-  loadingAudio: 'جارٍ تحميل التلاوة…',
+  loadingAudio: 'يجري تحميل التلاوة…',
   previousAyah: 'الآية السابقة',
   nextAyah: 'الآية التالية',
   changeReciter: 'تغيير القارئ',

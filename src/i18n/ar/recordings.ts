@@ -30,7 +30,7 @@ export const recordings = {
       signedOut: 'سجّل الدخول لنسخه',
       backupOff: 'النسخ متوقف',
       waiting: 'ينتظر النسخ',
-      uploading: 'جارٍ النسخ…',
+      uploading: 'يجري النسخ…',
       uploaded: 'تم نسخه',
       failed: 'تعذّر النسخ',
     },

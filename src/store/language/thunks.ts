@@ -8,6 +8,7 @@ import {
 } from '../../domain/language';
 import { setUses24HourClock } from '../../i18n/format';
 import { activateLanguage, i18n } from '../../i18n/i18n';
+import { setSystemDirection } from '../../i18n/systemDirection';
 import type { Services } from '../../services/services';
 import type { AppThunk } from '../types';
 
@@ -15,12 +16,14 @@ const PREFERENCE_KEY = 'language';
 /** The direction of an automatic restart that has not taken effect yet. */
 const PENDING_DIRECTION_KEY = 'pendingLayoutDirection';
 
-/** Activates the language. Call it before anything else at start-up, since it may restart the app. */
+/** Activates the language. Call it first at start-up, since it may restart the app. */
 export function loadLanguage(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { services }) => {
     const { locale, preferenceStorage } = services;
     const preference = parseLanguagePreference(await preferenceStorage.getItem(PREFERENCE_KEY));
-    const language = resolveLanguage(preference, locale.getLanguageCodes());
+    const languageCodes = locale.getLanguageCodes();
+    const language = resolveLanguage(preference, languageCodes);
+    setSystemDirection(getDirection(resolveLanguage('system', languageCodes)));
     setUses24HourClock(locale.uses24HourClock());
     await activateLanguage(language);
     dispatch(languagePreferenceChanged(preference));
@@ -39,7 +42,7 @@ export function chooseLanguage(preference: LanguagePreference): AppThunk<Promise
   };
 }
 
-/** Restarts if the native layout has another direction. A restart without effect is not repeated. */
+/** Restarts if the native layout has another direction, unless that restart has had no effect. */
 async function alignLayoutDirection({ locale, preferenceStorage }: Services, direction: Direction) {
   const pendingDirection: unknown = await preferenceStorage.getItem(PENDING_DIRECTION_KEY);
   if (direction === locale.getLayoutDirection()) {
