@@ -22,6 +22,11 @@ export default defineConfig({
   projects: [
     { name: 'e2e', testDir: 'e2e', testIgnore: 'screenshots/**' },
     { name: 'screenshots', testDir: 'e2e/screenshots', use: { deviceScaleFactor: 2 } },
+    {
+      name: 'screenshots-ar',
+      testDir: 'e2e/screenshots',
+      use: { deviceScaleFactor: 2, locale: 'ar-EG' },
+    },
     { name: 'bench', testDir: 'bench', testMatch: '*.bench.ts', timeout: 900_000 },
   ],
   webServer: [

@@ -1,7 +1,9 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
+import { localizeExact } from './localize';
 import { SERVER_PORT } from './ports';
 import type { DevSettings } from '../../dev/devSettings';
+import { isRtl } from '../../src/i18n/i18n';
 
 interface OpenAppOptions extends Partial<DevSettings> {
   /** The ISO 8601 time at which the app's clock starts. */
@@ -21,6 +23,12 @@ export async function openApp(
     JSON.stringify({ serverPort: SERVER_PORT, clockOffsetMs, ...settings }),
   );
   await page.goto('/');
+  // A fresh install in Arabic restarts once, to change its layout direction.
+  if (isRtl()) await expectLayoutDirection(page, 'rtl');
+}
+
+export async function expectLayoutDirection(page: Page, direction: 'ltr' | 'rtl') {
+  await expect(page.locator('html')).toHaveAttribute('dir', direction);
 }
 
 export async function advanceDays(page: Page, dayCount: number) {
@@ -36,15 +44,15 @@ export async function updateDevSettings(page: Page, changes: Partial<DevSettings
 }
 
 export function getButton(scope: Page | Locator, name: string | RegExp): Locator {
-  return scope.getByRole('button', { name, exact: true });
+  return scope.getByRole('button', { name: localizeExact(name), exact: true });
 }
 
 export function getCheckbox(scope: Page | Locator, name: string): Locator {
-  return scope.getByRole('checkbox', { name, exact: true });
+  return scope.getByRole('checkbox', { name: localizeExact(name), exact: true });
 }
 
 export async function openTab(page: Page, name: string) {
-  await page.getByRole('tab', { name, exact: true }).click();
+  await page.getByRole('tab', { name: localizeExact(name), exact: true }).click();
 }
 
 export async function waitForSheetToClose(page: Page) {

@@ -1,6 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
 import { getButton, getCheckbox, openTab } from './app';
+import { localize } from './localize';
 
 export async function markJuz30(page: Page) {
   await getButton(page, 'Go to juz 30').click();
@@ -9,13 +10,13 @@ export async function markJuz30(page: Page) {
 
 export async function markSurah(page: Page, surahName: string) {
   await openTab(page, 'Surah');
-  await page.getByRole('textbox', { name: 'Search surahs' }).fill(surahName);
+  await page.getByRole('textbox', { name: localize('Search surahs') }).fill(surahName);
   await getCheckbox(page, surahName).click();
 }
 
 export async function saveSetup(page: Page) {
   await getButton(page, 'Save').click();
-  await expect(page.getByRole('heading', { name: 'Today’s pages' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: localize('Today’s pages') })).toBeVisible();
 }
 
 /** Goes from Welcome to Today as a guest with juz 30 and a 7-day cycle. */

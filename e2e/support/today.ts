@@ -1,6 +1,7 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
 import { getButton } from './app';
+import { localize } from './localize';
 
 export function getPageRow(page: Page, pageNumber: number): Locator {
   return getButton(page, new RegExp(`^Page ${pageNumber},`));
@@ -21,6 +22,6 @@ export async function expectListedPages(page: Page, pageNumbers: number[]) {
 /** Opens any memorized page in the reader, starting from Today. */
 export async function openExtraPage(page: Page, pageNumber: number) {
   await getButton(page, 'Extra page').click();
-  await page.getByRole('textbox', { name: 'Search your pages' }).fill(String(pageNumber));
+  await page.getByRole('textbox', { name: localize('Search your pages') }).fill(String(pageNumber));
   await getPageRow(page, pageNumber).click();
 }
