@@ -24,7 +24,7 @@ export const account = {
   errors: {
     invalidEmail: 'أدخل بريدًا مثل name@example.com.',
     incompleteCode: 'أدخل أرقام الرمز كلها.',
-    incorrectCode: 'الرمز غير صحيح. راجع آخر رسالة وصلتك ثم أعد المحاولة.',
+    incorrectCode: 'الرمز غير صحيح. راجع آخر رسالة وصلتك.',
     expiredCode: 'انتهت صلاحية الرمز. اطلب رمزًا جديدًا.',
     tooManyAttempts: 'كثرت المحاولات بهذا الرمز. اطلب رمزًا جديدًا.',
     tooManyRequests: 'كثرت الطلبات. أعد المحاولة بعد {{duration}}.',
@@ -32,11 +32,11 @@ export const account = {
     server: 'في خادم دَوْر عطل. أعد المحاولة بعد دقائق.',
   },
   restore: {
-    title: 'نستعيد سجلّك',
-    message: 'صفحاتك ومراجعاتك وإعداداتك في طريقها إلى هذا الهاتف.',
+    title: 'يجري تحميل حسابك',
+    message: 'ما فيه من صفحات ومراجعات وإعدادات في طريقه إلى هذا الهاتف.',
     percent: '{{percent, number}}٪',
-    failedTitle: 'توقفت الاستعادة',
-    failedMessage: 'لم يضِع شيء، وستُستأنف من حيث توقفت.',
+    failedTitle: 'توقف التحميل',
+    failedMessage: 'لم يضِع شيء، وسيُستأنف من حيث توقف.',
     cancel: 'إلغاء تسجيل الدخول',
   },
   sessionExpired: `انتهت جلستك ولم يُحذف شيء. ادخل بالبريد ${EMAIL} لتتابع.`,
@@ -48,6 +48,7 @@ export const account = {
     erase: 'مسحها من هذا الهاتف',
     keep: 'إبقاؤها دون حساب',
   },
+  signedIn: 'تم تسجيل الدخول',
   section: 'الحساب',
   guestHint: 'سجلّك على هذا الهاتف وحده',
   sync: {
@@ -77,7 +78,7 @@ export const account = {
   backup: {
     label: 'نسخ التسجيلات احتياطيًا',
     description: 'يرفع ما تختاره منها',
-    needsAccount: 'يحتاج إلى حساب',
+    needsAccount: 'سجّل الدخول لتنسخها',
     quotaExceeded: 'امتلأت مساحة النسخ الاحتياطي. احذف نسخة لتتسع لغيرها.',
     tooLarge: 'أحد التسجيلات أكبر من أن يُنسخ، وسيبقى على هذا الهاتف.',
   },

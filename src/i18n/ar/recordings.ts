@@ -24,9 +24,10 @@ export const recordings = {
   },
   backup: {
     label: 'نسخ احتياطي',
+    signIn: 'تسجيل الدخول',
     turnOn: 'تفعيل',
     status: {
-      unmarked: 'على هذا الهاتف',
+      unmarked: 'على هذا الهاتف فقط',
       signedOut: 'سجّل الدخول لنسخه',
       backupOff: 'النسخ متوقف',
       waiting: 'ينتظر النسخ',
@@ -34,7 +35,7 @@ export const recordings = {
       uploaded: 'تم نسخه',
       failed: 'تعذّر النسخ',
     },
-    signedOutMessage: 'سيُنسخ بعد أن تسجّل الدخول وتفعّل النسخ الاحتياطي من الإعدادات.',
+    signedOutMessage: 'يحتاج النسخ إلى حساب.',
     backupOffMessage: 'لا تُرفع التسجيلات المختارة إلا والنسخ الاحتياطي مفعَّل.',
     failedMessage: 'لم يكتمل الرفع، والتسجيل محفوظ على هذا الهاتف.',
     changeFailed: 'تعذّر التغيير. تحقق من الاتصال ومن مساحة هاتفك.',

@@ -2,7 +2,7 @@ export const reminders = {
   title: 'التذكير اليومي',
   description: 'يذكّرك بصفحات وِردك، ولا يصلك إن أتممته',
   enable: 'ذكّرني',
-  blocked: 'إشعارات دَوْر متوقفة على هذا الهاتف.',
+  blocked: { label: 'الإشعارات متوقفة', description: 'اسمح بها من إعدادات هاتفك' },
   notification: {
     title: 'وِرد اليوم',
     body_zero: 'للمراجعة: {{pages}}',
