@@ -6,7 +6,7 @@ import type { TimingsByVerseKey, VerseTiming } from './timings';
 const SEEK_TOLERANCE_MS = 500;
 
 export type PlaybackStep =
-  /** The file plays on undisturbed, and is at `cursor`. */
+  /** No seek is needed: the file is playing the ayah at `cursor`. */
   | { kind: 'continue'; cursor: Cursor; isBasmala: boolean }
   /** The player must move to the start of `cursor`, which may be in another page's file. */
   | { kind: 'seek'; cursor: Cursor }

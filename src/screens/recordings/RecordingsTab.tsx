@@ -18,7 +18,7 @@ import { spacing } from '../../theme/tokens';
 export function RecordingsTab() {
   const { data, isError, refetch, hasNextPage, fetchNextPage } = useListRecordingsInfiniteQuery(
     undefined,
-    // No write tells of a file that has gone missing.
+    // The loss of a file invalidates no tag.
     { refetchOnMountOrArgChange: true },
   );
   const recordings = useMemo(() => data?.pages.flat(), [data]);

@@ -4,7 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
+import { MediaControlRow } from '../../components/MediaControlRow';
 import { formatElapsedTime } from '../../i18n/format';
+import { isRtl } from '../../i18n/i18n';
 import { useColors } from '../../theme/ThemeContext';
 import { sizes, spacing } from '../../theme/tokens';
 
@@ -36,6 +38,8 @@ export function SeekBar({ positionMs, durationMs, onSeek }: SeekBarProps) {
         maximumValue={durationMs}
         value={shownPositionMs}
         tapToSeek
+        // Playback runs left to right in every language.
+        inverted={isRtl()}
         onSlidingStart={setDragPositionMs}
         onValueChange={(targetMs) =>
           setDragPositionMs((current) => (current === null ? null : targetMs))
@@ -46,14 +50,14 @@ export function SeekBar({ positionMs, durationMs, onSeek }: SeekBarProps) {
         thumbTintColor={colors.accent}
         style={styles.slider}
       />
-      <View style={styles.times}>
+      <MediaControlRow style={styles.times}>
         <AppText role="timer" variant="caption" color="textMuted">
           {positionText}
         </AppText>
         <AppText variant="caption" color="textMuted">
           {formatElapsedTime(durationMs / 1000)}
         </AppText>
-      </View>
+      </MediaControlRow>
     </View>
   );
 }
@@ -61,7 +65,6 @@ export function SeekBar({ positionMs, durationMs, onSeek }: SeekBarProps) {
 const styles = StyleSheet.create({
   slider: { height: sizes.touchTarget },
   times: {
-    flexDirection: 'row',
     justifyContent: 'space-between',
     marginTop: -spacing.sm,
     pointerEvents: 'none',

@@ -33,7 +33,7 @@ describe('loadPageAudio', () => {
     expect(server.requestedPaths.filter((path) => path === '/audio/1/604')).toHaveLength(1);
   });
 
-  test("a removed reciter gives way to the server's first", async () => {
+  test('it falls back to the first reciter if the chosen one was removed', async () => {
     const { store, server } = await createReciterDevice();
     await store.dispatch(refreshReciters());
     server.reciters.shift();

@@ -58,7 +58,7 @@ function handleProgress(durationMs: number): AppThunk {
     if (elapsedSec === selectElapsedSec(getState())) return;
     dispatch(recorderActions.secondElapsed(elapsedSec));
 
-    // An MPEG-4 file is unplayable unless there is room left to complete it.
+    // An MPEG-4 file is unplayable unless there is free storage to finalize it.
     const isCheckDue = elapsedSec % STORAGE_CHECK_INTERVAL_SEC === 0;
     if (isCheckDue && services.fileStore.getFreeBytes() < LOW_STORAGE_BYTES) {
       void dispatch(stopAndSaveRecording('storageLow'));
