@@ -60,7 +60,12 @@ export function RootNavigator() {
         {baseRoute === 'Tabs' && (
           <>
             <Stack.Screen name="Tabs" component={TabNavigator} />
-            <Stack.Screen name="Reader" component={ReaderScreen} />
+            {/* Today stays laid out under the reader, so it returns without measuring again. */}
+            <Stack.Screen
+              name="Reader"
+              component={ReaderScreen}
+              options={{ detachPreviousScreen: false }}
+            />
             <Stack.Screen name="ExtraPage" component={ExtraPageScreen} />
             <Stack.Screen name="LogPages" component={LogPagesScreen} />
             <Stack.Screen name="EditPages" component={EditPagesScreen} />

@@ -1,13 +1,10 @@
 import { FlashList } from '@shopify/flash-list';
-import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { TodayPageRow } from './TodayPageRow';
 import { AppText } from '../../components/AppText';
-import type { ChipProps } from '../../components/Chip';
 import { Divider } from '../../components/Divider';
-import { PageRow } from '../../components/PageRow';
-import { getRatingChip, getStrengthChip } from '../../components/strengthChips';
 import { TextButton } from '../../components/TextButton';
 import type { PageCard } from '../../domain/schedule/pageCards';
 import { useRootNavigation } from '../../navigation/routes';
@@ -42,16 +39,7 @@ export function TodayPageList() {
         <FlashList
           data={cards}
           keyExtractor={(card) => String(card.page)}
-          renderItem={({ item: { page, surahNumbers, status, isExtra } }) => (
-            <PageRow
-              page={page}
-              surahNumbers={surahNumbers}
-              status={getStatusChip(status, t)}
-              detail={isExtra ? t('today.status.extra') : undefined}
-              isDone={status.kind === 'revised'}
-              onPress={() => navigation.navigate('Reader', { page })}
-            />
-          )}
+          renderItem={renderCard}
           ItemSeparatorComponent={Divider}
           ListEmptyComponent={
             <AppText color="textMuted" isCentered style={styles.emptyText}>
@@ -66,18 +54,7 @@ export function TodayPageList() {
   );
 }
 
-function getStatusChip(status: PageCard['status'], t: TFunction): ChipProps {
-  switch (status.kind) {
-    case 'revised':
-      return getRatingChip(status.rating);
-    case 'weak':
-      return getStrengthChip('weak', t('common.daysAgo', { count: status.ageDays }));
-    case 'carried':
-      return { label: t('today.status.carried'), color: 'text', icon: 'time-outline' };
-    case 'due':
-      return { label: t('today.status.due') };
-  }
-}
+const renderCard = ({ item }: { item: PageCard }) => <TodayPageRow {...item} />;
 
 const styles = StyleSheet.create({
   header: {
