@@ -17,6 +17,7 @@ const config: ExpoConfig = {
   backgroundColor: BRAND_COLOR,
   primaryColor: BRAND_COLOR,
   icon: './assets/images/icon.png',
+  locales: { ar: './src/i18n/ar/native.json' },
   ios: {
     bundleIdentifier: APPLICATION_ID,
     appleTeamId: process.env.APPLE_TEAM_ID,
@@ -44,6 +45,11 @@ const config: ExpoConfig = {
       { image: './assets/images/splash.png', imageWidth: 180, backgroundColor: BRAND_COLOR },
     ],
     'expo-sqlite',
+    // Android recreates the activity for a new language, which loads it.
+    [
+      'expo-localization',
+      { supportedLocales: ['en', 'ar'], allowDynamicLocaleChangesAndroid: false },
+    ],
     [
       'expo-location',
       {
