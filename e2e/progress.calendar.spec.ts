@@ -31,6 +31,17 @@ test('acceptance 11: five pages colour today as 5–9, and a tap lists them', as
   await expectListedPages(page, [582, 583, 584, 585, 586]);
 });
 
+test('an unfinished day counts its planned and extra pages apart', async ({ page }) => {
+  await revisePage(page, 582);
+  await openExtraPage(page, 600);
+  await finishPage(page);
+
+  await openTab(page, 'Progress');
+
+  await expect(page.getByText('Partly done')).toBeVisible();
+  await expect(page.getByText('1 of 4 pages · 1 extra')).toBeVisible();
+});
+
 test('a missed day is named, and has no fill', async ({ page }) => {
   await advanceDays(page, 1);
   await openTab(page, 'Progress');

@@ -2,7 +2,7 @@ import { getButton, getCheckbox, openApp, openTab, updateDevSettings } from '../
 import { openPageEditor } from '../support/progress';
 import { loadSampleHistory } from '../support/samples';
 import { captureScreen } from '../support/screenshot';
-import { setUpJuz30 } from '../support/setup';
+import { saveSetup } from '../support/setup';
 import { test } from '../support/test';
 import { getPageRow } from '../support/today';
 
@@ -25,10 +25,12 @@ test('The strength map of a beginner', async ({ page }) => {
 });
 
 test('The page editor', async ({ page }) => {
-  await setUpJuz30(page);
+  await getButton(page, 'Continue as guest').click();
+  await getCheckbox(page, 'Juz 1').click();
+  await saveSetup(page);
   await openPageEditor(page);
   await captureScreen(page, 'memorized-edit');
-  for (const pageNumber of [575, 576, 577, 578, 579, 580, 581, 590]) {
+  for (const pageNumber of [9, 22, 23, 24]) {
     await getCheckbox(page, `Page ${pageNumber}`).click();
   }
   await captureScreen(page, 'memorized-edit-changed');
@@ -41,6 +43,6 @@ test('The page editor', async ({ page }) => {
   await updateDevSettings(page, { isDiskFull: false });
   await getButton(page, 'Save').click();
   await captureScreen(page, 'memorized-saved');
-  await getPageRow(page, 581).click();
+  await getPageRow(page, 22).click();
   await captureScreen(page, 'memorized-page-new');
 });

@@ -2,11 +2,11 @@ import { buildWeeklyReport, groupPageRanges } from './weeklyReport';
 import { buildEntry } from '../../../test/factories/buildEntry';
 import type { RevisionEntry } from '../entries';
 
-function buildReport(entries: Partial<RevisionEntry>[]) {
+function buildReport(entries: Partial<RevisionEntry>[], verseKeys: string[] = []) {
   return buildWeeklyReport({
     range: { firstDate: '2027-03-01', lastDate: '2027-03-07' },
     entries: entries.map(buildEntry),
-    verseMistakes: [],
+    verseMistakes: verseKeys.map((verseKey) => ({ verseKey, page: 582, mistakeCount: 1 })),
     pauses: [],
   });
 }
@@ -32,6 +32,12 @@ test('lists a page as weak by its last rating of the week', () => {
   ]);
 
   expect(report.weakPages).toEqual([583]);
+});
+
+test('orders the verses with mistakes as the Mushaf does', () => {
+  const { verseMistakes } = buildReport([], ['100:1', '78:14', '78:2']);
+
+  expect(verseMistakes.map(({ verseKey }) => verseKey)).toEqual(['78:2', '78:14', '100:1']);
 });
 
 test('groups consecutive pages into ranges', () => {

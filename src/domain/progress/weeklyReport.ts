@@ -2,6 +2,7 @@ import { type DateRange, listDates, type LocalDate } from '../dates';
 import type { Rating, RevisionEntry } from '../entries';
 import { type EntryTotals, getEntryTotals, type VerseMistakes } from './entryTotals';
 import { countStrengths } from './strengths';
+import { parseVerseKey } from '../mushaf/verseKey';
 import { isPausedOn, type Pause } from '../schedule/pauses';
 
 export interface ReportDay extends EntryTotals {
@@ -16,6 +17,7 @@ export interface WeeklyReport extends EntryTotals {
   ratingCounts: Record<Rating, number>;
   /** The pages whose last rating in `range` is weak. */
   weakPages: number[];
+  /** In the order of the Mushaf. */
   verseMistakes: VerseMistakes[];
 }
 
@@ -42,8 +44,17 @@ export function buildWeeklyReport(history: WeekHistory): WeeklyReport {
     entryCount: entries.length,
     ratingCounts: countStrengths(entries.map(({ rating }) => rating)),
     weakPages: totals.pages.filter((page) => lastRatings.get(page) === 'weak'),
-    verseMistakes,
+    verseMistakes: [...verseMistakes].sort(compareVerses),
   };
+}
+
+function compareVerses(first: VerseMistakes, second: VerseMistakes): number {
+  const firstVerse = parseVerseKey(first.verseKey);
+  const secondVerse = parseVerseKey(second.verseKey);
+  return (
+    firstVerse.surahNumber - secondVerse.surahNumber ||
+    firstVerse.ayahNumber - secondVerse.ayahNumber
+  );
 }
 
 /** Groups ascending `pages` into runs of consecutive numbers. */

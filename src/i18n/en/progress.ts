@@ -2,7 +2,10 @@ export const progress = {
   title: 'Progress',
   tabs: { calendar: 'Calendar', insights: 'Insights', recordings: 'Recordings' },
   today: 'Today',
+  untimed: 'Not timed',
   range: '{{first, number}}–{{last, number}}',
+  pageFraction_one: '{{doneCount, number}} of {{count, number}} page',
+  pageFraction_other: '{{doneCount, number}} of {{count, number}} pages',
   mistakeCount_one: '{{count, number}} mistake',
   mistakeCount_other: '{{count, number}} mistakes',
   lastDays_one: 'Last {{count, number}} day',
@@ -15,7 +18,8 @@ export const progress = {
     chooseMonth: 'Choose a month',
     goToToday: 'Go to today',
     minPageCount: '{{minCount, number}}+ pages',
-    assignedProgress: '{{doneCount, number}} of {{assignedCount, number}} planned',
+    extraCount_one: '{{count, number}} extra',
+    extraCount_other: '{{count, number}} extra',
     status: {
       pending: 'Not started',
       partial: 'Partly done',
@@ -32,12 +36,11 @@ export const progress = {
     },
   },
   entry: {
-    logged: 'Logged',
     changeRating: 'Change the rating',
     delete: 'Delete revision',
     deleteTitle: 'Delete this revision?',
     deleteMessage:
-      'Page {{page, number}} stays memorized. Its strength and your streak are worked out again without this revision.',
+      'The page’s strength and your streak will be worked out without it. Your memorized pages stay the same.',
   },
   insights: {
     empty: {
@@ -47,12 +50,9 @@ export const progress = {
     },
     coverage: 'Cycle coverage',
     percent: '{{percent, number}}%',
-    coveredPages_one: '{{coveredCount, number}} of {{count, number}} page',
-    coveredPages_other: '{{coveredCount, number}} of {{count, number}} pages',
     coveragePeriod_one: 'Revised today',
     coveragePeriod_other: 'Revised in the last {{count, number}} days',
     average: 'Average per page',
-    noAverage: 'Not timed',
     longestStreak: 'Longest streak',
     chart: 'Pages per day',
     chartSummary: 'Pages per day: {{total, number}} in all, and {{maximum, number}} at most',

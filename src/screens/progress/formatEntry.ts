@@ -6,7 +6,7 @@ import { i18n } from '../../i18n/i18n';
 export function formatEntryDetails({ startedAt, durationSec, mistakes }: RevisionEntry): string {
   return joinDetails(
     durationSec === 0
-      ? i18n.t('progress.entry.logged')
+      ? i18n.t('progress.untimed')
       : joinDetails(formatInstant(startedAt, 'time'), formatElapsedTime(durationSec)),
     mistakes.length > 0 && i18n.t('progress.mistakeCount', { count: mistakes.length }),
   );

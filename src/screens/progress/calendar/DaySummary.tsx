@@ -1,3 +1,4 @@
+import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -31,20 +32,9 @@ const EMPTY_MESSAGE_KEYS = {
   unplanned: 'unassigned',
 } as const;
 
-export function DaySummary({ details: { date, status, day, entries } }: { details: DayDetails }) {
+export function DaySummary({ details }: { details: DayDetails }) {
   const { t } = useTranslation();
-  const { pages, durationSec } = getEntryTotals(entries);
-  const assignedPages = day?.assignedPages ?? [];
-  const totals = joinDetails(
-    t('common.pageCount', { count: pages.length }),
-    formatTotalDuration(durationSec),
-    (status === 'partial' || status === 'pending') &&
-      t('progress.calendar.assignedProgress', {
-        doneCount: assignedPages.filter((page) => pages.includes(page)).length,
-        assignedCount: assignedPages.length,
-      }),
-  );
-
+  const { date, status, entries } = details;
   return (
     <View aria-live="polite" style={styles.summary}>
       <SectionHeading
@@ -53,7 +43,7 @@ export function DaySummary({ details: { date, status, day, entries } }: { detail
       />
       <AppText variant="caption" color="textMuted">
         {entries.length > 0
-          ? totals
+          ? formatTotals(details, t)
           : t(`progress.calendar.emptyDay.${EMPTY_MESSAGE_KEYS[status]}`)}
       </AppText>
       {status === 'pending' && entries.length === 0 && (
@@ -62,6 +52,22 @@ export function DaySummary({ details: { date, status, day, entries } }: { detail
         </View>
       )}
     </View>
+  );
+}
+
+/** Formats as `7 pages · 10 min`, or as `2 of 4 pages · 1 extra · 5 min` for an unfinished day. */
+function formatTotals({ day, entries, remainingPages }: DayDetails, t: TFunction): string {
+  const { pages, durationSec } = getEntryTotals(entries);
+  const duration = formatTotalDuration(durationSec);
+  if (!day || remainingPages.length === 0) {
+    return joinDetails(t('common.pageCount', { count: pages.length }), duration);
+  }
+  const doneCount = day.assignedPages.length - remainingPages.length;
+  const extraCount = pages.length - doneCount;
+  return joinDetails(
+    t('progress.pageFraction', { doneCount, count: day.assignedPages.length }),
+    extraCount > 0 && t('progress.calendar.extraCount', { count: extraCount }),
+    duration,
   );
 }
 

@@ -35,7 +35,7 @@ export function EntrySheet({ entry, ...sheetProps }: ItemSheetProps & { entry: R
       <BottomSheet
         {...sheetProps}
         title={t('progress.entry.deleteTitle')}
-        subtitle={t('progress.entry.deleteMessage', { page })}
+        subtitle={t('progress.entry.deleteMessage')}
       >
         {errorNotice}
         <Button

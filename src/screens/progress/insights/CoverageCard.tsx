@@ -22,7 +22,7 @@ export function CoverageCard() {
       <View accessible style={styles.texts}>
         <AppText variant="bodyBold">{t('progress.insights.coverage')}</AppText>
         <AppText variant="caption">
-          {t('progress.insights.coveredPages', { coveredCount, count: pageCount })}
+          {t('progress.pageFraction', { doneCount: coveredCount, count: pageCount })}
         </AppText>
         <AppText variant="caption" color="textMuted">
           {t('progress.insights.coveragePeriod', { count: cycleDays })}

@@ -3,6 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { BarChart, type BarChartRenderBarProps } from 'react-native-chart-kit/v2';
 import { Rect } from 'react-native-svg';
 
+import { getCountAxis } from './getCountAxis';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import type { DailyPageCount } from '../../../domain/progress/activity';
@@ -12,8 +13,6 @@ import { spacing, typography } from '../../../theme/tokens';
 import { SectionHeading } from '../SectionHeading';
 
 const CHART_HEIGHT = 148;
-/** With a shorter axis, the ticks would be fractions of a page. */
-const MIN_AXIS_MAXIMUM = 4;
 const EMPTY_BAR_HEIGHT = 2;
 
 export function DailyPagesChart({ days }: { days: DailyPageCount[] }) {
@@ -22,6 +21,7 @@ export function DailyPagesChart({ days }: { days: DailyPageCount[] }) {
   const width = useWindowDimensions().width - 2 * spacing.gutter - spacing.sm;
   const pageCounts = days.map(({ pageCount }) => pageCount);
   const maximum = Math.max(...pageCounts);
+  const axis = getCountAxis(maximum);
   const total = pageCounts.reduce((sum, pageCount) => sum + pageCount, 0);
   const dateLabels = days
     .filter((_day, index) => index % Math.ceil(days.length / 2) === 0)
@@ -57,8 +57,8 @@ export function DailyPagesChart({ days }: { days: DailyPageCount[] }) {
           yKey="pageCount"
           width={width}
           height={CHART_HEIGHT}
-          yDomain={{ min: 0, max: Math.max(MIN_AXIS_MAXIMUM, maximum), nice: true }}
-          yTickCount={4}
+          yDomain={[0, axis.maximum]}
+          yTickCount={axis.intervalCount}
           formatYLabel={formatNumber}
           showXAxisLabels={false}
           barWidthRatio={0.8}

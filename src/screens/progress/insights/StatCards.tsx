@@ -12,7 +12,7 @@ export function StatCards({ averageDurationSec }: { averageDurationSec: number |
   const { longest } = useAppSelector(selectStreak);
   const average =
     averageDurationSec === null
-      ? t('progress.insights.noAverage')
+      ? t('progress.untimed')
       : t('formats.seconds', { seconds: Math.round(averageDurationSec) });
   return (
     <View style={styles.row}>

@@ -14,7 +14,7 @@ export function WeeklyReportRow() {
       <ListRow
         icon="share-outline"
         label={t('progress.report.title')}
-        value={t('progress.report.description')}
+        description={t('progress.report.description')}
         onPress={() => setIsSheetVisible(true)}
       />
       <BottomSheet
