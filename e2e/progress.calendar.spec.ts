@@ -93,6 +93,17 @@ test('an open calendar follows today into a new month', async ({ page }) => {
   await expect(page.getByRole('heading', { name: 'Monday, 1 February' })).toBeVisible();
 });
 
+test('the selected day survives a visit to Insights', async ({ page }) => {
+  await advanceDays(page, 2);
+  await openTab(page, 'Progress');
+  await getCalendarDay(page, '9 January').click();
+
+  await openTab(page, 'Insights');
+  await openTab(page, 'Calendar');
+
+  await expect(page.getByRole('heading', { name: 'Saturday, 9 January' })).toBeVisible();
+});
+
 test('a failed read can be retried', async ({ page }) => {
   const restoreDatabase = await failDatabaseCalls(page);
   await openTab(page, 'Progress');

@@ -1,12 +1,11 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, type Ref, useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { buildGridRows, type GridRow } from './buildGridRows';
+import { JuzHeader } from './JuzHeader';
 import { isMarked, type PageState } from './pageAppearances';
 import { CELL_GAP, PageCell } from './PageCell';
-import { PortionRow } from './PortionRow';
 import { useGridLayout } from './useGridLayout';
 import { createRange } from '../../domain/createRange';
 import { PAGE_COUNT } from '../../domain/mushaf/juz';
@@ -14,6 +13,9 @@ import type { SelectionState } from '../../domain/mushaf/selection';
 import { spacing } from '../../theme/tokens';
 
 export const ALL_PAGES = createRange(1, PAGE_COUNT);
+
+/** Points rendered beyond the viewport. It is below the default because a row has many cells. */
+const DRAW_DISTANCE = 120;
 
 interface JuzGridProps {
   /** Shows only these pages, and only the juz that have one. Keep its identity stable. */
@@ -39,29 +41,19 @@ export function JuzGrid({
   header,
   listRef,
 }: JuzGridProps) {
-  const { t } = useTranslation();
   const { columnCount, cellSize } = useGridLayout();
   const rows = useMemo(() => buildGridRows(shownPages, columnCount), [shownPages, columnCount]);
   const initialRowIndex = rows.findIndex(({ juz }) => juz === initialJuz);
 
-  function renderHeader({ juz, pages }: GridRow) {
-    const states = pages.map(getPageState);
-    const count = pages.length;
-    const markedCount = states.filter(isMarked).length;
+  function renderHeader(row: GridRow) {
+    const states = row.pages.map(getPageState);
     return (
-      <View style={styles.header}>
-        <PortionRow
-          number={juz}
-          title={t('common.juz', { juz })}
-          subtitle={
-            markedCount === count
-              ? t('pageGrid.allPages', { count })
-              : t('pageGrid.somePages', { markedCount, count })
-          }
-          state={getJuzState(states)}
-          onToggle={onToggleJuz && (() => onToggleJuz(pages))}
-        />
-      </View>
+      <JuzHeader
+        row={row}
+        markedCount={states.filter(isMarked).length}
+        state={getJuzState(states)}
+        onToggle={onToggleJuz}
+      />
     );
   }
 
@@ -89,6 +81,7 @@ export function JuzGrid({
       renderItem={({ item }) => (item.kind === 'header' ? renderHeader(item) : renderPages(item))}
       keyExtractor={(row) => `${row.kind}-${row.pages[0]}`}
       getItemType={(row) => row.kind}
+      drawDistance={DRAW_DISTANCE}
       ListHeaderComponent={header}
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.content}
@@ -103,6 +96,5 @@ function getJuzState(pageStates: PageState[]): SelectionState {
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.lg },
-  header: { paddingTop: spacing.xs },
   cells: { flexDirection: 'row', marginHorizontal: -CELL_GAP / 2 },
 });

@@ -3,6 +3,7 @@ import { and, between, count, desc, eq, gt, max, min, sql } from 'drizzle-orm';
 import type { DateRange, LocalDate } from '../../domain/dates';
 import type { PageCountsByDate } from '../../domain/progress/activity';
 import type { VerseMistakes } from '../../domain/progress/entryTotals';
+import { surahs } from '../../mushaf/pageIndex';
 import { dailyTotals, revisionEntries } from '../schema';
 import type { ReadScope } from '../scope';
 import { matchLiveRows } from '../syncedRows';
@@ -35,11 +36,15 @@ export function listVerseMistakes(
 ): Promise<VerseMistakes[]> {
   const { page, date, startedAt, mistakes } = revisionEntries;
   const verseKey = sql<string>`json_extract(mistake.value, '$.verseKey')`;
+  // Sync and import check only the form of a verse key. The cast reads its leading digits.
+  const hasKnownSurah = sql`cast(${verseKey} as integer) <= ${surahs.length}`;
   return db
     .select({ verseKey, page, mistakeCount: count() })
     .from(revisionEntries)
     .crossJoin(sql`json_each(${mistakes}) as mistake`)
-    .where(matchLiveRows(revisionEntries, userId, between(date, firstDate, lastDate)))
+    .where(
+      matchLiveRows(revisionEntries, userId, between(date, firstDate, lastDate), hasKnownSurah),
+    )
     .groupBy(verseKey)
     .orderBy(desc(count()), desc(max(startedAt)))
     .limit(limit);

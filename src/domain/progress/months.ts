@@ -28,7 +28,7 @@ export function shiftMonth(
   return clampDate(shiftedDate, bounds);
 }
 
-export function clampDate(date: LocalDate, { firstDate, lastDate }: DateRange): LocalDate {
+function clampDate(date: LocalDate, { firstDate, lastDate }: DateRange): LocalDate {
   if (date < firstDate) return firstDate;
   return date > lastDate ? lastDate : date;
 }

@@ -15,7 +15,6 @@ export const memorized = {
     showMore: 'Show earlier revisions',
     notMemorizedHint:
       'This page is not marked as memorized. Once you know it, add it and Dawr will plan its revision.',
-    historyFailed: 'This page’s history could not be read.',
   },
   editor: {
     addedCount_one: '{{count, number}} added',

@@ -6,12 +6,12 @@ import { Chip } from '../../components/Chip';
 import { Divider } from '../../components/Divider';
 import { ListRowContent } from '../../components/list/ListRowContent';
 import { ListSection } from '../../components/list/ListSection';
-import { Notice } from '../../components/Notice';
 import { getStrengthChip } from '../../components/strengthChips';
 import { TextButton } from '../../components/TextButton';
 import { formatDate } from '../../i18n/format';
 import { useGetPageHistoryQuery } from '../../store/progress/queries';
 import { formatEntryDetails } from '../progress/formatEntry';
+import { HistoryErrorNotice } from '../progress/HistoryErrorNotice';
 
 const INITIAL_ENTRY_COUNT = 5;
 const ENTRY_COUNT_STEP = 20;
@@ -22,10 +22,7 @@ export function PageHistoryList({ page }: { page: number }) {
   const [limit, setLimit] = useState(INITIAL_ENTRY_COUNT);
   const { data: history, isError, refetch } = useGetPageHistoryQuery({ page, limit });
 
-  if (isError) {
-    const action = { label: t('common.retry'), onPress: refetch };
-    return <Notice variant="error" message={t('memorized.page.historyFailed')} action={action} />;
-  }
+  if (isError) return <HistoryErrorNotice onRetry={refetch} />;
   if (!history || history.entries.length === 0) return null;
 
   return (

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { CalendarTab } from './calendar/CalendarTab';
 import { InsightsTab } from './insights/InsightsTab';
+import { TabPanel } from './TabPanel';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { Sheet } from '../../components/Sheet';
@@ -23,8 +24,9 @@ export function ProgressScreen() {
         onSelect={setSelectedTab}
       />
       <Sheet>
-        {selectedTab === 'calendar' && <CalendarTab />}
-        {selectedTab === 'insights' && <InsightsTab />}
+        <TabPanel isSelected={selectedTab === 'calendar'} component={CalendarTab} />
+        <TabPanel isSelected={selectedTab === 'insights'} component={InsightsTab} />
+        {/* Unmounting it stops a recording that is playing. */}
         {selectedTab === 'recordings' && <RecordingsTab />}
       </Sheet>
     </Screen>

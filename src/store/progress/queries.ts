@@ -1,10 +1,13 @@
-import type { LocalDate } from '../../domain/dates';
+import type { DateRange, LocalDate } from '../../domain/dates';
+import type { CalendarMonth } from '../../domain/progress/calendarMonth';
+import type { VerseMistakes } from '../../domain/progress/entryTotals';
 import type { WeeklyReport } from '../../domain/progress/weeklyReport';
+import { type DayDetails, loadDayDetails } from '../plan/thunks';
 import { queryApi } from '../queryApi';
 import {
-  type Calendar,
   type Insights,
-  loadCalendar,
+  loadCalendarMonth,
+  loadFrequentMistakes,
   loadInsights,
   loadPageHistory,
   loadWeeklyReport,
@@ -12,14 +15,24 @@ import {
 } from './thunks';
 
 export const {
-  useGetCalendarQuery,
+  useGetCalendarMonthQuery,
+  useGetDayDetailsQuery,
+  useGetFrequentMistakesQuery,
   useGetInsightsQuery,
   useGetPageHistoryQuery,
   useGetWeeklyReportQuery,
 } = queryApi.injectEndpoints({
   endpoints: (build) => ({
-    getCalendar: build.query<Calendar, LocalDate>({
-      query: loadCalendar,
+    getCalendarMonth: build.query<CalendarMonth, DateRange>({
+      query: loadCalendarMonth,
+      providesTags: ['UserData'],
+    }),
+    getDayDetails: build.query<DayDetails, LocalDate>({
+      query: loadDayDetails,
+      providesTags: ['UserData'],
+    }),
+    getFrequentMistakes: build.query<VerseMistakes[], void>({
+      query: loadFrequentMistakes,
       providesTags: ['UserData'],
     }),
     getInsights: build.query<Insights | null, void>({

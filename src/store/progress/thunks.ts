@@ -6,23 +6,20 @@ import {
   listVerseMistakes,
 } from '../../db/repositories/history';
 import { listEntries, listPageEntries } from '../../db/repositories/revisionEntries';
-import { type DateRange, getTrailingRange, type LocalDate } from '../../domain/dates';
+import { type DateRange, getTrailingRange } from '../../domain/dates';
 import type { RevisionEntry } from '../../domain/entries';
 import { listSelectedPortions } from '../../domain/mushaf/selection';
-import {
-  type DailyPageCount,
-  listDailyPageCounts,
-  type PageCountsByDate,
-} from '../../domain/progress/activity';
+import { type DailyPageCount, listDailyPageCounts } from '../../domain/progress/activity';
+import { buildCalendarMonth, type CalendarMonth } from '../../domain/progress/calendarMonth';
 import type { VerseMistakes } from '../../domain/progress/entryTotals';
-import { clampDate, DAYS_PER_WEEK, getMonthRange } from '../../domain/progress/months';
+import { DAYS_PER_WEEK } from '../../domain/progress/months';
 import {
   applySelectionChanges,
   type SelectionChanges,
 } from '../../domain/progress/selectionChanges';
 import { buildWeeklyReport, type WeeklyReport } from '../../domain/progress/weeklyReport';
 import { selectMemorizedPages, selectPauses, selectTodayDate } from '../plan/selectors';
-import { type DayDetails, loadDayDetails, saveMemorizedPages } from '../plan/thunks';
+import { saveMemorizedPages } from '../plan/thunks';
 import type { AppThunk } from '../types';
 import { readUserData } from '../userData/thunks';
 
@@ -31,16 +28,7 @@ const CHART_DAY_COUNT = 30;
 export const MISTAKE_DAY_COUNT = 90;
 const MAX_MISTAKE_VERSE_COUNT = 5;
 
-export interface Calendar {
-  /** From the user's first day to today. */
-  bounds: DateRange;
-  /** Covers the month of `selectedDay`. */
-  pageCounts: PageCountsByDate;
-  selectedDay: DayDetails;
-}
-
-/** Reads the calendar at `date`, or at the nearest date within its bounds. */
-export function loadCalendar(date: LocalDate): AppThunk<Promise<Calendar>> {
+export function loadCalendarMonth(range: DateRange): AppThunk<Promise<CalendarMonth>> {
   return async (dispatch, getState) => {
     const today = selectTodayDate(getState());
     const firstEntryDate = await dispatch(readUserData(findFirstEntryDate));
@@ -50,12 +38,8 @@ export function loadCalendar(date: LocalDate): AppThunk<Promise<Calendar>> {
       .reduce((earliest, other) => (other < earliest ? other : earliest), today);
 
     const bounds = { firstDate, lastDate: today };
-    const selectedDate = clampDate(date, bounds);
-    const [pageCounts, selectedDay] = await Promise.all([
-      dispatch(readUserData((scope) => getPageCountsByDate(scope, getMonthRange(selectedDate)))),
-      dispatch(loadDayDetails(selectedDate)),
-    ]);
-    return { bounds, pageCounts, selectedDay };
+    const pageCounts = await dispatch(readUserData((scope) => getPageCountsByDate(scope, range)));
+    return buildCalendarMonth({ range, bounds, pageCounts, pauses: selectPauses(getState()) });
   };
 }
 
@@ -64,7 +48,6 @@ export interface Insights {
   dailyPageCounts: DailyPageCount[];
   /** `null` if no entry is timed. */
   averageDurationSec: number | null;
-  verseMistakes: VerseMistakes[];
 }
 
 /** Returns `null` if the user has no entry up to today. */
@@ -72,7 +55,6 @@ export function loadInsights(): AppThunk<Promise<Insights | null>> {
   return (dispatch, getState) => {
     const today = selectTodayDate(getState());
     const chartRange = getTrailingRange(today, CHART_DAY_COUNT);
-    const mistakeRange = getTrailingRange(today, MISTAKE_DAY_COUNT);
     return dispatch(
       readUserData(async (scope) => {
         const firstDate = await findFirstEntryDate(scope);
@@ -81,9 +63,17 @@ export function loadInsights(): AppThunk<Promise<Insights | null>> {
         return {
           dailyPageCounts: listDailyPageCounts(pageCounts, chartRange),
           averageDurationSec: await getAverageDurationSec(scope, { firstDate, lastDate: today }),
-          verseMistakes: await listVerseMistakes(scope, mistakeRange, MAX_MISTAKE_VERSE_COUNT),
         };
       }),
+    );
+  };
+}
+
+export function loadFrequentMistakes(): AppThunk<Promise<VerseMistakes[]>> {
+  return (dispatch, getState) => {
+    const range = getTrailingRange(selectTodayDate(getState()), MISTAKE_DAY_COUNT);
+    return dispatch(
+      readUserData((scope) => listVerseMistakes(scope, range, MAX_MISTAKE_VERSE_COUNT)),
     );
   };
 }

@@ -4,23 +4,16 @@ import { StyleSheet, View } from 'react-native';
 import { getDayCircleStyle } from './dayStyles';
 import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
-import type { LocalDate } from '../../../domain/dates';
 import { MIN_PAGE_COUNTS } from '../../../domain/progress/activity';
-import { getMonthRange } from '../../../domain/progress/months';
-import { countPausedDays } from '../../../domain/schedule/pauses';
 import { formatNumber } from '../../../i18n/format';
-import { useAppSelector } from '../../../store/hooks';
-import { selectPauses } from '../../../store/plan/selectors';
 import { useColors } from '../../../theme/ThemeContext';
 import { spacing } from '../../../theme/tokens';
 
 const SAMPLE_DIAMETER = 12;
 
-/** Explains the pause icon only if the month of `date` has a paused day. */
-export function CalendarLegend({ date }: { date: LocalDate }) {
+export function CalendarLegend({ hasPause }: { hasPause: boolean }) {
   const { t } = useTranslation();
   const colors = useColors();
-  const hasPause = countPausedDays(useAppSelector(selectPauses), getMonthRange(date)) > 0;
   const { low, medium, high } = MIN_PAGE_COUNTS;
   const items = [
     { level: 'none', label: formatNumber(0) },

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import { DAY_TEXT_COLORS } from './dayStyles';
@@ -5,38 +6,35 @@ import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
 import { Touchable } from '../../../components/Touchable';
 import type { LocalDate } from '../../../domain/dates';
-import { getActivityLevel } from '../../../domain/progress/activity';
+import type { CalendarDay } from '../../../domain/progress/calendarMonth';
 import { formatDate, formatList, formatNumber } from '../../../i18n/format';
 import { i18n } from '../../../i18n/i18n';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 
 interface DayButtonProps {
-  date: LocalDate;
-  pageCount: number;
+  day: CalendarDay;
   width: number;
   height: number;
-  isDisabled: boolean;
-  isPaused: boolean;
   isSelected: boolean;
-  isToday: boolean;
   onPress: (date: LocalDate) => void;
 }
 
-export function DayButton(props: DayButtonProps) {
-  const { date, pageCount, width, height, isDisabled, isPaused, isSelected, isToday } = props;
+export const DayButton = memo(function DayButton(props: DayButtonProps) {
+  const { day, width, height, isSelected, onPress } = props;
+  const { isPaused, isToday } = day;
   const styles = useStyles();
-  const color = DAY_TEXT_COLORS[getActivityLevel(pageCount)];
+  const color = DAY_TEXT_COLORS[day.level];
   return (
     <Touchable
-      aria-label={formatDayLabel(props)}
+      aria-label={formatDayLabel(day)}
       accessibilityState={{ selected: isSelected }}
-      disabled={isDisabled}
-      onPress={() => props.onPress(date)}
+      disabled={!day.isInBounds}
+      onPress={() => onPress(day.date)}
       style={[styles.button, { width, height }]}
     >
       {isSelected && <View style={[styles.selectionRing, { width: height, height }]} />}
       <AppText variant={isToday ? 'bodyBold' : 'body'} color={color} maxFontSizeMultiplier={1.2}>
-        {formatNumber(new Date(date).getUTCDate())}
+        {formatNumber(day.dayOfMonth)}
       </AppText>
       {(isPaused || isToday) && (
         <View style={styles.marker}>
@@ -45,13 +43,13 @@ export function DayButton(props: DayButtonProps) {
       )}
     </Touchable>
   );
-}
+});
 
-function formatDayLabel({ date, pageCount, isDisabled, isPaused, isToday }: DayButtonProps) {
+function formatDayLabel({ date, pageCount, isInBounds, isPaused, isToday }: CalendarDay) {
   const parts = [formatDate(date, 'weekdayDayMonth')];
   if (isToday) parts.push(i18n.t('progress.today'));
   if (isPaused) parts.push(i18n.t('progress.calendar.status.paused'));
-  if (!isDisabled) parts.push(i18n.t('common.pageCount', { count: pageCount }));
+  if (isInBounds) parts.push(i18n.t('common.pageCount', { count: pageCount }));
   return formatList(parts);
 }
 

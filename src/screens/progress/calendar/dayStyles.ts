@@ -12,7 +12,7 @@ export const DAY_TEXT_COLORS: Record<ActivityLevel, ColorName> = {
   high: 'controlBackground',
 };
 
-export interface DayAppearance {
+interface DayAppearance {
   level: ActivityLevel;
   isPaused?: boolean;
 }

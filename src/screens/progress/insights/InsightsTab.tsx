@@ -1,7 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import { CoverageCard } from './CoverageCard';
 import { DailyPagesChart } from './DailyPagesChart';
@@ -56,7 +55,7 @@ export function InsightsTab() {
   );
 
   return (
-    <FlashList
+    <FlatList
       data={isExpanded ? weakPages : weakPages.slice(0, COLLAPSED_WEAK_PAGE_COUNT)}
       keyExtractor={({ page }) => String(page)}
       renderItem={({ item }) => <WeakPageRow weakPage={item} />}
@@ -77,8 +76,8 @@ export function InsightsTab() {
           {t('progress.insights.noWeakPages')}
         </AppText>
       }
-      ListFooterComponent={<MistakesSection verseMistakes={insights.verseMistakes} />}
-      maintainVisibleContentPosition={{ disabled: true }}
+      ListFooterComponent={<MistakesSection />}
+      initialNumToRender={2}
       contentContainerStyle={styles.content}
     />
   );

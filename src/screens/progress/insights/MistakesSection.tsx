@@ -6,27 +6,31 @@ import { AppText } from '../../../components/AppText';
 import { Divider } from '../../../components/Divider';
 import { PageRow } from '../../../components/PageRow';
 import { parseVerseKey } from '../../../domain/mushaf/verseKey';
-import type { VerseMistakes } from '../../../domain/progress/entryTotals';
 import { useRootNavigation } from '../../../navigation/routes';
+import { useGetFrequentMistakesQuery } from '../../../store/progress/queries';
 import { MISTAKE_DAY_COUNT } from '../../../store/progress/thunks';
 import { spacing } from '../../../theme/tokens';
+import { HistoryErrorNotice } from '../HistoryErrorNotice';
 import { SectionHeading } from '../SectionHeading';
 
-export function MistakesSection({ verseMistakes }: { verseMistakes: VerseMistakes[] }) {
+/** It has its own query, which reads entries, so that the totals above it need not wait. */
+export function MistakesSection() {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
+  const { data: verseMistakes, isError, refetch } = useGetFrequentMistakesQuery();
   return (
     <View style={styles.section}>
       <SectionHeading
         title={t('progress.insights.mistakes')}
         detail={t('progress.lastDays', { count: MISTAKE_DAY_COUNT })}
       />
-      {verseMistakes.length === 0 && (
+      {isError && <HistoryErrorNotice onRetry={refetch} />}
+      {verseMistakes?.length === 0 && (
         <AppText variant="caption" color="textMuted">
           {t('progress.insights.noMistakes')}
         </AppText>
       )}
-      {verseMistakes.map(({ verseKey, page, mistakeCount }, index) => {
+      {verseMistakes?.map(({ verseKey, page, mistakeCount }, index) => {
         const { surahNumber, ayahNumber } = parseVerseKey(verseKey);
         return (
           <Fragment key={verseKey}>

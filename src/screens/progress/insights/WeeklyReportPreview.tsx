@@ -11,6 +11,7 @@ import { useAsyncAction } from '../../../components/useAsyncAction';
 import { useServices } from '../../../services/ServicesContext';
 import { useGetWeeklyReportQuery } from '../../../store/progress/queries';
 import { spacing } from '../../../theme/tokens';
+import { HistoryErrorNotice } from '../HistoryErrorNotice';
 
 /** The share of the window's height above which the text scrolls, to keep the button in view. */
 const MAX_HEIGHT_RATIO = 0.58;
@@ -23,10 +24,7 @@ export function WeeklyReportPreview() {
   const { data: report, isError, refetch } = useGetWeeklyReportQuery();
   const shareAction = useAsyncAction((text: string) => sharing.shareText(text));
 
-  if (isError) {
-    const action = { label: t('common.retry'), onPress: refetch };
-    return <Notice variant="error" message={t('progress.report.readFailed')} action={action} />;
-  }
+  if (isError) return <HistoryErrorNotice onRetry={refetch} />;
   if (!report) return <LoadingState />;
 
   const sections = formatReportSections(report);

@@ -1,0 +1,42 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { GridRow } from './buildGridRows';
+import { PortionRow } from './PortionRow';
+import type { SelectionState } from '../../domain/mushaf/selection';
+import { spacing } from '../../theme/tokens';
+
+interface JuzHeaderProps {
+  row: GridRow;
+  markedCount: number;
+  state: SelectionState;
+  onToggle?: (pages: number[]) => void;
+}
+
+export const JuzHeader = memo(function JuzHeader({
+  row: { juz, pages },
+  markedCount,
+  state,
+  onToggle,
+}: JuzHeaderProps) {
+  const { t } = useTranslation();
+  const count = pages.length;
+  return (
+    <View style={styles.header}>
+      <PortionRow
+        number={juz}
+        title={t('common.juz', { juz })}
+        subtitle={
+          markedCount === count
+            ? t('pageGrid.allPages', { count })
+            : t('pageGrid.somePages', { markedCount, count })
+        }
+        state={state}
+        onToggle={onToggle && (() => onToggle(pages))}
+      />
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({ header: { paddingTop: spacing.xs } });
