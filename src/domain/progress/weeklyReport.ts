@@ -56,14 +56,3 @@ function compareVerses(first: VerseMistakes, second: VerseMistakes): number {
     firstVerse.ayahNumber - secondVerse.ayahNumber
   );
 }
-
-/** Groups ascending `pages` into runs of consecutive numbers. */
-export function groupPageRanges(pages: number[]): { firstPage: number; lastPage: number }[] {
-  const ranges = [];
-  for (const page of pages) {
-    const lastRange = ranges.at(-1);
-    if (lastRange?.lastPage === page - 1) lastRange.lastPage = page;
-    else ranges.push({ firstPage: page, lastPage: page });
-  }
-  return ranges;
-}

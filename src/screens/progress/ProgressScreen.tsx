@@ -26,7 +26,6 @@ export function ProgressScreen() {
       <Sheet>
         <TabPanel isSelected={selectedTab === 'calendar'} component={CalendarTab} />
         <TabPanel isSelected={selectedTab === 'insights'} component={InsightsTab} />
-        {/* Unmounting it stops a recording that is playing. */}
         {selectedTab === 'recordings' && <RecordingsTab />}
       </Sheet>
     </Screen>

@@ -1,12 +1,9 @@
 import { RATINGS } from '../../../domain/entries';
 import { parseVerseKey } from '../../../domain/mushaf/verseKey';
 import type { VerseMistakes } from '../../../domain/progress/entryTotals';
-import {
-  groupPageRanges,
-  type ReportDay,
-  type WeeklyReport,
-} from '../../../domain/progress/weeklyReport';
-import { formatDate, formatList, formatNumber, joinDetails } from '../../../i18n/format';
+import type { ReportDay, WeeklyReport } from '../../../domain/progress/weeklyReport';
+import { formatDate, formatNumber, joinDetails } from '../../../i18n/format';
+import { formatPageRanges } from '../../../i18n/formatPageRanges';
 import { i18n } from '../../../i18n/i18n';
 import { formatSurahName } from '../../../i18n/surahNames';
 import { formatTotalDuration } from '../formatEntry';
@@ -28,7 +25,7 @@ export function formatReportSections(report: WeeklyReport): ReportSection[] {
     { title: i18n.t('progress.report.days'), lines: days.map(formatDay) },
     {
       title: i18n.t('progress.report.weakPages'),
-      lines: weakPages.length > 0 ? [formatPages(weakPages)] : [],
+      lines: weakPages.length > 0 ? [formatPageRanges(weakPages)] : [],
     },
     { title: i18n.t('progress.insights.mistakes'), lines: verseMistakes.map(formatVerseMistakes) },
   ].filter(({ lines }) => lines.length > 0);
@@ -58,17 +55,9 @@ function formatDay({ date, pages, durationSec, isPaused }: ReportDay): string {
   const emptyKey = isPaused ? 'progress.calendar.status.paused' : 'progress.report.noRevision';
   const activity =
     pages.length > 0
-      ? joinDetails(formatPages(pages), formatTotalDuration(durationSec))
+      ? joinDetails(formatPageRanges(pages), formatTotalDuration(durationSec))
       : i18n.t(emptyKey);
   return formatItem(formatDate(date, 'shortWeekdayShortMonth'), activity);
-}
-
-function formatPages(pages: number[]): string {
-  return formatList(
-    groupPageRanges(pages).map(({ firstPage: first, lastPage: last }) =>
-      first === last ? formatNumber(first) : i18n.t('progress.range', { first, last }),
-    ),
-  );
 }
 
 function formatVerseMistakes({ verseKey, page, mistakeCount }: VerseMistakes): string {
