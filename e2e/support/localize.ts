@@ -60,7 +60,7 @@ function translateWholeString(phrase: string): string[] {
       /^\d+$/.test(value) ? Number(value) : `{{${name}}}`,
     ]);
     return getTranslationPattern(
-      key.replace(PLURAL_SUFFIX, ''),
+      match.groups?.count ? key.replace(PLURAL_SUFFIX, '') : key,
       Object.fromEntries(values),
     ).replace(PLACEHOLDER, (_placeholder, name) => translatePhrase(match.groups![name]!));
   });

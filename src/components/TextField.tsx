@@ -8,10 +8,15 @@ import { createThemedStyles } from '../theme/createThemedStyles';
 import { useColors } from '../theme/ThemeContext';
 import { radii, sizes, spacing, typography } from '../theme/tokens';
 
+// Android reads `direction`, and iOS `writingDirection`.
+const LEFT_TO_RIGHT_STYLE = { direction: 'ltr', writingDirection: 'ltr' } as const;
+
 interface TextFieldProps extends ComponentPropsWithRef<typeof TextInput> {
   label: string;
   /** Gives `label` to screen readers only. */
   isLabelHidden?: boolean;
+  /** For text whose order must not follow the layout, such as an address or a signed number. */
+  isLeftToRight?: boolean;
   errorMessage?: string;
   icon?: IconName;
   /** An icon button at the end edge. */
@@ -21,6 +26,7 @@ interface TextFieldProps extends ComponentPropsWithRef<typeof TextInput> {
 export function TextField({
   label,
   isLabelHidden,
+  isLeftToRight,
   errorMessage,
   icon,
   action,
@@ -58,7 +64,12 @@ export function TextField({
             setIsFocused(false);
             onBlur?.(event);
           }}
-          style={[styles.input, isRtl() && styles.rtlInput, style]}
+          style={[
+            styles.input,
+            isRtl() && styles.rtlInput,
+            isLeftToRight && LEFT_TO_RIGHT_STYLE,
+            style,
+          ]}
         />
         <View style={styles.action}>{action}</View>
       </View>

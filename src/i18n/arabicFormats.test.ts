@@ -2,6 +2,7 @@ import {
   formatDate,
   formatDuration,
   formatElapsedTime,
+  formatLatinText,
   formatTimeOfDay,
   setUses24HourClock,
 } from './format';
@@ -56,6 +57,10 @@ test('the units of a duration are joined by a conjunction', () => {
 
 test('page ranges have Arabic digits and commas', () => {
   expect(formatPageRanges([602, 603, 604, 582])).toBe('٦٠٢–٦٠٤، ٥٨٢');
+});
+
+test('Latin text is isolated from the direction of its paragraph', () => {
+  expect(formatLatinText('786@example.com')).toBe('\u2066786@example.com\u2069');
 });
 
 test('surah names have their standalone spelling', () => {

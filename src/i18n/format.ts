@@ -2,6 +2,7 @@ import { format } from 'date-fns/format';
 import { ar as arabicDateLocale } from 'date-fns/locale/ar';
 import { parseISO } from 'date-fns/parseISO';
 
+import { isolateLtr } from './bidi';
 import type { formats } from './en/formats';
 import { i18n, isArabic, localizeNumber } from './i18n';
 import { toArabicIndicDigits } from '../domain/digits';
@@ -57,6 +58,11 @@ export function formatDuration(durationSec: number): string {
     parts.push(i18n.t('formats.seconds', { seconds }));
   }
   return parts.join(i18n.t('formats.durationSeparator'));
+}
+
+/** Keeps an e-mail address or a package name in order, if it is shown in Arabic text. */
+export function formatLatinText(text: string): string {
+  return isArabic() ? isolateLtr(text) : text;
 }
 
 export function formatList(items: readonly string[]): string {

@@ -1,4 +1,6 @@
-import { EMAIL } from './bidi';
+import { isolateLtr } from '../bidi';
+
+const EMAIL = isolateLtr('{{email}}');
 
 export const account = {
   signIn: {
@@ -39,11 +41,11 @@ export const account = {
     failedMessage: 'لم يضِع شيء، وسيُستأنف من حيث توقف.',
     cancel: 'إلغاء تسجيل الدخول',
   },
-  sessionExpired: `انتهت جلستك ولم يُحذف شيء. ادخل بالبريد ${EMAIL} لتتابع.`,
+  sessionExpired: `انتهت جلستك ولم يُحذف شيء. للمتابعة ادخل بالبريد ${EMAIL}.`,
   deletedElsewhere: {
     notice: 'حُذف حسابك، وما زال سجلّه على هذا الهاتف.',
     review: 'الخيارات',
-    title: 'حُذف حسابك',
+    title: 'تم حذف الحساب',
     message: `ما زالت صفحات الحساب ${EMAIL} وسجلّه وتسجيلاته على هذا الهاتف.`,
     erase: 'مسحها من هذا الهاتف',
     keep: 'إبقاؤها دون حساب',
@@ -76,9 +78,9 @@ export const account = {
     rejected_other: 'رفض الخادم {{count, number}} تغيير، وستبقى على هذا الهاتف.',
   },
   backup: {
-    label: 'نسخ التسجيلات احتياطيًا',
-    description: 'يرفع ما تختاره منها',
-    needsAccount: 'سجّل الدخول لتنسخها',
+    label: 'النسخ الاحتياطي',
+    description: 'للتسجيلات التي تختارها',
+    needsAccount: 'سجّل الدخول لنسخ تسجيلاتك',
     quotaExceeded: 'امتلأت مساحة النسخ الاحتياطي. احذف نسخة لتتسع لغيرها.',
     tooLarge: 'أحد التسجيلات أكبر من أن يُنسخ، وسيبقى على هذا الهاتف.',
   },

@@ -21,7 +21,8 @@ export const common = {
   pageCount_few: '{{count, number}} صفحات',
   pageCount_many: '{{count, number}} صفحة',
   pageCount_other: '{{count, number}} صفحة',
-  dayCount_zero: '{{count, number}} يوم',
+  // By itself, the digit zero looks like a stray dot.
+  dayCount_zero: 'صفر',
   dayCount_one: 'يوم واحد',
   dayCount_two: 'يومان',
   dayCount_few: '{{count, number}} أيام',

@@ -1,4 +1,4 @@
-import { EMAIL, isolateLtr } from './bidi';
+import { isolateLtr } from '../bidi';
 
 export const dataTransfer = {
   section: 'بياناتك',
@@ -27,7 +27,7 @@ export const dataTransfer = {
     action: 'لك سجلّ سابق؟ استعِده',
     title: 'استعادة سجلّك',
     guestMessage: 'انقل صفحاتك ومراجعاتك من هاتف آخر.',
-    accountMessage: `لا صفحات في الحساب ${EMAIL} بعد. إن كان لك بريد آخر فسجّل الخروج.`,
+    accountMessage: `لا صفحات في الحساب ${isolateLtr('{{email}}')} بعد. إن كان لك بريد آخر فسجّل الخروج.`,
     signInDescription: 'إن كان لك حساب في دَوْر',
   },
 };

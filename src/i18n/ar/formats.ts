@@ -18,6 +18,7 @@ export const formats = {
   // A middle dot would read as the Arabic-Indic digit zero, and a bar as the digit one.
   detailSeparator: ' – ',
   durationSeparator: ' و',
+  denominator: 'من {{total, number}}',
   seconds: '{{seconds, number}} ث',
   minutes: '{{minutes, number}} د',
   hours: '{{hours, number}} س',

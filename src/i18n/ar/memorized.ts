@@ -17,7 +17,6 @@ export const memorized = {
     history: 'السجلّ',
     showMore: 'عرض المراجعات الأقدم',
     notMemorizedHint: 'هذه الصفحة ليست في محفوظك. أضفها متى حفظتها ليُدخلها دَوْر في خطتك.',
-    historyFailed: 'تعذّرت قراءة سجلّ هذه الصفحة.',
   },
   editor: {
     addedCount_zero: 'لا إضافة',

@@ -1,4 +1,4 @@
-import { isolateLtr, RTL_MARK } from './bidi';
+import { RTL_MARK } from '../bidi';
 
 export const prayer = {
   title: 'مواقيت الصلاة والقبلة',
@@ -88,14 +88,14 @@ export const prayer = {
       placeholder: 'مثل ٢١٫٤٢٢٥',
       empty: 'أدخل خط العرض',
       malformed: 'أدخل رقمًا مثل ٥١٫٥٠٧٤',
-      outOfRange: `من ${isolateLtr('−٩٠')} إلى ٩٠`,
+      outOfRange: 'بين −٩٠ و٩٠ فقط',
     },
     lng: {
       label: 'خط الطول',
       placeholder: 'مثل ٣٩٫٨٢٦٢',
       empty: 'أدخل خط الطول',
-      malformed: `أدخل رقمًا مثل ${isolateLtr('−٠٫١٢٧٨')}`,
-      outOfRange: `من ${isolateLtr('−١٨٠')} إلى ١٨٠`,
+      malformed: 'أدخل رقمًا مثل −٠٫١٢٧٨',
+      outOfRange: 'بين −١٨٠ و١٨٠ فقط',
     },
   },
   menu: { title: 'مواقيت الصلاة', open: 'إعدادات المواقيت' },
@@ -122,8 +122,8 @@ export const prayer = {
     label: 'العصر',
     names: { standard: 'الجمهور', hanafi: 'الحنفية' },
     descriptions: {
-      standard: 'المالكية والشافعية والحنابلة: الوقت الأبكر',
-      hanafi: 'الوقت المتأخر',
+      standard: 'إذا صار ظل الشيء مثله، وهو الأبكر',
+      hanafi: 'إذا صار ظل الشيء مثليه',
     },
   },
   adjustments: {

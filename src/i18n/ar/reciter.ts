@@ -1,4 +1,4 @@
-import { RTL_MARK } from './bidi';
+import { RTL_MARK } from '../bidi';
 
 export const reciter = {
   title: 'القارئ',

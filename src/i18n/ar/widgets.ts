@@ -1,4 +1,4 @@
-import { RTL_MARK } from './bidi';
+import { RTL_MARK } from '../bidi';
 
 export const widgets = {
   // Without the mark, the two numbers and the slash form one left-to-right run.

@@ -17,6 +17,7 @@ export const formats = {
   listSeparator: ', ',
   detailSeparator: ' · ',
   durationSeparator: ' ',
+  denominator: '/ {{total, number}}',
   seconds: '{{seconds, number}} s',
   minutes: '{{minutes, number}} min',
   hours: '{{hours, number}} h',

@@ -8,5 +8,3 @@ export const RTL_MARK = '\u200f';
 export function isolateLtr(text: string): string {
   return `\u2066${text}\u2069`;
 }
-
-export const EMAIL = isolateLtr('{{email}}');
