@@ -34,12 +34,12 @@ export type TextVariant = keyof typeof typography;
 
 /**
  * Readex Pro's Arabic letters descend 0.47 em, almost twice the font's declared descent.
- * A phone clips them unless the line height is at least 1.7 em. Amiri's vowel marks need 1.9 em.
+ * A phone clips them unless the line height is at least 1.7 em. Amiri's vowel marks need 1.76 em.
  */
 export const arabicTypography: typeof typography = {
   ...typography,
-  title: { ...typography.title, lineHeight: 52 },
-  compactTitle: { ...typography.compactTitle, lineHeight: 42 },
+  title: { ...typography.title, lineHeight: 48 },
+  compactTitle: { ...typography.compactTitle, lineHeight: 39 },
   figure: { ...typography.figure, fontSize: 27, lineHeight: 46 },
   heading: { ...typography.heading, fontSize: 18, lineHeight: 31 },
   body: { ...typography.body, lineHeight: 26 },
