@@ -30,7 +30,9 @@ export function TodayRing() {
           variant={isCompact ? 'caption' : 'body'}
           color="textMuted"
           allowFontScaling={false}
-        >{`/ ${formatNumber(count)}`}</AppText>
+        >
+          {t('formats.denominator', { total: count })}
+        </AppText>
       </View>
       <AppText variant="caption" color="textMuted" allowFontScaling={false}>
         {t('today.ringUnit', { count })}

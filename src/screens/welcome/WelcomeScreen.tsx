@@ -9,7 +9,9 @@ import { Logo } from '../../components/Logo';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { Sheet } from '../../components/Sheet';
+import { Title } from '../../components/Title';
 import { useAsyncAction } from '../../components/useAsyncAction';
+import { isArabic } from '../../i18n/i18n';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { continueAsGuest } from '../../store/session/thunks';
 import { spacing } from '../../theme/tokens';
@@ -39,12 +41,7 @@ export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>) {
       <ScrollView bounces={false} contentContainerStyle={styles.content}>
         <View style={styles.hero}>
           <Logo size={isShortScreen ? 112 : 186} />
-          <AppText role="heading" variant="display">
-            {t('common.appName')}
-          </AppText>
-          <AppText color="textMuted" isCentered>
-            {t('welcome.tagline')}
-          </AppText>
+          <WelcomeHeading />
         </View>
         <Sheet style={[styles.sheet, { paddingBottom: insets.bottom + spacing.lg }]}>
           {rejectedAccount ? (
@@ -78,9 +75,32 @@ export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>) {
   );
 }
 
+function WelcomeHeading() {
+  const { t } = useTranslation();
+  // The logo is already the Arabic name.
+  if (isArabic()) {
+    return (
+      <Title isCentered style={styles.arabicHeading}>
+        {t('welcome.tagline')}
+      </Title>
+    );
+  }
+  return (
+    <>
+      <AppText role="heading" variant="display">
+        {t('common.appName')}
+      </AppText>
+      <AppText color="textMuted" isCentered>
+        {t('welcome.tagline')}
+      </AppText>
+    </>
+  );
+}
+
 const styles = StyleSheet.create({
   content: { flexGrow: 1 },
   hero: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: spacing.lg },
+  arabicHeading: { marginTop: spacing.md },
   sheet: {
     flexGrow: 0,
     flexBasis: 'auto',
