@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+import { isArabic } from '../i18n/i18n';
 import { sizes, spacing } from '../theme/tokens';
 
 interface StackHeaderProps {
@@ -25,7 +26,12 @@ export function StackHeader({ title, subtitle, onBack, action }: StackHeaderProp
           {title}
         </AppText>
         {subtitle !== undefined && (
-          <AppText variant="caption" color="textMuted" isCentered>
+          <AppText
+            variant="caption"
+            color="textMuted"
+            isCentered
+            style={isArabic() && styles.arabicSubtitle}
+          >
             {subtitle}
           </AppText>
         )}
@@ -43,5 +49,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
   },
   titles: { flex: 1 },
+  // Arabic lines are taller, and would take their height from the Mushaf page.
+  arabicSubtitle: { marginTop: -spacing.xs },
   action: { minWidth: sizes.touchTarget },
 });

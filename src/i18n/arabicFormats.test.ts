@@ -52,7 +52,7 @@ test('a stopwatch pads with the Arabic-Indic zero', () => {
 });
 
 test('the units of a duration are joined by a conjunction', () => {
-  expect(formatDuration(112)).toBe('١ د و٥٢ ث');
+  expect(formatDuration(112)).toBe('١ د و ٥٢ ث');
 });
 
 test('page ranges have Arabic digits and commas', () => {

@@ -46,5 +46,5 @@ export const arabicTypography: typeof typography = {
   bodyBold: { ...typography.bodyBold, lineHeight: 26 },
   caption: { ...typography.caption, lineHeight: 22 },
   captionBold: { ...typography.captionBold, lineHeight: 22 },
-  label: { ...typography.label, lineHeight: 19 },
+  label: { ...typography.label, fontSize: 12, lineHeight: 20 },
 };

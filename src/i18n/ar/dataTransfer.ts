@@ -10,7 +10,7 @@ export const dataTransfer = {
   },
   import: {
     label: 'استيراد من ملف',
-    description: 'يضيف ما صدّرته من دَوْر إلى هذا الهاتف',
+    description: 'يضيف ما صدّرته من دَوْر',
     pending: 'يجري الاستيراد…',
     imported: 'تم استيراد صفحاتك وسجلّك.',
     unchanged: 'كل ما في الملف موجود على هذا الهاتف.',

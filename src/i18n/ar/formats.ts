@@ -17,7 +17,7 @@ export const formats = {
   listSeparator: '، ',
   // A middle dot would read as the Arabic-Indic digit zero, and a bar as the digit one.
   detailSeparator: ' – ',
-  durationSeparator: ' و',
+  durationSeparator: ' و ',
   denominator: 'من {{total, number}}',
   seconds: '{{seconds, number}} ث',
   minutes: '{{minutes, number}} د',

@@ -1,6 +1,6 @@
 export const memorized = {
   title: 'محفوظي',
-  shortQuota: '{{quota, number}} يوميًا',
+  shortQuota: 'الوِرد {{quota, number}}',
   edit: 'تعديل المحفوظ',
   notMemorized: 'غير محفوظة',
   page: {

@@ -2,7 +2,7 @@ export const pageGrid = {
   juzTab: 'الأجزاء',
   surahTab: 'السور',
   wholeQuran: 'القرآن كاملًا',
-  goToJuz: 'الانتقال إلى الجزء {{juz, number}}',
+  goToJuz: 'إلى الجزء {{juz, number}}',
   allPages_zero: 'لا صفحات',
   allPages_one: 'الصفحة كلها',
   allPages_two: 'الصفحتان كلتاهما',

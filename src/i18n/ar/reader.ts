@@ -36,7 +36,7 @@ export const reader = {
     showsFirstWordsHint: 'تبقى للتذكير عند إخفاء النص',
     opensNextPage: 'فتح الصفحة التالية بعد التقييم',
     largeText: 'خط كبير',
-    largeTextHint: 'بالتمرير، دون التقيّد بأسطر المصحف',
+    largeTextHint: 'دون التقيّد بأسطر المصحف',
     textSize: 'حجم الخط',
     smallerText: 'تصغير الخط',
     largerText: 'تكبير الخط',

@@ -6,7 +6,7 @@ export const reciter = {
   pause: 'إيقاف',
   play: 'تشغيل',
   pauseLoading: 'إيقاف التحميل',
-  loadingAudio: 'يجري تحميل التلاوة…',
+  loadingAudio: 'يجري التحميل…',
   previousAyah: 'الآية السابقة',
   nextAyah: 'الآية التالية',
   changeReciter: 'تغيير القارئ',
@@ -14,7 +14,7 @@ export const reciter = {
   ayah: 'الآية {{ayah, number}}',
   surahAyah: '{{surah}} {{ayah, number}}',
   playNumber: 'المرة {{playNumber, number}} من {{playCount, number}}',
-  shortPlayNumber: '{{playNumber, number}} من {{playCount, number}}',
+  shortPlayNumber: '({{playNumber, number}} من {{playCount, number}})',
   endlessPlayNumber: 'المرة {{playNumber, number}}',
   list: {
     unavailableTitle: 'تعذّر تحميل قائمة القرّاء',

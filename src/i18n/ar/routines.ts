@@ -9,7 +9,7 @@ export const routines = {
     dueToday: 'وِرد اليوم',
     dueYesterday: 'بقية وِرد أمس',
     allPages: 'محفوظك كله',
-    emptySelection: 'اختر الصفحات التي راجعتها',
+    emptySelection: 'اختر ما راجعته',
     rate: 'تقييم',
     saved_zero: 'لم تُدوَّن أي صفحة',
     saved_one: 'دُوّنت صفحة واحدة',

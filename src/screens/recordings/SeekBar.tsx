@@ -1,14 +1,12 @@
-import Slider from '@react-native-community/slider';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { AppSlider } from '../../components/AppSlider';
 import { AppText } from '../../components/AppText';
 import { MediaControlRow } from '../../components/MediaControlRow';
 import { formatElapsedTime } from '../../i18n/format';
-import { isRtl } from '../../i18n/i18n';
-import { useColors } from '../../theme/ThemeContext';
-import { sizes, spacing } from '../../theme/tokens';
+import { spacing } from '../../theme/tokens';
 
 interface SeekBarProps {
   positionMs: number;
@@ -18,7 +16,6 @@ interface SeekBarProps {
 
 export function SeekBar({ positionMs, durationMs, onSeek }: SeekBarProps) {
   const { t } = useTranslation();
-  const colors = useColors();
   // During a drag, playback must not move the thumb.
   const [dragPositionMs, setDragPositionMs] = useState<number | null>(null);
   const shownPositionMs = dragPositionMs ?? Math.min(positionMs, durationMs);
@@ -31,7 +28,7 @@ export function SeekBar({ positionMs, durationMs, onSeek }: SeekBarProps) {
 
   return (
     <View>
-      <Slider
+      <AppSlider
         accessibilityLabel={t('recordings.position')}
         aria-valuenow={Math.round(shownPositionMs)}
         aria-valuetext={positionText}
@@ -39,16 +36,12 @@ export function SeekBar({ positionMs, durationMs, onSeek }: SeekBarProps) {
         value={shownPositionMs}
         tapToSeek
         // Playback runs left to right in every language.
-        inverted={isRtl()}
+        direction="ltr"
         onSlidingStart={setDragPositionMs}
         onValueChange={(targetMs) =>
           setDragPositionMs((current) => (current === null ? null : targetMs))
         }
         onSlidingComplete={completeDrag}
-        minimumTrackTintColor={colors.accent}
-        maximumTrackTintColor={colors.track}
-        thumbTintColor={colors.accent}
-        style={styles.slider}
       />
       <MediaControlRow style={styles.times}>
         <AppText role="timer" variant="caption" color="textMuted">
@@ -63,7 +56,6 @@ export function SeekBar({ positionMs, durationMs, onSeek }: SeekBarProps) {
 }
 
 const styles = StyleSheet.create({
-  slider: { height: sizes.touchTarget },
   times: {
     justifyContent: 'space-between',
     marginTop: -spacing.sm,

@@ -5,6 +5,7 @@ import { formatVerse } from './formatVerse';
 import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
 import { Touchable } from '../../../components/Touchable';
+import { detectTextDirection } from '../../../domain/coach/textDirection';
 import { parseVerseKey } from '../../../domain/mushaf/verseKey';
 import { formatList, joinDetails } from '../../../i18n/format';
 import { useAppSelector } from '../../../store/hooks';
@@ -16,6 +17,8 @@ import { useIsCompact } from '../../../theme/useIsCompact';
 export function PlayerSummary({ page, onPress }: { page: number; onPress: () => void }) {
   const { t } = useTranslation();
   const reciterName = useAppSelector(selectReciter)?.name ?? t('reciter.title');
+  // The name is in the operator's language, and is truncated at its own end.
+  const writingDirection = detectTextDirection(reciterName) ?? 'auto';
   const progressText = useProgressText(page);
 
   return (
@@ -25,7 +28,11 @@ export function PlayerSummary({ page, onPress }: { page: number; onPress: () => 
       style={styles.summary}
     >
       <View style={styles.nameRow}>
-        <AppText variant="captionBold" numberOfLines={1} style={styles.name}>
+        <AppText
+          variant="captionBold"
+          numberOfLines={1}
+          style={[styles.name, { writingDirection }]}
+        >
           {reciterName}
         </AppText>
         <Icon name="chevron-down" size={14} />
