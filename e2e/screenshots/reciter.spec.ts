@@ -8,6 +8,7 @@ import {
   waitForSheetToClose,
 } from '../support/app';
 import { chooseOption, chooseRange, observeAudio, openPlayer } from '../support/audio';
+import { localize } from '../support/localize';
 import { SERVER_URL } from '../support/ports';
 import { closeSheet, getAyahMarker } from '../support/reader';
 import { captureScreen } from '../support/screenshot';
@@ -21,7 +22,7 @@ async function serveNoReciters(page: Page) {
 
 async function captureListenResult(page: Page, expectedText: string, name: string) {
   await getButton(page, 'Listen').click();
-  await expect(page.getByText(expectedText)).toBeVisible();
+  await expect(page.getByText(localize(expectedText))).toBeVisible();
   await captureScreen(page, name);
 }
 
@@ -81,7 +82,9 @@ test('audio that cannot play', async ({ page }) => {
 
 test('audio in Settings', async ({ page }) => {
   await openTab(page, 'Settings');
-  await page.getByText('Audio and storage').evaluate((heading) => heading.scrollIntoView());
+  await page
+    .getByText(localize('Audio and storage'))
+    .evaluate((heading) => heading.scrollIntoView());
   await captureScreen(page, 'audio-settings-first-use');
 
   await page.route(`${SERVER_URL}/audio/1/585`, async (route) => {
@@ -89,7 +92,7 @@ test('audio in Settings', async ({ page }) => {
     await route.continue();
   });
   await getButton(page, /^Download today’s audio/).click();
-  await expect(page.getByText('4 pages ready offline')).toBeVisible({ timeout: 60_000 });
+  await expect(page.getByText(localize('4 pages ready offline'))).toBeVisible({ timeout: 60_000 });
   await captureScreen(page, 'audio-settings-downloaded');
 
   await getButton(page, 'Clear downloaded audio').click();

@@ -1,4 +1,5 @@
 import { getButton, openApp, updateDevSettings } from '../support/app';
+import { localize } from '../support/localize';
 import { startSelfTest } from '../support/reader';
 import { startRecording } from '../support/recordings';
 import { captureScreen } from '../support/screenshot';
@@ -28,7 +29,7 @@ test('an interrupted recording', async ({ page }) => {
   await page.evaluate(() => {
     Object.defineProperty(MediaRecorder.prototype, 'state', { value: 'inactive' });
   });
-  await expect(page.getByText('Recording was interrupted')).toBeVisible();
+  await expect(page.getByText(localize('Recording was interrupted'))).toBeVisible();
   await captureScreen(page, 'recorder-interrupted');
 });
 
@@ -37,7 +38,7 @@ test('the 30-minute limit', async ({ page }) => {
   await page.clock.install();
   await startRecording(page, 1);
   await page.clock.fastForward('30:00');
-  await expect(page.getByText('It reached the 30-minute limit.')).toBeVisible();
+  await expect(page.getByText(localize('It reached the 30-minute limit.'))).toBeVisible();
   await captureScreen(page, 'recorder-limit');
 });
 
@@ -47,7 +48,7 @@ test('storage that runs low', async ({ page }) => {
   await page.evaluate(() => {
     devControls.services.fileStore.getFreeBytes = () => 1_000_000;
   });
-  await expect(page.getByText('Your phone is almost full')).toBeVisible();
+  await expect(page.getByText(localize('Your phone is almost full'))).toBeVisible();
   await captureScreen(page, 'recorder-storage-low');
 });
 
@@ -69,8 +70,8 @@ test('a full disk', async ({ page }) => {
 
   await updateDevSettings(page, { isDiskFull: false });
   await getButton(page, 'Try again').click();
-  await expect(page.getByText('Recording saved')).toBeVisible();
-  await expect(page.getByText('Recording saved')).toBeHidden();
+  await expect(page.getByText(localize('Recording saved'))).toBeVisible();
+  await expect(page.getByText(localize('Recording saved'))).toBeHidden();
   await updateDevSettings(page, { isDiskFull: true });
   await getButton(page, 'Record').click();
   await captureScreen(page, 'recorder-disk-full');

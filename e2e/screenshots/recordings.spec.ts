@@ -1,5 +1,6 @@
 import { signIn } from '../support/account';
 import { getButton, openApp, openTab, updateDevSettings } from '../support/app';
+import { localize, localizeExact } from '../support/localize';
 import { SERVER_URL } from '../support/ports';
 import { closeSheet } from '../support/reader';
 import {
@@ -26,7 +27,7 @@ test('a guest’s recordings', async ({ page }) => {
   await openRecordings(page);
   await getRecordingRow(page, 600).click();
   await captureScreen(page, 'recordings-playing');
-  await page.getByRole('switch', { name: 'Back up' }).click();
+  await page.getByRole('switch', { name: localize('Back up') }).click();
   await captureScreen(page, 'recordings-backup-signed-out');
   await getButton(page, 'Delete').click();
   await captureScreen(page, 'recordings-delete');
@@ -40,7 +41,7 @@ test('a guest’s recordings', async ({ page }) => {
 });
 
 test('backup states', async ({ page }) => {
-  const backupSwitch = page.getByRole('switch', { name: 'Back up', exact: true });
+  const backupSwitch = page.getByRole('switch', { name: localizeExact('Back up'), exact: true });
   for (const pageNumber of [582, 590, 600, 604]) await recordPage(page, pageNumber);
   await openTab(page, 'Settings');
   await signIn(page);
@@ -50,7 +51,7 @@ test('backup states', async ({ page }) => {
   await backupSwitch.click();
   await captureScreen(page, 'recordings-backup-off');
   await getButton(page, 'Turn on').click();
-  await expect(backupSwitch).toContainText('Backed up');
+  await expect(backupSwitch).toContainText(localize('Backed up'));
   await closeSheet(page);
 
   await page.route(`${SERVER_URL}/recordings/*`, (route) =>
@@ -61,12 +62,12 @@ test('backup states', async ({ page }) => {
   );
   await getRecordingRow(page, 590).click();
   await backupSwitch.click();
-  await expect(backupSwitch).toContainText('Backup failed');
+  await expect(backupSwitch).toContainText(localize('Backup failed'));
   await captureScreen(page, 'recordings-backup-failed');
 
   await page.route(`${SERVER_URL}/recordings/*`, () => {});
   await getButton(page, 'Try again').click();
-  await expect(backupSwitch).toContainText('Backing up…');
+  await expect(backupSwitch).toContainText(localize('Backing up…'));
   await closeSheet(page);
   await getRecordingRow(page, 600).click();
   await backupSwitch.click();

@@ -1,6 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
 import { getButton, waitForSheetToClose } from './app';
+import { localizeExact } from './localize';
 import { getAyahMarker } from './reader';
 
 declare global {
@@ -40,7 +41,7 @@ export async function expectHighlightedAyah(page: Page, verseKey: string) {
 }
 
 export async function chooseOption(page: Page, name: string) {
-  await page.getByRole('radio', { name, exact: true }).click();
+  await page.getByRole('radio', { name: localizeExact(name), exact: true }).click();
 }
 
 /** Sets a range on the open repeat sheet, from ayahs named as `Al-Fil 5`. */

@@ -25,7 +25,7 @@ export async function openRecordings(page: Page) {
 }
 
 export function getRecordingRow(page: Page, pageNumber: number): Locator {
-  return getButton(page, new RegExp(`^Page ${pageNumber}, .*, \\d\\d:\\d\\d, `));
+  return getButton(page, new RegExp(`^Page ${pageNumber}, .*, \\d+:\\d\\d.*, `));
 }
 
 export async function deleteRecordingFiles(page: Page) {
