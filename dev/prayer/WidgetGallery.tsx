@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { usePublishedTimeline } from './fakeWidgets';
 import { renderWidgetNode } from './renderWidgetNode';
 import { AppText } from '../../src/components/AppText';
+import { LeftToRightView } from '../../src/components/LeftToRightView';
 import { Stepper } from '../../src/components/Stepper';
 import { useCurrentTime } from '../../src/screens/prayer/useCurrentTime';
 import { radii, spacing } from '../../src/theme/tokens';
@@ -36,21 +37,20 @@ export function WidgetGallery() {
       >
         <AppText variant="caption">Days with the app closed: {dayCount}</AppText>
       </Stepper>
-      <View testID="widget-gallery" style={styles.gallery}>
+      {/* As on Android, the widget applies its direction itself. */}
+      <LeftToRightView testID="widget-gallery" style={styles.gallery}>
         {Object.entries(WIDGET_SIZES).map(([sizeName, size]) => (
           <View key={sizeName} testID={`widget-${sizeName}`} style={size}>
             {renderWidgetNode(<TodayWidget timeline={timeline} now={now} {...size} />)}
           </View>
         ))}
-      </View>
+      </LeftToRightView>
     </>
   );
 }
 
 const styles = StyleSheet.create({
   gallery: {
-    // As on Android, where the widget applies its direction itself.
-    direction: 'ltr',
     flexDirection: 'row',
     flexWrap: 'wrap',
     gap: spacing.md,

@@ -12,6 +12,7 @@ import {
   parseCoordinate,
   splitCoordinatePair,
 } from '../../../domain/prayer/coordinates';
+import { localizeNumber } from '../../../i18n/i18n';
 import { spacing } from '../../../theme/tokens';
 
 const MAX_TEXT_LENGTH = 80;
@@ -28,8 +29,8 @@ export function CoordinatesForm({ initialCoordinates, onSubmit }: CoordinatesFor
   const longitudeRef = useRef<TextInput>(null);
   const [areErrorsVisible, setAreErrorsVisible] = useState(false);
   const [texts, setTexts] = useState<CoordinateTexts>({
-    lat: initialCoordinates?.lat.toFixed(4) ?? '',
-    lng: initialCoordinates?.lng.toFixed(4) ?? '',
+    lat: localizeNumber(initialCoordinates?.lat.toFixed(4) ?? ''),
+    lng: localizeNumber(initialCoordinates?.lng.toFixed(4) ?? ''),
   });
 
   function changeText(axis: Axis, text: string) {
@@ -59,6 +60,7 @@ export function CoordinatesForm({ initialCoordinates, onSubmit }: CoordinatesFor
       keyboardType: KEYBOARD_TYPE,
       maxLength: MAX_TEXT_LENGTH,
       autoCorrect: false,
+      isLeftToRight: true,
     } as const;
   }
 
