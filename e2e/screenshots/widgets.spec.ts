@@ -1,12 +1,12 @@
 import type { Page } from '@playwright/test';
 
+import { createRange } from '../../src/domain/createRange';
+import { themes } from '../../src/theme/themes';
+import type { WidgetTimeline } from '../../src/widgets/timeline';
+import { buildTimeline } from '../../test/factories/buildTimeline';
 import { openApp } from '../support/app';
 import { openWidgetPreview } from '../support/prayer';
 import { expect, test } from '../support/test';
-import { buildTimeline } from '../../test/factories/buildTimeline';
-import { themes } from '../../src/theme/themes';
-import type { WidgetTimeline } from '../../src/widgets/timeline';
-import { createRange } from '../../src/domain/createRange';
 
 const TIMELINES = {
   'in-progress': buildTimeline(),
