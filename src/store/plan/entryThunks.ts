@@ -1,15 +1,7 @@
-import { commitEvent, commitPlanChange } from './commit';
-import { planChanged, revisionFinished } from './events';
-import { readWorkingSet } from '../../db/plan/readWorkingSet';
-import { storeDay } from '../../db/plan/storeDay';
-import {
-  deleteEntries,
-  saveEntries,
-  updateEntryRating,
-} from '../../db/repositories/revisionEntries';
-import { saveScheduleDay } from '../../db/repositories/scheduleDays';
+import { commitPlanChange } from './commit';
+import { commitEntries } from './commitEntries';
+import { deleteEntries, updateEntryRating } from '../../db/repositories/revisionEntries';
 import { getEntryDate, type Rating, type RevisionEntry } from '../../domain/entries';
-import { getPlannedDay } from '../../domain/schedule/plan';
 import type { AppThunk } from '../types';
 
 export type FinishedRevision = Omit<RevisionEntry, 'id' | 'date'>;
@@ -23,22 +15,7 @@ export function finishRevision(revision: FinishedRevision): AppThunk<Promise<str
       date: getEntryDate(revision.startedAt, services.clock.now()),
       durationSec: Math.max(0, Math.round(revision.durationSec)),
     };
-
-    await dispatch(
-      commitEvent(async (scope, today) => {
-        const { userId, plan, isDayStored, watermark } = getState().plan;
-        if (userId !== scope.userId || plan.date !== today || entry.date !== today) {
-          await storeDay(scope, entry.date);
-          await saveEntries(scope, [entry]);
-          return planChanged(await readWorkingSet(scope, today));
-        }
-        // Today's entries affect nothing else in the working set, so it need not be read again.
-        const day = getPlannedDay(plan);
-        if (day && !isDayStored) await saveScheduleDay(scope, day, watermark);
-        await saveEntries(scope, [entry]);
-        return revisionFinished(entry);
-      }),
-    );
+    await dispatch(commitEntries(entry.date, [entry]));
     return entry.id;
   };
 }

@@ -14,13 +14,13 @@ export const planCleared = createAction('plan/cleared');
 /** A write was committed, and the working set was read in the same transaction. */
 export const planChanged = createAction<WorkingSet>('plan/changed');
 
-/** An entry for the plan's date was committed, together with the plan's day. */
-export const revisionFinished = createAction<RevisionEntry>('plan/revisionFinished');
+/** Entries for the plan's date were committed, together with the plan's day. */
+export const entriesAdded = createAction<RevisionEntry[]>('plan/entriesAdded');
 
 /** Settings that do not affect the schedule were committed. */
 export const settingsChanged = createAction<Partial<Settings>>('settings/changed');
 
-const isPlanWrite = isAnyOf(planChanged, revisionFinished, settingsChanged);
+const isPlanWrite = isAnyOf(planChanged, entriesAdded, settingsChanged);
 
 /** Matches each event that follows a commit of the user's own change, which sync must push. */
 export const isLocalWrite = isAnyOf(isPlanWrite, coachThreadChanged);

@@ -7,7 +7,8 @@ export const { useGetRemainingPagesQuery } = queryApi.injectEndpoints({
     getRemainingPages: build.query<number[], LocalDate>({
       query: loadDayDetails,
       transformResponse: (details: DayDetails) => details.remainingPages,
-      providesTags: ['UserData'],
+      // The result seeds a selection, so it stays fixed while shown and is not cached afterwards.
+      keepUnusedDataFor: 0,
     }),
   }),
 });

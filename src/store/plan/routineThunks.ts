@@ -1,7 +1,8 @@
 import { commitPlanChange } from './commit';
+import { commitEntries } from './commitEntries';
 import { storeDay } from '../../db/plan/storeDay';
 import { endPauses, startPause } from '../../db/repositories/pauses';
-import { deleteEntries, listEntries, saveEntries } from '../../db/repositories/revisionEntries';
+import { deleteEntries, listEntries } from '../../db/repositories/revisionEntries';
 import { saveSettings } from '../../db/repositories/settings';
 import { addDays, type LocalDate } from '../../domain/dates';
 import type { PageRating, RevisionEntry } from '../../domain/entries';
@@ -22,12 +23,7 @@ export function logRevisions(date: LocalDate, ratings: PageRating[]): AppThunk<P
       recordingId: null,
       mistakes: [],
     }));
-    await dispatch(
-      commitPlanChange(async (scope) => {
-        await storeDay(scope, date);
-        await saveEntries(scope, entries);
-      }),
-    );
+    await dispatch(commitEntries(date, entries));
     return entries.map(({ id }) => id);
   };
 }

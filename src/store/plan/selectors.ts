@@ -4,12 +4,7 @@ import { applyRevisions } from '../../domain/memorizedPages';
 import { getDayStatus } from '../../domain/schedule/dayStatus';
 import { listPageCards } from '../../domain/schedule/pageCards';
 import { isPausedOn } from '../../domain/schedule/pauses';
-import {
-  getPlannedDay,
-  getPlanQuota,
-  listAssignedPages,
-  listRemainingPages,
-} from '../../domain/schedule/plan';
+import { getPlannedDay, listAssignedPages, listRemainingPages } from '../../domain/schedule/plan';
 import { projectDays } from '../../domain/schedule/projectDays';
 import { extendStreak } from '../../domain/streak';
 import { selectUserId } from '../session/selectors';
@@ -46,7 +41,6 @@ export const selectMemorizedPages = createSelector(
 export const selectMemorizedPage = (state: RootState, page: number) =>
   selectMemorizedPages(state).find((memorizedPage) => memorizedPage.page === page);
 
-export const selectQuota = createSelector([selectPlan], (plan) => getPlanQuota(plan));
 export const selectTodayCards = createSelector([selectPlan], listPageCards);
 export const selectRemainingPages = createSelector([selectPlan], listRemainingPages);
 export const selectNextPage = (state: RootState) => selectRemainingPages(state)[0] ?? null;

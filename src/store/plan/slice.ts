@@ -1,6 +1,6 @@
 import { createSlice, isAnyOf } from '@reduxjs/toolkit';
 
-import { planChanged, planCleared, planLoaded, revisionFinished } from './events';
+import { entriesAdded, planChanged, planCleared, planLoaded } from './events';
 import type { WorkingSet } from '../../db/plan/readWorkingSet';
 import { DEFAULT_SETTINGS } from '../../domain/settings';
 
@@ -35,8 +35,8 @@ export const planSlice = createSlice({
   extraReducers: (builder) => {
     builder
       .addCase(planCleared, ({ historyVersion }) => ({ ...initialState, historyVersion }))
-      .addCase(revisionFinished, (state, { payload: entry }) => {
-        state.plan.entries.push(entry);
+      .addCase(entriesAdded, (state, { payload: entries }) => {
+        state.plan.entries.push(...entries);
         state.plan.entries.sort((first, second) => first.startedAt - second.startedAt);
         state.isDayStored = true;
         state.historyVersion += 1;
