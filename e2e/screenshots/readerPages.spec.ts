@@ -8,14 +8,11 @@ import { openExtraPage } from '../support/today';
 // The opening pages, the loosest and the densest lines, and each arrangement of surah headings.
 const SAMPLE_PAGES = [1, 2, 69, 187, 293, 507, 582, 604];
 
-for (const themeName of ['teal', 'night']) {
+for (const themeName of ['teal', 'night'] as const) {
   test(`sample pages in the ${themeName} theme`, async ({ page }) => {
-    await page.addInitScript(
-      (preferences) => localStorage.setItem('persist:preferences', preferences),
-      JSON.stringify({ appearance: JSON.stringify({ themeName }) }),
-    );
     await openApp(page);
     await setUpWholeQuran(page);
+    await page.evaluate((name) => devControls.selectTheme(name), themeName);
     for (const pageNumber of SAMPLE_PAGES) {
       await openExtraPage(page, pageNumber);
       await captureScreen(page, `mushaf-${themeName}-${pageNumber}`);

@@ -1,20 +1,15 @@
 /**
- * Runs in the browser. It rates each page from `firstPage` to `lastPage`, which the reader must
- * open in turn, and describes each word that is outside the page or not left of the word before.
- * Playwright's own clicks would wait for 1,208 sheet animations.
+ * Runs in the browser. It opens each of `pages` in the reader, and describes each word or marker
+ * that is outside the page or is not wholly to the left of the one before it.
  */
-export async function inspectPages([firstPage, lastPage]: readonly [number, number]) {
+export async function inspectPages(pages: number[]) {
   const TOLERANCE_PX = 0.5;
   const faults: string[] = [];
-  let tokenCount = 0;
+  const tokenIds = new Set<string | null>();
 
-  async function waitForElement(selector: string, text = '') {
-    for (;;) {
-      const elements = [...document.querySelectorAll<HTMLElement>(selector)];
-      const element = elements.find(({ textContent }) => textContent?.includes(text));
-      if (element) return element;
-      await new Promise((resolve) => setTimeout(resolve));
-    }
+  async function waitForFrame() {
+    await new Promise(requestAnimationFrame);
+    await new Promise((resolve) => setTimeout(resolve));
   }
 
   function inspectLine(line: Element, pageBox: DOMRect) {
@@ -29,19 +24,19 @@ export async function inspectPages([firstPage, lastPage]: readonly [number, numb
         faults.push(`${id} is outside the page`);
       }
       rightLimit = left;
-      tokenCount += 1;
+      tokenIds.add(id);
     }
   }
 
-  for (let page = firstPage; page <= lastPage; page++) {
-    await waitForElement('#root', `Page ${page} · Juz`);
-    const pageElement = await waitForElement('[data-testid="mushaf-page"]');
+  for (const page of pages) {
+    devControls.openReader(page);
+    while (!document.body.textContent.includes(`Page ${page} · Juz`)) await waitForFrame();
+    // On a short screen, the font size is fitted after the first layout.
+    await waitForFrame();
+    const pageElement = document.querySelector('[data-testid="mushaf-page"]')!;
     for (const line of pageElement.querySelectorAll('[data-testid="mushaf-line"]')) {
       inspectLine(line, pageElement.getBoundingClientRect());
     }
-    (await waitForElement('[aria-label="Finish"]')).click();
-    (await waitForElement('[aria-label="Strong"]')).click();
-    while (pageElement.isConnected) await new Promise((resolve) => setTimeout(resolve));
   }
-  return { faults, tokenCount };
+  return { faults, tokenCount: tokenIds.size };
 }

@@ -58,18 +58,9 @@ export function PageRevision({ page }: { page: number }) {
 
   return (
     <>
-      <ReaderHeader
-        page={page}
-        surahNumbers={surahNumbers}
-        onOpenOptions={() => toolSheet.open({ name: 'options' })}
-      />
+      <ReaderHeader page={page} surahNumbers={surahNumbers} onOpenTool={toolSheet.open} />
       <View style={styles.pageFrame}>
-        <CueBar
-          page={page}
-          layout={layout}
-          mistakes={mistakes}
-          onCompare={(verseKeys) => toolSheet.open({ name: 'similar', verseKeys })}
-        />
+        <CueBar page={page} layout={layout} mistakes={mistakes} onOpenTool={toolSheet.open} />
         <PageView
           page={page}
           layout={layout}

@@ -1,5 +1,7 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { Tool } from './sheets/ToolSheet';
 import { IconButton } from '../../components/IconButton';
 import { StackHeader } from '../../components/StackHeader';
 import { getPageJuz } from '../../domain/mushaf/juz';
@@ -10,10 +12,14 @@ import { useRootNavigation } from '../../navigation/routes';
 interface ReaderHeaderProps {
   page: number;
   surahNumbers: readonly number[];
-  onOpenOptions: () => void;
+  onOpenTool: (tool: Tool) => void;
 }
 
-export function ReaderHeader({ page, surahNumbers, onOpenOptions }: ReaderHeaderProps) {
+export const ReaderHeader = memo(function ReaderHeader({
+  page,
+  surahNumbers,
+  onOpenTool,
+}: ReaderHeaderProps) {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   return (
@@ -25,9 +31,9 @@ export function ReaderHeader({ page, surahNumbers, onOpenOptions }: ReaderHeader
         <IconButton
           icon="ellipsis-horizontal"
           label={t('reader.options.title')}
-          onPress={() => onOpenOptions()}
+          onPress={() => onOpenTool({ name: 'options' })}
         />
       }
     />
   );
-}
+});

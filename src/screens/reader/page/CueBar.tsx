@@ -1,7 +1,8 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
 
-import { LINE_HEIGHT_EM } from './pageStyles';
+import { LINE_HEIGHT_EM, RTL_LAYOUT } from './pageStyles';
 import { AppText } from '../../../components/AppText';
 import { TextButton } from '../../../components/TextButton';
 import type { Mistake } from '../../../domain/entries';
@@ -9,6 +10,7 @@ import { getPageCue } from '../../../mushaf/pageCue';
 import type { PageLayout } from '../../../mushaf/pageLayout';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { fontFamilies, spacing } from '../../../theme/tokens';
+import type { Tool } from '../sheets/ToolSheet';
 import { useSimilarWording } from '../similar/useSimilarWording';
 
 const CUE_FONT_SIZE = 15;
@@ -17,14 +19,14 @@ interface CueBarProps {
   page: number;
   layout: PageLayout;
   mistakes: Mistake[];
-  onCompare: (verseKeys: string[]) => void;
+  onOpenTool: (tool: Tool) => void;
 }
 
 /**
  * The page's running head: the previous page's last words, if the revision continues from them.
  * Its caption gives way to a button once a marked ayah has similar wording elsewhere.
  */
-export function CueBar({ page, layout, mistakes, onCompare }: CueBarProps) {
+export const CueBar = memo(function CueBar({ page, layout, mistakes, onOpenTool }: CueBarProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const cue = layout.words[0]?.isMemorized ? getPageCue(page) : undefined;
@@ -36,7 +38,7 @@ export function CueBar({ page, layout, mistakes, onCompare }: CueBarProps) {
       icon="swap-horizontal-outline"
       label={t('reader.similar.title')}
       color="pageMistakeText"
-      onPress={() => onCompare(markedVerseKeys)}
+      onPress={() => onOpenTool({ name: 'similar', verseKeys: markedVerseKeys })}
       style={styles.caption}
     />
   );
@@ -46,7 +48,7 @@ export function CueBar({ page, layout, mistakes, onCompare }: CueBarProps) {
     </AppText>
   );
   return (
-    <View style={[styles.bar, cue !== undefined && styles.ruled, { direction: 'rtl' }]}>
+    <View style={[styles.bar, cue !== undefined && styles.ruled, RTL_LAYOUT]}>
       <View style={styles.cueRow}>
         {cue?.isPartialVerse && (
           <AppText aria-hidden variant="label" color="pageOrnament">
@@ -60,7 +62,7 @@ export function CueBar({ page, layout, mistakes, onCompare }: CueBarProps) {
       {hasSimilarWording ? compareButton : caption}
     </View>
   );
-}
+});
 
 const useStyles = createThemedStyles((colors) => ({
   bar: {

@@ -2,7 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
-import { type PageStyles, usePageStyles } from './pageStyles';
+import { type PageStyles, RTL_LAYOUT, usePageStyles } from './pageStyles';
 import { SurahHeading } from './SurahHeading';
 import { getPageFontSize, TEXT_WIDTH_EM } from '../../../domain/mushaf/lineFitting';
 import type { Token } from '../../../domain/reader/tokens';
@@ -62,9 +62,7 @@ export function PrintedText({ rows, playingBasmalaSurah, renderToken }: PageText
 
   return (
     <View testID="mushaf-page" onLayout={fitFontSize} style={styles.page}>
-      <View style={[styles.rows, { width: textWidth, direction: 'rtl' }]}>
-        {rows.map(renderRow)}
-      </View>
+      <View style={[styles.rows, RTL_LAYOUT, { width: textWidth }]}>{rows.map(renderRow)}</View>
     </View>
   );
 }

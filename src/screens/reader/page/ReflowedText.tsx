@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { usePageStyles } from './pageStyles';
+import { RTL_LAYOUT, usePageStyles } from './pageStyles';
 import type { PageTextProps } from './PrintedText';
 import { SurahHeading } from './SurahHeading';
 import { joinTextRows } from '../../../mushaf/pageLayout';
@@ -21,7 +21,7 @@ export function ReflowedText({
   const headingStyles = usePageStyles(Math.min(fontSize, MAX_HEADING_FONT_SIZE));
   const joinedRows = useMemo(() => joinTextRows(rows), [rows]);
   return (
-    <View testID="mushaf-page" style={[styles.page, { direction: 'rtl' }]}>
+    <View testID="mushaf-page" style={[styles.page, RTL_LAYOUT]}>
       {joinedRows.map((row, index) =>
         row.kind === 'text' ? (
           <View key={index} style={[pageStyles.centeredLine, pageStyles.paragraph]}>

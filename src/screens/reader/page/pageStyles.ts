@@ -9,6 +9,12 @@ import { fontFamilies, opacities } from '../../../theme/tokens';
 /** Ink reaches 1.23 em above and 0.63 em below the baseline, and Android clips it to the box. */
 export const LINE_HEIGHT_EM = 2;
 
+/**
+ * Orders words from right to left in any interface language. It is a plain object because
+ * react-native-web's `StyleSheet.create` rejects `direction`.
+ */
+export const RTL_LAYOUT = { direction: 'rtl' } as const;
+
 const MAX_ROW_HEIGHT_EM = 2.6;
 const PLACEHOLDER_THICKNESS = 2;
 

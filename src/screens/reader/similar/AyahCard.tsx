@@ -7,7 +7,7 @@ import { joinDetails } from '../../../i18n/format';
 import { useMushafPage } from '../../../store/mushaf/useMushafPage';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { radii, spacing } from '../../../theme/tokens';
-import { usePageStyles } from '../page/pageStyles';
+import { RTL_LAYOUT, usePageStyles } from '../page/pageStyles';
 
 const FONT_SIZE = 22;
 
@@ -27,7 +27,7 @@ export function AyahCard({ page, verseKey, differingWordIndices }: AyahCardProps
       <AppText variant="captionBold" color="pageOrnament">
         {joinDetails(formatVerseReference(verseKey), t('common.page', { page }))}
       </AppText>
-      <View style={[styles.words, pageStyles.paragraph, { direction: 'rtl' }]}>
+      <View style={[styles.words, pageStyles.paragraph, RTL_LAYOUT]}>
         {verse?.text.split(' ').map((word, wordIndex) => {
           const isDiffering = differingWordIndices.includes(wordIndex);
           return (
