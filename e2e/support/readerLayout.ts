@@ -4,12 +4,15 @@
  */
 export async function inspectPages(pages: number[]) {
   const TOLERANCE_PX = 0.5;
+  const MIN_ROW_HEIGHT_EM = 1.6;
   const faults: string[] = [];
   const tokenIds = new Set<string | null>();
 
-  async function waitForFrame() {
-    await new Promise(requestAnimationFrame);
-    await new Promise((resolve) => setTimeout(resolve));
+  const waitForFrame = () => new Promise(requestAnimationFrame);
+
+  function isFontSizeFitted(line: Element) {
+    const fontSize = parseFloat(getComputedStyle(line.children[0]!).fontSize);
+    return line.getBoundingClientRect().height + TOLERANCE_PX >= MIN_ROW_HEIGHT_EM * fontSize;
   }
 
   function inspectLine(line: Element, pageBox: DOMRect) {
@@ -31,12 +34,11 @@ export async function inspectPages(pages: number[]) {
   for (const page of pages) {
     devControls.openReader(page);
     while (!document.body.textContent.includes(`Page ${page} · Juz`)) await waitForFrame();
-    // On a short screen, the font size is fitted after the first layout.
-    await waitForFrame();
     const pageElement = document.querySelector('[data-testid="mushaf-page"]')!;
-    for (const line of pageElement.querySelectorAll('[data-testid="mushaf-line"]')) {
-      inspectLine(line, pageElement.getBoundingClientRect());
-    }
+    const lines = [...pageElement.querySelectorAll('[data-testid="mushaf-line"]')];
+    // On a short screen, the font size is fitted after the first layout.
+    while (!isFontSizeFitted(lines[0]!)) await waitForFrame();
+    for (const line of lines) inspectLine(line, pageElement.getBoundingClientRect());
   }
   return { faults, tokenCount: tokenIds.size };
 }

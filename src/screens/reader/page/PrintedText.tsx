@@ -1,6 +1,5 @@
 import { type ReactNode, useState } from 'react';
-import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { type LayoutChangeEvent, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { type PageStyles, RTL_LAYOUT, usePageStyles } from './pageStyles';
 import { SurahHeading } from './SurahHeading';
@@ -19,7 +18,7 @@ export interface PageTextProps {
 
 /** The page with its printed line breaks, fitted to the space that it is given. */
 export function PrintedText({ rows, playingBasmalaSurah, renderToken }: PageTextProps) {
-  const screenWidth = useSafeAreaFrame().width;
+  const screenWidth = useWindowDimensions().width;
   // On most phones the width sets the size, so the first layout is already the final one.
   const [fontSize, setFontSize] = useState(() =>
     getPageFontSize({ width: screenWidth - 2 * SIDE_MARGIN, height: Infinity }),
