@@ -1,5 +1,4 @@
 import { openApp } from './support/app';
-import { openReader } from './support/reader';
 import { inspectPages } from './support/readerLayout';
 import { setUpJuz30 } from './support/setup';
 import { expect, test } from './support/test';
@@ -30,12 +29,10 @@ for (const viewport of VIEWPORTS) {
   });
 }
 
-test('words also run from right to left in a right-to-left layout', async ({ page }) => {
-  await openReader(page, 582);
-  await page.getByTestId('mushaf-page').evaluate((element) => element.setAttribute('dir', 'rtl'));
+test.describe('in the Arabic interface', () => {
+  test.use({ locale: 'ar-EG' });
 
-  const { faults, tokenCount } = await page.evaluate(inspectPages, [582]);
-
-  expect(faults).toEqual([]);
-  expect(tokenCount).toBeGreaterThan(0);
+  test("al-Fatihah's 29 words and 7 markers also run from right to left", async ({ page }) => {
+    expect(await page.evaluate(inspectPages, [1])).toEqual({ faults: [], tokenCount: 29 + 7 });
+  });
 });

@@ -1,4 +1,5 @@
 import { advanceSeconds, getButton, openApp, updateDevSettings } from '../support/app';
+import { localize } from '../support/localize';
 import {
   closeSheet,
   finishPage,
@@ -55,7 +56,7 @@ test('past mistakes', async ({ page }) => {
 
 test('large text', async ({ page }) => {
   await getButton(page, 'Reader options').click();
-  await page.getByRole('switch', { name: 'Large text' }).click();
+  await page.getByRole('switch', { name: localize('Large text') }).click();
   await captureScreen(page, 'reader-options');
   await closeSheet(page);
   await captureScreen(page, 'reader-large-text');

@@ -1,7 +1,9 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
 import { getButton, waitForSheetToClose } from './app';
+import { localize } from './localize';
 import { getPageRow } from './today';
+import { getPageJuz } from '../../src/domain/mushaf/juz';
 
 type RatingLabel = 'Strong' | 'Okay' | 'Weak';
 
@@ -26,7 +28,8 @@ export async function longPress(target: Locator) {
 }
 
 export async function expectReaderPage(page: Page, pageNumber: number) {
-  await expect(page.getByText(new RegExp(`^Page ${pageNumber} · Juz`))).toBeVisible();
+  const subtitle = `Page ${pageNumber} · Juz ${getPageJuz(pageNumber)}`;
+  await expect(page.getByText(localize(subtitle))).toBeVisible();
 }
 
 /** Opens a page that is listed on Today. */
@@ -63,6 +66,6 @@ export async function closeSheet(page: Page) {
 
 export async function toggleReaderOption(page: Page, name: string) {
   await getButton(page, 'Reader options').click();
-  await page.getByRole('switch', { name }).click();
+  await page.getByRole('switch', { name: localize(name) }).click();
   await closeSheet(page);
 }

@@ -10,6 +10,14 @@ export async function inspectPages(pages: number[]) {
 
   const waitForFrame = () => new Promise(requestAnimationFrame);
 
+  async function openPage(page: number) {
+    const findPageElement = () => document.querySelector('[data-testid="mushaf-page"]');
+    const previousElement = findPageElement();
+    devControls.openReader(page);
+    while (findPageElement() === previousElement) await waitForFrame();
+    return findPageElement()!;
+  }
+
   function isFontSizeFitted(line: Element) {
     const fontSize = parseFloat(getComputedStyle(line.children[0]!).fontSize);
     return line.getBoundingClientRect().height + TOLERANCE_PX >= MIN_ROW_HEIGHT_EM * fontSize;
@@ -32,9 +40,7 @@ export async function inspectPages(pages: number[]) {
   }
 
   for (const page of pages) {
-    devControls.openReader(page);
-    while (!document.body.textContent.includes(`Page ${page} · Juz`)) await waitForFrame();
-    const pageElement = document.querySelector('[data-testid="mushaf-page"]')!;
+    const pageElement = await openPage(page);
     const lines = [...pageElement.querySelectorAll('[data-testid="mushaf-line"]')];
     // On a short screen, the font size is fitted after the first layout.
     while (!isFontSizeFitted(lines[0]!)) await waitForFrame();
