@@ -50,7 +50,8 @@ test('a reply that is taller than the screen is shown from its start', async ({ 
   await sendQuestion(page, 'Tell me everything');
 
   const getReplyTop = async () => (await getMessages(page, 'assistant').boundingBox())?.y;
-  await expect.poll(getReplyTop).toBeGreaterThan(0);
+  const privacyLine = (await getButton(page, /^Sees your progress/).boundingBox())!;
+  await expect.poll(getReplyTop).toBeGreaterThan(privacyLine.y + privacyLine.height);
 });
 
 test('a long thread loads its oldest message on scroll, and renders only a part', async ({
