@@ -1,8 +1,8 @@
 import type { TestDevice } from './createTestStore';
 import { createSignedInStore } from './sync/devices';
 import type { components } from '../src/api/schema';
-import { getThreadStatus } from '../src/domain/coach/threadStatus';
 import { listCoachMessages } from '../src/db/repositories/coachMessages';
+import { getThreadStatus } from '../src/domain/coach/threadStatus';
 import { selectReplyRequest } from '../src/store/coach/selectors';
 import { selectIsOnline } from '../src/store/connectivity/slice';
 import { changeSetting } from '../src/store/settings/thunks';

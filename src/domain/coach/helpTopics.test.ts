@@ -38,6 +38,7 @@ const CONTROL_LABELS = [
   en.cycle.title,
   en.dataTransfer.export.label,
   en.dataTransfer.import.label,
+  en.language.title,
   en.memorized.page.reviseNow,
   en.prayer.adjustments.title,
   en.prayer.location.title,

@@ -27,7 +27,7 @@ const MENTION_PATTERN = new RegExp(
 
 /**
  * Returns the distinct page numbers that English or Arabic `text` names, in order of appearance.
- * A number counts only after a word for "page", so it may not be a page of the Mushaf.
+ * A number counts only after a word for "page". It is not checked against the page count.
  */
 export function findPageMentions(text: string): number[] {
   const normalizedText = toAsciiDigits(text)

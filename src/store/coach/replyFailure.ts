@@ -4,6 +4,7 @@ import type { ReplyFailure } from '../../domain/coach/threadStatus';
 /** For a 429 from a proxy that sends no `Retry-After`. */
 const DEFAULT_RETRY_AFTER_SEC = 60;
 
+/** Every failure of the request is an `ApiError`, so any other `error` is the database's. */
 export function toReplyFailure(error: unknown, now: number): ReplyFailure {
   if (!(error instanceof ApiError)) return { kind: 'saveFailed' };
   if (error.status === 429) {
