@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
 
-import { formatVerseReference } from './formatVerseReference';
 import { AppText } from '../../../components/AppText';
 import { joinDetails } from '../../../i18n/format';
 import { useMushafPage } from '../../../store/mushaf/useMushafPage';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { radii, spacing } from '../../../theme/tokens';
 import { RTL_LAYOUT, usePageStyles } from '../page/pageStyles';
+import { formatVerse } from '../reciter/formatVerse';
 
 const FONT_SIZE = 22;
 
@@ -25,7 +25,7 @@ export function AyahCard({ page, verseKey, differingWordIndices }: AyahCardProps
   return (
     <View testID={`ayah-card-${verseKey}`} style={styles.card}>
       <AppText variant="captionBold" color="pageOrnament">
-        {joinDetails(formatVerseReference(verseKey), t('common.page', { page }))}
+        {joinDetails(formatVerse({ page, verseKey }), t('common.page', { page }))}
       </AppText>
       <View style={[styles.words, pageStyles.paragraph, RTL_LAYOUT]}>
         {verse?.text.split(' ').map((word, wordIndex) => {

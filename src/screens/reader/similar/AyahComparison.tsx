@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AyahCard } from './AyahCard';
-import { formatVerseReference } from './formatVerseReference';
 import type { MatchedVerse } from './useSimilarWording';
 import { AppText } from '../../../components/AppText';
 import { PillButton } from '../../../components/PillButton';
 import { spacing } from '../../../theme/tokens';
+import { formatVerse } from '../reciter/formatVerse';
 
 /** An ayah of `page` above the selected one of its matches. */
 export function AyahComparison({ page, verseKey, matches }: MatchedVerse & { page: number }) {
@@ -37,7 +37,7 @@ export function AyahComparison({ page, verseKey, matches }: MatchedVerse & { pag
               key={match.verseKey}
               role="radio"
               aria-checked={index === selectedIndex}
-              label={formatVerseReference(match.verseKey)}
+              label={formatVerse(match)}
               isHighlighted={index === selectedIndex}
               onPress={() => setSelectedIndex(index)}
             />

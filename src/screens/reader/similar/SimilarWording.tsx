@@ -2,13 +2,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AyahComparison } from './AyahComparison';
-import { formatVerseReference } from './formatVerseReference';
 import { useSimilarWording } from './useSimilarWording';
 import { ListRow } from '../../../components/list/ListRow';
 import { ListSection } from '../../../components/list/ListSection';
 import { Notice } from '../../../components/Notice';
 import { TextButton } from '../../../components/TextButton';
 import { formatList } from '../../../i18n/format';
+import { formatVerse } from '../reciter/formatVerse';
 
 interface SimilarWordingProps {
   page: number;
@@ -43,11 +43,9 @@ export function SimilarWording({ page, verseKeys }: SimilarWordingProps) {
       {matchedVerses.map((verse) => (
         <ListRow
           key={verse.verseKey}
-          label={formatVerseReference(verse.verseKey)}
+          label={formatVerse({ page, verseKey: verse.verseKey })}
           description={t('reader.similar.matches', {
-            references: formatList(
-              verse.matches.map((match) => formatVerseReference(match.verseKey)),
-            ),
+            references: formatList(verse.matches.map(formatVerse)),
           })}
           onPress={() => setSelectedVerse(verse)}
         />
