@@ -1,11 +1,11 @@
 import { colord } from 'colord';
 
+import { version } from '../package.json';
 import { getButton, openApp, openTab, waitForSheetToClose } from './support/app';
 import { closeSheet, getWord, openReader } from './support/reader';
 import { setUpJuz30 } from './support/setup';
 import { expect, test } from './support/test';
 import { expectListedPages } from './support/today';
-import { version } from '../package.json';
 import { themes } from '../src/theme/themes';
 
 test.beforeEach(async ({ page }) => {
