@@ -9,6 +9,7 @@ import { ListRow } from '../../components/list/ListRow';
 import { ListSection } from '../../components/list/ListSection';
 import { Logo } from '../../components/Logo';
 import { Title } from '../../components/Title';
+import { isArabic } from '../../i18n/i18n';
 import { useRootNavigation } from '../../navigation/routes';
 import { spacing } from '../../theme/tokens';
 
@@ -19,7 +20,8 @@ export function AboutScreen() {
     <DocumentScreen title={t('about.title')}>
       <View style={styles.identity}>
         <Logo size={104} />
-        <Title>{t('common.appName')}</Title>
+        {/* The logo is the Arabic name. */}
+        {!isArabic() && <Title>{t('common.appName')}</Title>}
         <AppText variant="caption" color="accent" selectable>
           {t('about.version', { version: Constants.expoConfig?.version ?? '' })}
         </AppText>

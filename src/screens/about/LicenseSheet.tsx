@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { getLicenseText, type License } from './licenses';
 import { AppText } from '../../components/AppText';
 import { BottomSheet } from '../../components/BottomSheet';
+import { LeftToRightView } from '../../components/LeftToRightView';
 import type { ItemSheetProps } from '../../components/useSheetItem';
 
 export function LicenseSheet({ license, ...sheetProps }: ItemSheetProps & { license: License }) {
@@ -16,11 +17,11 @@ export function LicenseSheet({ license, ...sheetProps }: ItemSheetProps & { lice
           {t('about.licenses.noText')}
         </AppText>
       ) : (
-        <View style={styles.englishBlock}>
+        <LeftToRightView>
           <AppText variant="caption" color="textMuted" selectable style={styles.englishText}>
             {text}
           </AppText>
-        </View>
+        </LeftToRightView>
       )}
     </BottomSheet>
   );
@@ -28,6 +29,5 @@ export function LicenseSheet({ license, ...sheetProps }: ItemSheetProps & { lice
 
 // A licence is in English, whatever the interface language.
 const styles = StyleSheet.create({
-  englishBlock: { direction: 'ltr' },
   englishText: { writingDirection: 'ltr' },
 });

@@ -9,6 +9,7 @@ import { Screen } from '../../components/Screen';
 import { Sheet } from '../../components/Sheet';
 import { StackHeader } from '../../components/StackHeader';
 import { useSheetItem } from '../../components/useSheetItem';
+import { formatLatinText } from '../../i18n/format';
 import { useRootNavigation } from '../../navigation/routes';
 import { spacing } from '../../theme/tokens';
 
@@ -30,9 +31,9 @@ export function LicensesScreen() {
           keyExtractor={({ name }) => name}
           renderItem={({ item }) => (
             <ListRow
-              label={item.name}
+              label={formatLatinText(item.name)}
               description={item.license}
-              onPress={() => sheet.open(item)}
+              onPress={() => sheet.open({ ...item, name: formatLatinText(item.name) })}
             />
           )}
           contentContainerStyle={{

@@ -45,14 +45,14 @@ export function StrengthSummary({ onEdit }: { onEdit: () => void }) {
           const name = t(`common.strength.${strength}`);
           const label = formatList([name, t('common.pageCount', { count: counts[strength] })]);
           return (
-            <View key={strength} accessible role="img" aria-label={label} style={styles.row}>
-              <StrengthSample strength={strength} />
-              <View>
+            <View key={strength} accessible role="img" aria-label={label}>
+              <View style={styles.row}>
+                <StrengthSample strength={strength} />
                 <AppText variant="captionBold">{formatNumber(counts[strength])}</AppText>
-                <AppText variant="label" color="textMuted">
-                  {name}
-                </AppText>
               </View>
+              <AppText variant="label" color="textMuted" style={styles.name}>
+                {name}
+              </AppText>
             </View>
           );
         })}
@@ -67,5 +67,6 @@ const styles = StyleSheet.create({
   totals: { flex: 1 },
   bar: { flexDirection: 'row', gap: spacing.xxs },
   segment: { width: spacing.sm, height: spacing.sm, borderRadius: spacing.xs },
+  name: { marginTop: spacing.xxs },
   legend: { flexWrap: 'wrap', justifyContent: 'space-between', gap: spacing.xxs },
 });

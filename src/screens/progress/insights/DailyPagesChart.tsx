@@ -6,6 +6,7 @@ import { Rect } from 'react-native-svg';
 import { getCountAxis } from './getCountAxis';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
+import { LeftToRightView } from '../../../components/LeftToRightView';
 import type { DailyPageCount } from '../../../domain/progress/activity';
 import { formatDate, formatNumber } from '../../../i18n/format';
 import { useColors } from '../../../theme/ThemeContext';
@@ -49,7 +50,7 @@ export function DailyPagesChart({ days }: { days: DailyPageCount[] }) {
         title={t('progress.insights.chart')}
         detail={t('progress.lastDays', { count: days.length })}
       />
-      <View style={styles.chart}>
+      <LeftToRightView style={styles.chart}>
         <BarChart
           accessibilityLabel={t('progress.insights.chartSummary', { total, maximum })}
           data={days}
@@ -82,14 +83,14 @@ export function DailyPagesChart({ days }: { days: DailyPageCount[] }) {
             </AppText>
           ))}
         </View>
-      </View>
+      </LeftToRightView>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: { paddingTop: spacing.md, paddingBottom: 0 },
-  chart: { alignSelf: 'center', direction: 'ltr' },
+  chart: { alignSelf: 'center' },
   dateAxis: {
     position: 'absolute',
     left: 28,
