@@ -1,4 +1,5 @@
 import { getButton, openApp, updateDevSettings, waitForSheetToClose } from '../support/app';
+import { localize } from '../support/localize';
 import {
   openPrayerScreen,
   openPrayerSetting,
@@ -22,7 +23,7 @@ test('Location sheet', async ({ page, context }) => {
   await context.grantPermissions(['geolocation']);
   await context.setGeolocation(null);
   await getButton(page, 'Use my location').click();
-  await expect(page.getByText(/^Your position could not be found/)).toBeVisible();
+  await expect(page.getByText(localize(/^Your position could not be found/))).toBeVisible();
   await submitCoordinates(page, '91', '');
   await captureScreen(page, 'prayer-location-errors');
 });
@@ -39,7 +40,7 @@ test.describe('in London', () => {
     await openPrayerScreen(page);
     await captureScreen(page, 'prayer-compass-turn');
     await updateFakeCompass(page, { heading: 119 });
-    await expect(page.getByText('You are facing the Qibla')).toBeVisible();
+    await expect(page.getByText(localize('You are facing the Qibla'))).toBeVisible();
     await captureScreen(page, 'prayer-compass-aligned');
     await updateFakeCompass(page, { heading: 200, status: 'uncalibrated' });
     await captureScreen(page, 'prayer-compass-uncalibrated');
@@ -50,7 +51,7 @@ test.describe('in London', () => {
   test('Compass without true north or a sensor', async ({ page }) => {
     await updateDevSettings(page, { deniedPermissions: ['location'] });
     await openPrayerScreen(page);
-    await expect(page.getByText(/follows magnetic north/)).toBeVisible();
+    await expect(page.getByText(localize(/follows magnetic north/))).toBeVisible();
     await captureScreen(page, 'prayer-compass-magnetic-north');
     await getButton(page, 'Back').click();
     await updateFakeCompass(page, { status: 'missing' });
@@ -100,7 +101,9 @@ for (const { name, timezoneId, lat, lng } of SUMMER_CITIES) {
       await setLocation(page, lat, lng);
       await captureScreen(page, `prayer-today-${name}`);
       await openPrayerScreen(page);
-      await page.getByText(/Your mosque may follow another rule/).scrollIntoViewIfNeeded();
+      await page
+        .getByText(localize(/Your mosque may follow another rule/))
+        .scrollIntoViewIfNeeded();
       await captureScreen(page, `prayer-times-${name}`);
     });
   });

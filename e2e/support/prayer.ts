@@ -1,6 +1,7 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
 import { getButton, waitForSheetToClose } from './app';
+import { localize } from './localize';
 import type { FakeCompassState } from '../../dev/prayer/fakeCompass';
 
 export function getPrayerStrip(page: Page): Locator {
@@ -8,7 +9,7 @@ export function getPrayerStrip(page: Page): Locator {
 }
 
 export function getCoordinateField(page: Page, name: 'Latitude' | 'Longitude'): Locator {
-  return page.getByRole('textbox', { name });
+  return page.getByRole('textbox', { name: localize(name) });
 }
 
 /** Opens the coordinate fields from Today, while no location is set. */
@@ -32,7 +33,7 @@ export async function setLocation(page: Page, latText = '51.5074', lngText = 'âˆ
 
 export async function openPrayerScreen(page: Page) {
   await getPrayerStrip(page).click();
-  await expect(page.getByRole('img', { name: 'Qibla compass' })).toBeVisible();
+  await expect(page.getByRole('img', { name: localize('Qibla compass') })).toBeVisible();
 }
 
 /** Opens the setting whose row starts with `label`, from the Prayer screen. */
