@@ -23,10 +23,10 @@ const TIMELINE_OVERRIDES = {
 };
 
 /** Hides all but the wide widget, so that its corners are transparent. */
-const ISOLATION_STYLE = `
-  :not([data-testid="widget-4x2"] *) { visibility: hidden; background: none !important }
-  [data-testid="widget-4x2"] * { visibility: visible }
-`;
+const ISOLATION_STYLE = `:not([data-testid="widget-4x2"], [data-testid="widget-4x2"] *) {
+  visibility: hidden;
+  background: none !important;
+}`;
 
 async function publishTimeline(page: Page, timeline: WidgetTimeline) {
   await page.evaluate((value) => devControls.services.widgets.publishTimeline(value), timeline);

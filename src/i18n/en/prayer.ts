@@ -15,7 +15,7 @@ export const prayer = {
   tomorrow: 'Tomorrow',
   substitution: {
     latitude:
-      'These times are estimates. The sun does not mark every prayer here today, so Dawr uses latitude {{latitude, number}}°. Your mosque may follow another rule.',
+      'The sun does not mark every prayer here today, so these are estimates for latitude {{latitude, number}}°. Your mosque may follow another rule.',
     twilight:
       'Twilight is long here at this time of year, so Fajr and Isha are estimates, kept within a seventh of the night. Your mosque may follow another rule.',
   },

@@ -42,7 +42,7 @@ export function TodayWidget({ timeline, now, width, height }: TodayWidgetProps) 
           height={height}
         />
       ) : (
-        <OpenAppLayout timeline={timeline} entry={entry} />
+        <OpenAppLayout timeline={timeline} entry={entry} height={height} />
       )}
     </FlexWidget>
   );

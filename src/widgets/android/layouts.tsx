@@ -8,15 +8,17 @@ import type { WidgetEntry, WidgetProgress } from '../timeline';
 
 /** A narrower row has no room for the ring. */
 const MIN_RING_ROW_WIDTH = 190;
+const MIN_TALL_ROW_HEIGHT = 80;
+const MIN_LARGE_SQUARE_WIDTH = 150;
 
 interface EntryProps extends TimelineProps {
   entry: WidgetEntry;
+  height: number;
 }
 
 export interface LayoutProps extends EntryProps {
   progress: WidgetProgress;
   width: number;
-  height: number;
 }
 
 export function WideLayout({ timeline, entry, progress, width, height }: LayoutProps) {
@@ -46,7 +48,7 @@ export function WideLayout({ timeline, entry, progress, width, height }: LayoutP
 
 export function SquareLayout({ timeline, entry, progress, width, height }: LayoutProps) {
   const ringSize = Math.round(Math.min(width * 0.55, height * 0.4));
-  const isNarrow = width < 150;
+  const isNarrow = width < MIN_LARGE_SQUARE_WIDTH;
   return (
     <Column
       timeline={timeline}
@@ -80,27 +82,29 @@ export function RowLayout({ timeline, entry, progress, width, height }: LayoutPr
         timeline={timeline}
         title={hasRing ? progress.statusText : progress.countText}
         prayer={entry.prayer}
-        fontSize={hasRing && height >= 80 ? 14 : 12}
+        fontSize={hasRing && height >= MIN_TALL_ROW_HEIGHT ? 14 : 12}
       />
     </Row>
   );
 }
 
-export function OpenAppLayout({ timeline, entry }: EntryProps) {
+export function OpenAppLayout({ timeline, entry, height }: EntryProps) {
   return (
     <FlexWidget
       style={{ width: 'match_parent', alignItems: 'center', paddingHorizontal: spacing.md }}
     >
       <Label timeline={timeline} text={entry.headline} fontSize={15} isBold />
-      <TextWidget
-        text={entry.caption}
-        style={{
-          fontSize: 12,
-          fontFamily: fontFamilies.regular,
-          color: timeline.colors.textMuted,
-          textAlign: 'center',
-        }}
-      />
+      {height >= MIN_TALL_ROW_HEIGHT && (
+        <TextWidget
+          text={entry.caption}
+          style={{
+            fontSize: 12,
+            fontFamily: fontFamilies.regular,
+            color: timeline.colors.textMuted,
+            textAlign: 'center',
+          }}
+        />
+      )}
     </FlexWidget>
   );
 }
