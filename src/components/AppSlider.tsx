@@ -1,7 +1,6 @@
 import Slider, { type SliderProps } from '@react-native-community/slider';
-import { Platform, StyleSheet } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
-import { LeftToRightView } from './LeftToRightView';
 import type { Direction } from '../domain/language';
 import { isRtl } from '../i18n/i18n';
 import { getSystemDirection } from '../i18n/systemDirection';
@@ -16,9 +15,13 @@ interface AppSliderProps extends Omit<SliderProps, 'ref'> {
 export function AppSlider({ direction = isRtl() ? 'rtl' : 'ltr', ...sliderProps }: AppSliderProps) {
   const colors = useColors();
   // Android's slider follows its parent view. iOS's follows the phone's language.
-  const nativeDirection = Platform.OS === 'ios' ? getSystemDirection() : 'ltr';
+  const nativeDirection = Platform.select({
+    android: direction,
+    ios: getSystemDirection(),
+    default: 'ltr',
+  });
   return (
-    <LeftToRightView>
+    <View style={{ direction }}>
       <Slider
         {...sliderProps}
         inverted={direction !== nativeDirection}
@@ -27,7 +30,7 @@ export function AppSlider({ direction = isRtl() ? 'rtl' : 'ltr', ...sliderProps 
         thumbTintColor={colors.accent}
         style={styles.slider}
       />
-    </LeftToRightView>
+    </View>
   );
 }
 

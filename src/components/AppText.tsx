@@ -1,5 +1,6 @@
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
+import { separateTouchingDigits } from './separateTouchingDigits';
 import { isArabic } from '../i18n/i18n';
 import { useColors } from '../theme/ThemeContext';
 import type { ColorName } from '../theme/themes';
@@ -18,6 +19,7 @@ export function AppText({
   color = 'text',
   isCentered,
   style,
+  children,
   ...textProps
 }: AppTextProps) {
   const colors = useColors();
@@ -31,7 +33,9 @@ export function AppText({
         { color: colors[color] },
         style,
       ]}
-    />
+    >
+      {isArabic() ? separateTouchingDigits(children) : children}
+    </Text>
   );
 }
 

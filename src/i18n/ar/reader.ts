@@ -56,7 +56,6 @@ export const reader = {
   },
   similar: {
     title: 'ألفاظ متشابهة',
-    reference: '{{surah}} {{ayahNumber, number}}',
     matches: 'تشبه {{references}}',
     differences: 'الكلمات المختلفة مظلَّلة.',
     noDifferences: 'رسم الكلمات واحد، وقد يختلف ضبطها.',

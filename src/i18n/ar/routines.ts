@@ -3,7 +3,7 @@ export const routines = {
   menu: { open: 'خيارات أخرى', title: 'خطتك' },
   log: {
     title: 'تدوين مراجعة',
-    subtitle: 'لما راجعته من مصحفك أو في صلاتك',
+    subtitle: 'من مصحفك أو في صلاتك',
     today: 'اليوم',
     yesterday: 'أمس',
     dueToday: 'وِرد اليوم',
@@ -60,7 +60,7 @@ export const routines = {
   },
   pause: {
     label: 'إيقاف الخطة مؤقتًا',
-    description: 'يبقى موضعك ولا تنقطع مواظبتك',
+    description: 'يبقى موضعك ومواظبتك',
     title: 'الخطة متوقفة',
     since: 'منذ {{date}}',
     from: 'بدءًا من {{date}}',

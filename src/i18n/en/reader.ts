@@ -52,7 +52,6 @@ export const reader = {
   },
   similar: {
     title: 'Similar wording',
-    reference: '{{surah}} {{ayahNumber, number}}',
     matches: 'Like {{references}}',
     differences: 'The words that differ are highlighted.',
     noDifferences: 'The words are spelled the same. Their vowels may differ.',

@@ -8,11 +8,12 @@ import { AppText } from '../../components/AppText';
 import type { CoachMessage } from '../../domain/coach/messages';
 import { addDirectionMarks, detectTextDirection } from '../../domain/coach/textDirection';
 import { isRtl } from '../../i18n/i18n';
+import { arabicTypography, typography } from '../../theme/tokens';
 
 // Android aligns text by `direction`, and iOS by `writingDirection`. Arabic needs taller lines.
 const TEXT_STYLES = {
-  ltr: { direction: 'ltr', writingDirection: 'ltr' },
-  rtl: { direction: 'rtl', writingDirection: 'rtl', lineHeight: 25 },
+  ltr: { direction: 'ltr', writingDirection: 'ltr', ...typography.body },
+  rtl: { direction: 'rtl', writingDirection: 'rtl', ...arabicTypography.body },
 } as const;
 
 interface MessageBubbleProps {

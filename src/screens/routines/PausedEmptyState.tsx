@@ -4,14 +4,16 @@ import { EmptyState } from '../../components/EmptyState';
 import { formatPageRanges } from '../../i18n/formatPageRanges';
 import { useAppSelector } from '../../store/hooks';
 import { selectResumePages } from '../../store/plan/routineSelectors';
+import { useIsCompact } from '../../theme/useIsCompact';
 
 /** Replaces Today's list on a paused date with no entry. */
 export function PausedEmptyState() {
   const { t } = useTranslation();
   const pages = useAppSelector(selectResumePages);
+  const isCompact = useIsCompact();
   return (
     <EmptyState
-      icon="bookmark-outline"
+      icon={isCompact ? undefined : 'bookmark-outline'}
       title={t('routines.pause.emptyTitle')}
       message={t('routines.pause.emptyMessage', {
         count: pages.length,

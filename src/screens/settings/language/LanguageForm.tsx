@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Button } from '../../../components/Button';
+import { ListSection } from '../../../components/list/ListSection';
 import { RadioRow } from '../../../components/list/RadioRow';
 import { Notice } from '../../../components/Notice';
 import { useAsyncAction } from '../../../components/useAsyncAction';
@@ -34,7 +34,7 @@ export function LanguageForm({ initialPreference, onSaved }: LanguageFormProps) 
   const needsRestart = resolveLanguage(preference, systemLanguageCodes) !== i18n.language;
   return (
     <>
-      <View role="radiogroup" aria-label={t('language.title')}>
+      <ListSection>
         {LANGUAGE_PREFERENCES.map((option) => (
           <RadioRow
             key={option}
@@ -44,8 +44,8 @@ export function LanguageForm({ initialPreference, onSaved }: LanguageFormProps) 
             onSelect={() => setPreference(option)}
           />
         ))}
-      </View>
-      {needsRestart && <Notice variant="info" message={t('language.restartMessage')} />}
+      </ListSection>
+      {needsRestart && <Notice message={t('language.restartMessage')} />}
       {saving.hasFailed && <Notice variant="error" message={t('common.saveFailed')} />}
       <Button
         label={t(needsRestart ? 'language.restart' : 'common.done')}
