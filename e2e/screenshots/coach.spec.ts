@@ -8,6 +8,7 @@ import {
   openCoach,
   sendQuestion,
 } from '../support/coach';
+import { localize } from '../support/localize';
 import { finishPage } from '../support/reader';
 import { captureScreen } from '../support/screenshot';
 import { setUpJuz30 } from '../support/setup';
@@ -41,7 +42,7 @@ test('Coach for a guest', async ({ page }) => {
 test('Coach switched off', async ({ page }) => {
   await openCoach(page);
   await openTab(page, 'Settings');
-  const coachSwitch = page.getByRole('switch', { name: 'Coach' });
+  const coachSwitch = page.getByRole('switch', { name: localize('Coach') });
   await coachSwitch.evaluate((element) => element.scrollIntoView({ block: 'center' }));
   await captureScreen(page, 'coach-setting');
   await coachSwitch.click();
@@ -94,7 +95,7 @@ test('Coach without an answer', async ({ page }) => {
   let abortRequest = async () => {};
   await page.route(COACH_URL, (route) => void (abortRequest = () => route.abort()));
   await getButton(page, 'How did my week go?').click();
-  await page.getByText('The coach is thinking').waitFor();
+  await page.getByText(localize('The coach is thinking')).waitFor();
   await captureScreen(page, 'coach-waiting');
   await abortRequest();
   await getButton(page, 'Edit').waitFor();
@@ -106,7 +107,7 @@ test('Coach without an answer', async ({ page }) => {
   await page.unroute(COACH_URL);
   await updateDevSettings(page, { isDiskFull: true });
   await getButton(page, 'Try again').click();
-  await page.getByText('That could not be saved').waitFor();
+  await page.getByText(localize('That could not be saved')).waitFor();
   await captureScreen(page, 'coach-save-failed');
 });
 

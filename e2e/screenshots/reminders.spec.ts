@@ -1,4 +1,5 @@
 import { getButton, openApp, openTab, waitForSheetToClose } from '../support/app';
+import { localize } from '../support/localize';
 import { captureScreen } from '../support/screenshot';
 import { setUpJuz30 } from '../support/setup';
 import { test } from '../support/test';
@@ -12,7 +13,7 @@ test('the reminder setting', async ({ page }) => {
   await getButton(page, /^Daily reminder,/).click();
   await captureScreen(page, 'reminders-sheet');
 
-  await page.getByRole('switch', { name: 'Remind me' }).click();
+  await page.getByRole('switch', { name: localize('Remind me') }).click();
   await getButton(page, 'Done').click();
   await waitForSheetToClose(page);
   await captureScreen(page, 'reminders-off');

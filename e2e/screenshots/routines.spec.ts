@@ -7,6 +7,7 @@ import {
   updateDevSettings,
   waitForSheetToClose,
 } from '../support/app';
+import { localize } from '../support/localize';
 import { chooseMenuAction, submitContinuePage, submitPageRange } from '../support/routines';
 import { loadSampleHistory } from '../support/samples';
 import { captureScreen } from '../support/screenshot';
@@ -46,7 +47,7 @@ test('logging pages', async ({ page }) => {
 test('lightening and pausing', async ({ page }) => {
   await setUpJuz30(page);
   await advanceDays(page, 1);
-  await expect(page.getByLabel('0 of 8 pages revised')).toBeVisible();
+  await expect(page.getByLabel(localize('0 of 8 pages revised'))).toBeVisible();
   await getButton(page, 'More actions').click();
   await captureScreen(page, 'routines-menu');
 

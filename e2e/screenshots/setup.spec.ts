@@ -14,6 +14,7 @@ test.describe('Setup', () => {
   test.beforeEach(({ page }) => getButton(page, 'Continue as guest').click());
 
   test('juz grid', async ({ page }) => {
+    await getButton(page, 'Save').waitFor();
     await captureScreen(page, 'setup-empty');
     await markJuz30(page);
     for (const pageNumber of [562, 563, 564]) await getCheckbox(page, `Page ${pageNumber}`).click();

@@ -2,6 +2,7 @@ import type { Locator, Page } from '@playwright/test';
 
 import { signIn } from './account';
 import { getButton, openTab } from './app';
+import { localize } from './localize';
 import { SERVER_URL } from './ports';
 import { openServerAccount } from './serverAccount';
 import type { CoachMessage } from '../../src/domain/coach/messages';
@@ -11,7 +12,7 @@ import { getPagePortion } from '../../src/mushaf/pageIndex';
 export const COACH_URL = `${SERVER_URL}/coach`;
 
 export function getComposer(page: Page): Locator {
-  return page.getByRole('textbox', { name: 'Ask your coach' });
+  return page.getByRole('textbox', { name: localize('Ask your coach') });
 }
 
 /** Returns the rendered messages of one role, newest first. */
