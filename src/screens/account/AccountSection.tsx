@@ -6,6 +6,7 @@ import { SyncStatusRow } from './SyncStatusRow';
 import { ListRow } from '../../components/list/ListRow';
 import { ListRowContent } from '../../components/list/ListRowContent';
 import { ListSection } from '../../components/list/ListSection';
+import { formatLatinText } from '../../i18n/format';
 import { useRootNavigation } from '../../navigation/routes';
 import { useAppSelector } from '../../store/hooks';
 import { selectUser } from '../../store/session/selectors';
@@ -22,7 +23,7 @@ export function AccountSection({ children }: PropsWithChildren) {
           <ListRowContent
             icon="person-circle-outline"
             label={t('account.signedIn')}
-            description={email}
+            description={formatLatinText(email)}
           />
           <SyncStatusRow />
         </>

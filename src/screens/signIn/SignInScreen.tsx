@@ -49,6 +49,7 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>) {
         label={t('account.signIn.emailLabel')}
         placeholder={t('account.signIn.emailPlaceholder')}
         icon="mail-outline"
+        isLeftToRight
         value={text}
         errorMessage={sendAction.errorMessage}
         onChangeText={changeText}
