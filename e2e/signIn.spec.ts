@@ -62,3 +62,9 @@ test('a code that is typed offline is kept for another try', async ({ page }) =>
 
   await expectSetup(page);
 });
+
+test('a test login in the dev menu signs in', async ({ page }) => {
+  await getButton(page, 'Dev menu').click();
+  await getButton(page, 'yusuf@example.com').click();
+  await expectSetup(page);
+});

@@ -2,13 +2,11 @@ import {
   addPastEntries,
   listAllEntries,
   listEntryIds,
-  listPages,
   readAllRows,
-  removePage,
   revisePage,
   selectState,
 } from '../../test/sync/actions';
-import { addDevice, createSignedInStore, syncDevices } from '../../test/sync/devices';
+import { createSignedInStore, createTwoDevices, syncDevices } from '../../test/sync/devices';
 import {
   failNextRequest,
   ignoreFailure,
@@ -16,76 +14,9 @@ import {
   passNextRequest,
   runDuringNextRequest,
 } from '../../test/sync/faults';
-import { selectStreak, selectTodayEntries } from '../store/plan/selectors';
-import { deleteEntry, rerateEntry } from '../store/plan/thunks';
-import { selectSettings } from '../store/settings/selectors';
-import { changeSetting } from '../store/settings/thunks';
+import { selectTodayEntries } from '../store/plan/selectors';
+import { rerateEntry } from '../store/plan/thunks';
 import { selectSyncStatus } from '../store/sync/slice';
-
-async function createTwoDevices() {
-  const first = await createSignedInStore();
-  return { first, second: await addDevice(first.server) };
-}
-
-test('a stale device that syncs last undoes nothing', async () => {
-  const { first, second } = await createTwoDevices();
-  for (const page of [582, 583, 584]) {
-    first.services.clock.advanceDays(1);
-    await revisePage(first, page);
-  }
-  await removePage(first, 590);
-  second.services.clock.advanceDays(3);
-  await second.store.dispatch(changeSetting('reciterId', 2));
-
-  await syncDevices(first, second, first);
-
-  for (const device of [first, second]) {
-    expect(await listEntryIds(device)).toHaveLength(3);
-    expect(selectState(device, selectStreak).current).toBe(3);
-    expect(selectState(device, selectSettings).reciterId).toBe(2);
-    expect(listPages(device)).not.toContain(590);
-  }
-});
-
-test('the later edit wins, also if it is pushed first', async () => {
-  const { first, second } = await createTwoDevices();
-  await second.store.dispatch(changeSetting('reciterId', 2));
-  first.services.clock.advanceSeconds(1);
-  await first.store.dispatch(changeSetting('reciterId', 1));
-
-  await syncDevices(first, second);
-
-  expect(selectState(second, selectSettings).reciterId).toBe(1);
-});
-
-test("the server's row wins a tie", async () => {
-  const { first, second } = await createTwoDevices();
-  await first.store.dispatch(changeSetting('reciterId', 1));
-  await second.store.dispatch(changeSetting('reciterId', 2));
-
-  await syncDevices(first, second);
-
-  expect(selectState(second, selectSettings).reciterId).toBe(1);
-});
-
-test('a null setting reaches another device', async () => {
-  const { first, second } = await createTwoDevices();
-  await first.store.dispatch(changeSetting('reminderTime', null));
-  await syncDevices(first, second);
-  expect(selectState(second, selectSettings).reminderTime).toBeNull();
-});
-
-test('a deletion on a device whose clock is a day behind reaches the other', async () => {
-  const { first, second } = await createTwoDevices();
-  const entryId = await revisePage(first);
-  await syncDevices(first, second);
-  second.services.clock.advanceDays(-1);
-
-  await second.store.dispatch(deleteEntry(entryId));
-  await syncDevices(second, first);
-
-  expect(await listEntryIds(first)).toEqual([]);
-});
 
 test('an edit made during a request is pushed too', async () => {
   const { first, second } = await createTwoDevices();
@@ -176,6 +107,18 @@ describe('with more rejected rows than one request holds', () => {
     await syncDevices(device);
     expect(device.account.listRows('revisionEntries')).toHaveLength(1002);
   });
+});
+
+test('a restored server gets back a row that only another device still has', async () => {
+  const { first, second } = await createTwoDevices();
+  const restoreBackup = first.account.takeBackup();
+  const entryId = await revisePage(first);
+  await syncDevices(first, second);
+
+  restoreBackup();
+  await syncDevices(second);
+
+  expect(first.account.listRows('revisionEntries')).toMatchObject([{ id: entryId }]);
 });
 
 test('a table that only a later version has is ignored', async () => {

@@ -7,64 +7,79 @@ import { unwrapResponse } from '../api/unwrapResponse';
 import { getSyncState, updateSyncState } from '../db/repositories/syncStates';
 import type { WriteScope } from '../db/scope';
 
+type SyncRequest = components['schemas']['SyncRequest'];
 type SyncResponse = components['schemas']['SyncResponse'];
+
+/** A commit of many entries rewrites most pages of their indexes, so a long pull makes few. */
+const MAX_EXCHANGES_PER_COMMIT = 20;
 
 interface SyncOptions {
   /** The most changes to push in one request. */
   batchSize: number;
-  /** Called after each response is committed. */
   onResponse: (response: SyncResponse) => void;
+}
+
+interface Exchange {
+  request: SyncRequest;
+  response: SyncResponse;
 }
 
 /**
  * Pushes and pulls until the device and the server hold the same rows.
  * Returns the changes that the server rejected. They stay dirty, so the next sync offers them again.
  */
-export async function syncRows(
-  account: AccountContext,
-  { batchSize, onResponse }: SyncOptions,
-): Promise<Change[]> {
+export async function syncRows(account: AccountContext, options: SyncOptions): Promise<Change[]> {
   const rejectedChanges: Change[] = [];
   const readBatch = () =>
-    account.read((scope) => listDirtyChanges(scope, batchSize, rejectedChanges));
+    account.read((scope) => listDirtyChanges(scope, options.batchSize, rejectedChanges));
 
+  const uncommittedExchanges: Exchange[] = [];
+  let { epoch, cursor } = await account.read(getSyncState);
   let changes = await readBatch();
   let hasMore = true;
-  while (hasMore || changes.length > 0) {
-    const { epoch, cursor } = await account.read(getSyncState);
-    const body = { epoch, cursor, changes };
-    const response = await unwrapResponse(account.api.POST('/sync', { body }));
+  try {
+    while (hasMore || changes.length > 0) {
+      const request = { epoch, cursor, changes };
+      const response = await unwrapResponse(account.api.POST('/sync', { body: request }));
+      ({ epoch, cursor, hasMore } = response);
+      uncommittedExchanges.push({ request, response });
+      rejectedChanges.push(...partitionPushedChanges({ request, response }).rejected);
+      options.onResponse(response);
 
-    const rejectedIndexes = new Set(response.rejectedChanges.map(({ index }) => index));
-    const validChanges = changes.filter((_change, index) => !rejectedIndexes.has(index));
-    rejectedChanges.push(...changes.filter((_change, index) => rejectedIndexes.has(index)));
-
-    await account.write(async (scope) => {
-      if (epoch !== null && epoch !== response.epoch) await requeueEverything(scope);
-      await storeResponse(scope, validChanges, response);
-    });
-    onResponse(response);
-
-    // A pull is finished first, because it cleans the dirty rows that the server already has.
-    hasMore = response.hasMore;
-    changes = hasMore ? [] : await readBatch();
+      if (!hasMore || uncommittedExchanges.length === MAX_EXCHANGES_PER_COMMIT) {
+        await commitExchanges(account, uncommittedExchanges.splice(0));
+      }
+      // A pull is finished first, because it cleans the dirty rows that the server already has.
+      changes = hasMore ? [] : await readBatch();
+    }
+  } finally {
+    if (uncommittedExchanges.length > 0) await commitExchanges(account, uncommittedExchanges);
   }
   return rejectedChanges;
 }
 
-/** A new epoch means that the server was restored from a backup, and may lack any row or file. */
-async function requeueEverything(scope: WriteScope): Promise<void> {
-  await markAllRowsDirty(scope);
-  await requeueUploads(scope);
+function commitExchanges(account: AccountContext, exchanges: Exchange[]): Promise<void> {
+  return account.write(async (scope) => {
+    for (const exchange of exchanges) await storeExchange(scope, exchange);
+  });
 }
 
-async function storeResponse(
-  scope: WriteScope,
-  pushedChanges: Change[],
-  { changes: pulledChanges, epoch, cursor }: SyncResponse,
-): Promise<void> {
-  await markRowsClean(scope, pushedChanges);
-  await applyChanges(scope, pulledChanges, 'server');
-  await requeueRemovals(scope, pulledChanges);
-  await updateSyncState(scope, { epoch, cursor });
+async function storeExchange(scope: WriteScope, { request, response }: Exchange): Promise<void> {
+  // A new epoch means that the server was restored from a backup, and may lack any row or file.
+  if (request.epoch !== null && request.epoch !== response.epoch) {
+    await markAllRowsDirty(scope);
+    await requeueUploads(scope);
+  }
+  await markRowsClean(scope, partitionPushedChanges({ request, response }).valid);
+  await applyChanges(scope, response.changes, 'server');
+  await requeueRemovals(scope, response.changes);
+  await updateSyncState(scope, { epoch: response.epoch, cursor: response.cursor });
+}
+
+function partitionPushedChanges({ request: { changes }, response }: Exchange) {
+  const rejectedIndexes = new Set(response.rejectedChanges.map(({ index }) => index));
+  return {
+    valid: changes.filter((_change, index) => !rejectedIndexes.has(index)),
+    rejected: changes.filter((_change, index) => rejectedIndexes.has(index)),
+  };
 }

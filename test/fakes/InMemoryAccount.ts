@@ -14,7 +14,7 @@ export class InMemoryAccount {
   readonly id = randomUUID();
   files = new Map<string, Uint8Array<ArrayBuffer>>();
   /** Decides which pushed changes are rejected. */
-  isInvalid = (_change: Change) => false;
+  isInvalid: (change: Change) => boolean = () => false;
   private epoch = randomUUID();
   private counter = 0;
   private storedChanges = new Map<string, { version: number; change: Change }>();

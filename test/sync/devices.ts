@@ -53,6 +53,11 @@ export async function addDevice(server: TestServer, email = EMAIL) {
   return device;
 }
 
+export async function createTwoDevices() {
+  const first = await createSignedInStore();
+  return { first, second: await addDevice(first.server) };
+}
+
 /** Starts the app again on the same storage. The timers of the closed app never fire. */
 export async function restartApp({ services }: TestDevice) {
   const device = createTestStore({ ...services, timer: new FakeTimer() });

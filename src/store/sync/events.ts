@@ -12,7 +12,7 @@ export const syncStatusRead = createAction<{ lastSyncedAt: number | null; pendin
 
 export const syncStarted = createAction('sync/started');
 
-/** A response was committed. The payload is the pulled share of the account's rows, from 0 to 1. */
+/** A response arrived. The payload is the pulled share of the account's rows, from 0 to 1. */
 export const syncProgressed = createAction<number>('sync/progressed');
 
 export const syncSucceeded = createAction<{ syncedAt: number; rejectedCount: number }>(
