@@ -101,3 +101,14 @@ test('a file that cannot load is reported as failed', async () => {
 
   expect(onStatus.mock.calls).toEqual([[{ state: 'failed', positionMs: 0 }]]);
 });
+
+test('a stopped player that the system resumes is paused again', async () => {
+  const { player, native, emitStatus, finishLoading } = await requestPlayback();
+  await finishLoading();
+  player.stop();
+  native.pause.mockClear();
+
+  await emitStatus({ currentTime: 4, playing: true, timeControlStatus: 'playing' });
+
+  expect(native.pause).toHaveBeenCalledTimes(1);
+});

@@ -121,6 +121,8 @@ export class DevicePlayer implements Player {
   }
 
   private reportStatus(status: AudioStatus) {
+    // After a phone call, expo-audio resumes the interrupted player even if it has been stopped.
+    if (!this.request && status.playing) this.native?.pause();
     if (!this.request || this.phase !== 'started') return;
     const state = getPlayerState(status);
     if (this.isPausePending && state === 'playing') return;
