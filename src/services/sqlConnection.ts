@@ -13,7 +13,8 @@ export interface SqlConnection {
 export type OpenSqlConnection = () => Promise<SqlConnection>;
 
 export const openDeviceSqlConnection: OpenSqlConnection = async () => {
-  const database = await openDatabaseAsync('dawr.db');
+  // On Android, a shared connection is closed when any one of its handles is garbage-collected.
+  const database = await openDatabaseAsync('dawr.db', { useNewConnection: true });
   return {
     execute: (script) => database.execAsync(script),
     async query(statement, parameters) {
