@@ -66,6 +66,10 @@ export function createFakeFileStore(): FileStore {
       const blobs = await runRequest<Blob[]>((store) => store.getAll(getKeyRange(directory)));
       return blobs.reduce((size, blob) => size + blob.size, 0);
     },
+    async listFileNames(directory) {
+      const keys = await runRequest((store) => store.getAllKeys(getKeyRange(directory)));
+      return keys.map((key) => String(key).replace(`${getKey(directory)}/`, ''));
+    },
     getFreeBytes: () => Number.MAX_SAFE_INTEGER,
     async download(url, destination, options) {
       const response = await fetch(url, { ...options, cache: 'no-store' });

@@ -36,6 +36,8 @@ export interface FileStore {
   getFileSize(file: FileLocation): Promise<number | null>;
   /** Returns the total bytes of the files under `directory`, or 0 if it does not exist. */
   getDirectorySize(directory: FileLocation): Promise<number>;
+  /** Returns an empty list if there is no such directory. */
+  listFileNames(directory: FileLocation): Promise<string[]>;
   getFreeBytes(): number;
   /**
    * `destination` is written only with the complete body of a 200 response.
@@ -109,6 +111,10 @@ export const deviceFileStore: FileStore = {
     return directory.exists ? (directory.size ?? 0) : 0;
   },
 
+  async listFileNames(location) {
+    const directory = getDirectory(location);
+    return directory.exists ? directory.list().map(({ name }) => name) : [];
+  },
   getFreeBytes: () => Paths.availableDiskSpace,
 
   async download(url, destination, options) {

@@ -55,6 +55,10 @@ export class InMemoryFileStore implements FileStore {
     return this.listUris(directory).reduce((size, uri) => size + this.readUri(uri).length, 0);
   }
 
+  async listFileNames(directory: FileLocation) {
+    return this.listUris(directory).map((uri) => uri.replace(`${getUri(directory)}/`, ''));
+  }
+
   getFreeBytes() {
     return this.isDiskFull ? 0 : Number.MAX_SAFE_INTEGER;
   }

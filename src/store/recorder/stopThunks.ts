@@ -2,13 +2,8 @@ import { addListener } from '@reduxjs/toolkit';
 
 import { selectRecorder, selectRecorderStatus } from './selectors';
 import { recorderActions, type RecorderNotice, type StartedRecording } from './slice';
-import { saveRecording } from '../../db/repositories/recordings';
-import {
-  getRecordingFile,
-  MAX_RECORDING_DURATION_SEC,
-  MIN_RECORDING_DURATION_SEC,
-} from '../../domain/recordings';
-import { publishRecordingChange } from '../recordings/thunks';
+import { commitUnsavedFile, getUnsavedFile } from './unsavedFiles';
+import { MAX_RECORDING_DURATION_SEC, MIN_RECORDING_DURATION_SEC } from '../../domain/recordings';
 import type { AppDispatch, AppThunk, RootState } from '../types';
 
 export interface StopResult {
@@ -73,16 +68,15 @@ function completeCapture(started: StartedRecording): AppThunk<Promise<void>> {
 
 /** Gives the `unsaved` file its location and its row. Returns its seconds, or `null` if none. */
 function saveCapture(): AppThunk<Promise<number | null>> {
-  return async (dispatch, getState, { database, services: { clock, fileStore } }) => {
+  return async (dispatch, getState, { services: { fileStore } }) => {
     const { unsaved } = selectRecorder(getState());
     if (!unsaved) return null;
-    const { uri, userId, ...recording } = unsaved;
-    const file = getRecordingFile(recording.id);
+    const { uri, ...recording } = unsaved;
+    const file = getUnsavedFile(recording);
     // An earlier attempt may have moved the file before its transaction failed.
     if ((await fileStore.getFileSize(file)) === null) await fileStore.moveFile(uri, file);
-    await database.transaction((db) => saveRecording({ db, userId, now: clock.now() }, recording));
+    await dispatch(commitUnsavedFile(recording));
     dispatch(recorderActions.recordingSaved());
-    dispatch(publishRecordingChange());
     return recording.durationSec;
   };
 }
