@@ -1,4 +1,5 @@
 import { useCallback, useId, useSyncExternalStore } from 'react';
+import type { View } from 'react-native';
 
 let ownerId: string | null = null;
 const listeners = new Set<() => void>();
@@ -23,11 +24,12 @@ export function useModalLock(isRequested: boolean) {
     subscribeToOwner,
     () => isRequested && (ownerId === null || ownerId === id),
   );
-  const contentRef = useCallback(() => {
-    if (ownerId === null) setOwnerId(id);
-    return () => {
-      if (ownerId === id) setOwnerId(null);
-    };
-  }, [id]);
+  const contentRef = useCallback(
+    (view: View | null) => {
+      if (view && ownerId === null) setOwnerId(id);
+      if (!view && ownerId === id) setOwnerId(null);
+    },
+    [id],
+  );
   return { canPresent, contentRef };
 }
