@@ -40,6 +40,8 @@ const config: ExpoConfig = {
     ],
   },
   plugins: [
+    // An app that is built with Xcode 27 stops at launch unless it uses UIKit scenes.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     [
       'expo-splash-screen',
       { image: './assets/images/splash.png', imageWidth: 180, backgroundColor: BRAND_COLOR },
@@ -61,7 +63,8 @@ const config: ExpoConfig = {
       },
     ],
     ['expo-sensors', { motionPermission: MOTION_PURPOSE }],
-    ['expo-secure-store', { faceIDPermission: false }],
+    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
+    './plugins/withAndroidBackup.ts',
     [
       'expo-audio',
       {

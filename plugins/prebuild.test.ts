@@ -49,6 +49,10 @@ async function listAndroidPermissions() {
 }
 
 describe('iOS', () => {
+  test('the app uses the scene life cycle, which the iOS 27 SDK requires', () => {
+    expect(listPlistKeys(IOS_INFO_PLIST)).toContain('UISceneDelegateClassName');
+  });
+
   test('the app embeds the widget extension', () => {
     expect(readOutput('ios/Dawr.xcodeproj/project.pbxproj')).toContain(
       'TodayWidget.appex in Embed Foundation Extensions',
@@ -93,6 +97,16 @@ describe('iOS', () => {
 });
 
 describe('Android', () => {
+  test.each([
+    ['fullBackupContent', 'backup_rules'],
+    ['dataExtractionRules', 'data_extraction_rules'],
+  ])('%s names rules that do not restrict the backup to a list', (attribute, resourceName) => {
+    expect(readOutput(`${ANDROID_MAIN}/AndroidManifest.xml`)).toContain(
+      `android:${attribute}="@xml/${resourceName}"`,
+    );
+    expect(readOutput(`${ANDROID_MAIN}/res/xml/${resourceName}.xml`)).not.toContain('<include');
+  });
+
   test('the manifest declares the widget receiver', async () => {
     const manifestPath = resolveOutput(`${ANDROID_MAIN}/AndroidManifest.xml`);
     const manifest = await AndroidConfig.Manifest.readAndroidManifestAsync(manifestPath);
