@@ -21,9 +21,11 @@ async function loadServices(): Promise<Services> {
   return services;
 }
 
+const servicesPromise = loadServices();
+
 function DevApp() {
   const [services, setServices] = useState<Services>();
-  useEffect(() => void loadServices().then(setServices), []);
+  useEffect(() => void servicesPromise.then(setServices), []);
   if (!services) return null;
   return (
     <LayoutRoot>

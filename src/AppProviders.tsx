@@ -1,4 +1,5 @@
-import { type PropsWithChildren, useState } from 'react';
+import { weakMapMemoize } from '@reduxjs/toolkit';
+import type { PropsWithChildren } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
@@ -16,13 +17,15 @@ import { useAppSelector } from './store/hooks';
 import { ThemeContext } from './theme/ThemeContext';
 import { themes } from './theme/themes';
 
+/** A second persistor of the same store would never finish loading. */
+const getPersistor = weakMapMemoize(persistStore);
+
 interface AppProvidersProps extends PropsWithChildren {
   services: Services;
   store: AppStore;
 }
 
 export function AppProviders({ services, store, children }: AppProvidersProps) {
-  const [persistor] = useState(() => persistStore(store));
   return (
     <ServicesContext value={services}>
       <StoreProvider store={store}>
@@ -30,7 +33,7 @@ export function AppProviders({ services, store, children }: AppProvidersProps) {
           <GestureHandlerRootView>
             <SafeAreaProvider initialMetrics={initialWindowMetrics}>
               <ReduceMotionProvider>
-                <PersistGate persistor={persistor}>
+                <PersistGate persistor={getPersistor(store)}>
                   <ThemeProvider>{children}</ThemeProvider>
                 </PersistGate>
               </ReduceMotionProvider>
