@@ -10,7 +10,6 @@ const transformedPackages = [
   '@?react-native',
   '@react-navigation',
   'standard-navigation',
-  '@formatjs',
   '@reduxjs',
   '@shopify/flash-list',
   'immer',
@@ -26,7 +25,7 @@ module.exports = {
       modulePathIgnorePatterns,
       testMatch: ['**/*.test.ts'],
       testEnvironment: '<rootDir>/test/TimeZoneEnvironment.js',
-      transformIgnorePatterns: ['/node_modules/(?!@formatjs|expo/virtual)'],
+      transformIgnorePatterns: ['/node_modules/(?!expo/virtual)'],
     },
     {
       ...expoPreset,

@@ -1,9 +1,5 @@
-// Hermes has no Intl.PluralRules. Each polyfill needs the one before it.
-import '@formatjs/intl-getcanonicallocales/polyfill.js';
-import '@formatjs/intl-locale/polyfill.js';
-import '@formatjs/intl-pluralrules/polyfill.js';
-import '@formatjs/intl-pluralrules/locale-data/en.js';
-import '@formatjs/intl-pluralrules/locale-data/ar.js';
+// Hermes has no Intl.PluralRules.
+import 'intl-pluralrules';
 
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
