@@ -1,4 +1,4 @@
-import { desc, eq, isNotNull, or } from 'drizzle-orm';
+import { and, desc, eq, isNotNull, or } from 'drizzle-orm';
 
 import { getRecordingFile, type NewRecording, type Recording } from '../../domain/recordings';
 import { recordings } from '../schema';
@@ -48,7 +48,13 @@ export async function updateBackupMark(
   recordingId: string,
   isMarkedForBackup: boolean,
 ): Promise<void> {
-  await updateRows(scope, recordings, eq(recordings.id, recordingId), { isMarkedForBackup });
+  const hasId = eq(recordings.id, recordingId);
+  await updateRows(scope, recordings, hasId, { isMarkedForBackup });
+  if (!isMarkedForBackup) return;
+
+  // Another device may have deleted the earlier upload, so the file is uploaded again.
+  const wasUploaded = and(hasId, eq(recordings.uploadState, 'uploaded'));
+  await updateRows(scope, recordings, wasUploaded, { uploadState: 'local' });
 }
 
 /** The tombstone keeps `remoteKey`, so that the backup can be deleted later. */
