@@ -31,8 +31,7 @@ export async function replaceMemorizedPages(
   markedPages: MarkedPage[],
   newPageDates: Pick<MemorizedPage, 'addedAt' | 'queueStartDate'>,
 ): Promise<void> {
-  const storedRows = await listPageRows(scope);
-  const storedRowsByPage = new Map(storedRows.map((row) => [row.page, row]));
+  const storedRowsByPage = await getRowsByPage(scope);
 
   // Rewriting an unchanged row would undo its removal on another device.
   const changedRows = markedPages.flatMap((markedPage) => {
@@ -44,6 +43,25 @@ export async function replaceMemorizedPages(
 
   const pageNumbers = markedPages.map((markedPage) => markedPage.page);
   await deleteRows(scope, memorizedPages, notInArray(memorizedPages.page, pageNumbers));
+}
+
+/** Gives each stored page its dates from `pages` if those are earlier. Returns the number changed. */
+export async function backdateMemorizedPages(
+  scope: WriteScope,
+  pages: Pick<MemorizedPage, 'page' | 'addedAt' | 'queueStartDate'>[],
+): Promise<number> {
+  const storedRowsByPage = await getRowsByPage(scope);
+  const changedRows = pages.flatMap(({ page, addedAt, queueStartDate }) => {
+    const storedRow = storedRowsByPage.get(page);
+    const isEarlier = storedRow && queueStartDate < storedRow.queueStartDate;
+    return isEarlier ? [{ ...storedRow, addedAt, queueStartDate }] : [];
+  });
+  await saveRows(scope, memorizedPages, changedRows);
+  return changedRows.length;
+}
+
+async function getRowsByPage(scope: ReadScope) {
+  return new Map((await listPageRows(scope)).map((row) => [row.page, row]));
 }
 
 function listPageRows({ db, userId }: ReadScope) {

@@ -1,5 +1,6 @@
 import { exportData, importData } from './thunks';
 import { createGuestStore, createTestStore, type TestDevice } from '../../../test/createTestStore';
+import { createTestServices } from '../../../test/fakes/createTestServices';
 import {
   addPastEntries,
   listAllEntries,
@@ -7,10 +8,12 @@ import {
   readAllRows,
   removePage,
   revisePage,
+  selectState,
 } from '../../../test/sync/actions';
 import { createSignedInStore } from '../../../test/sync/devices';
 import { fillDisk } from '../../../test/sync/faults';
 import { runAllJobs } from '../../../test/sync/jobs';
+import { selectRemainingPages } from '../plan/selectors';
 import { deleteEntry, rerateEntry } from '../plan/thunks';
 import { continueAsGuest } from '../session/thunks';
 
@@ -53,6 +56,28 @@ test('a second import changes nothing', async () => {
   const { newPhone, text } = await createPhones();
   await importText(newPhone, text);
   expect(await importText(newPhone, text)).toEqual({ kind: 'unchanged' });
+});
+
+describe('on a phone that has been through Setup', () => {
+  /** The old phone left pages 583 to 585 unrevised three days ago. */
+  async function importAfterSetup() {
+    const { text } = await createPhones();
+    const services = createTestServices();
+    services.clock.advanceDays(3);
+    const newPhone = await createGuestStore({ services });
+    await importText(newPhone, text);
+    return { newPhone, text };
+  }
+
+  test("an import carries over the old phone's unrevised pages", async () => {
+    const { newPhone } = await importAfterSetup();
+    expect(selectState(newPhone, selectRemainingPages).slice(0, 3)).toEqual([583, 584, 585]);
+  });
+
+  test('a second import changes nothing', async () => {
+    const { newPhone, text } = await importAfterSetup();
+    expect(await importText(newPhone, text)).toEqual({ kind: 'unchanged' });
+  });
 });
 
 test('an import keeps an edit that is later than the file', async () => {

@@ -1,5 +1,4 @@
 import { toLocalDate } from '../../domain/dates';
-import { applyChanges } from '../../sync/applyChanges';
 import { buildExportFile } from '../../sync/exportFile/buildExportFile';
 import {
   EXPORT_DIRECTORY,
@@ -7,14 +6,12 @@ import {
   ImportError,
   type ImportProblem,
 } from '../../sync/exportFile/format';
+import { importChanges } from '../../sync/exportFile/importChanges';
 import { parseExportFile } from '../../sync/exportFile/parseExportFile';
 import type { Change } from '../../sync/types';
 import { commitPlanChange } from '../plan/commit';
 import type { AppThunk } from '../types';
 import { readUserData } from '../userData/thunks';
-
-/** Bounds the JSON that SQLite holds in memory at once. */
-const IMPORT_BATCH_SIZE = 5000;
 
 export type ImportResult = { kind: 'imported' | 'unchanged' | 'cancelled' } | ImportProblem;
 
@@ -51,10 +48,7 @@ function mergeChanges(changes: Change[]): AppThunk<Promise<number>> {
     let storedCount = 0;
     await dispatch(
       commitPlanChange(async (scope) => {
-        for (let start = 0; start < changes.length; start += IMPORT_BATCH_SIZE) {
-          const batch = changes.slice(start, start + IMPORT_BATCH_SIZE);
-          storedCount += await applyChanges(scope, batch, 'file');
-        }
+        storedCount = await importChanges(scope, changes);
       }),
     );
     return storedCount;
