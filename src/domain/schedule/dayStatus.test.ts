@@ -22,3 +22,8 @@ test('a day with no assigned page is done', () => {
   const plan = buildPlan({ latestDay: buildScheduleDay({ assignedPages: [] }) });
   expect(getDayStatus(plan, SAME_DATE)).toBe('done');
 });
+
+test('a day that ended with no entry stays missed after its pages are removed', () => {
+  const plan = buildPlan({ latestDay: buildScheduleDay({ assignedPages: [] }) });
+  expect(getDayStatus(plan, NEXT_DATE)).toBe('missed');
+});

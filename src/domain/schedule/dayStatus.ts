@@ -9,9 +9,11 @@ export function getDayStatus(plan: Plan, today: LocalDate): DayStatus {
   const day = getPlannedDay(plan);
   if (!day) return isPausedOn(plan.rules.pauses, plan.date) ? 'paused' : 'unplanned';
 
+  const hasEnded = plan.date < today;
+  if (hasEnded && plan.entries.length === 0) return 'missed';
+
   const remainingCount = listRemainingPages(plan).length;
   if (remainingCount === 0) return 'done';
   if (remainingCount < day.assignedPages.length) return 'partial';
-  if (plan.date >= today) return 'pending';
-  return plan.entries.length > 0 ? 'partial' : 'missed';
+  return hasEnded ? 'partial' : 'pending';
 }
