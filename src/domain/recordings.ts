@@ -8,6 +8,8 @@ export const MAX_RECORDING_BYTES = (RECORDING_BIT_RATE / 8) * MAX_RECORDING_DURA
 export const RECORDING_MIME_TYPE = 'audio/mp4';
 
 export const RECORDINGS_DIRECTORY = { root: 'document', path: 'recordings' } as const;
+/** Holds the copy that was last passed to the share sheet. */
+export const SHARED_RECORDING_DIRECTORY = { root: 'cache', path: 'shared-recording' } as const;
 
 export type UploadState = 'local' | 'uploading' | 'uploaded' | 'failed';
 

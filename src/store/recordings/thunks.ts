@@ -1,14 +1,16 @@
 import { recordingQueries } from './queries';
 import { deleteRecordingRow, updateBackupMark } from '../../db/repositories/recordings';
 import { toLocalDate } from '../../domain/dates';
-import { getRecordingFile, type Recording, RECORDING_MIME_TYPE } from '../../domain/recordings';
-import type { FileLocation } from '../../services/fileStore';
+import {
+  getRecordingFile,
+  type Recording,
+  RECORDING_MIME_TYPE,
+  SHARED_RECORDING_DIRECTORY,
+} from '../../domain/recordings';
 import { downloadRecording } from '../backup/thunks';
 import { syncRequested } from '../sync/events';
 import type { AppThunk } from '../types';
 import { writeUserData } from '../userData/thunks';
-
-const SHARE_DIRECTORY: FileLocation = { root: 'cache', path: 'shared-recording' };
 
 /** Refreshes the list and the backup after a local write. */
 export function publishRecordingChange(): AppThunk {
@@ -58,8 +60,11 @@ export function shareRecording(recording: Recording): AppThunk<Promise<void>> {
     const uri = await dispatch(loadRecordingUri(recording));
     const fileName = `dawr-page-${recording.page}-${toLocalDate(recording.createdAt)}.m4a`;
     // The receiving app may read its copy after the share sheet closes, so the next share deletes it.
-    await fileStore.deleteDirectory(SHARE_DIRECTORY);
-    const copy = { ...SHARE_DIRECTORY, path: `${SHARE_DIRECTORY.path}/${fileName}` };
+    await fileStore.deleteDirectory(SHARED_RECORDING_DIRECTORY);
+    const copy = {
+      ...SHARED_RECORDING_DIRECTORY,
+      path: `${SHARED_RECORDING_DIRECTORY.path}/${fileName}`,
+    };
     await sharing.shareFile(await fileStore.copyFile(uri, copy), RECORDING_MIME_TYPE);
   };
 }

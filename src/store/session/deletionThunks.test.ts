@@ -20,12 +20,15 @@ import {
 } from '../../../test/sync/recordings';
 import { users } from '../../db/schema';
 import { exportData } from '../dataTransfer/thunks';
+import { shareRecording } from '../recordings/thunks';
 
 const listUsers = ({ database }: TestDevice) => database.read((db) => db.select().from(users));
 
 test('deleting the account leaves no user and no file on the device', async () => {
   const device = await createSignedInStore();
   await addBackedUpRecording(device);
+  const [recording] = await listAllRecordings(device);
+  await device.store.dispatch(shareRecording(recording!));
   await device.store.dispatch(exportData());
 
   await device.store.dispatch(deleteAccount());

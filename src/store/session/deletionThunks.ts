@@ -3,7 +3,7 @@ import { closeSession, continueAsGuest } from './thunks';
 import { getApiErrorCode } from '../../api/ApiError';
 import { unwrapResponse } from '../../api/unwrapResponse';
 import { activateGuestUser, eraseUser } from '../../db/repositories/users';
-import { getRecordingFile } from '../../domain/recordings';
+import { getRecordingFile, SHARED_RECORDING_DIRECTORY } from '../../domain/recordings';
 import { clearBackups, listRecordingIds } from '../../sync/backupRows';
 import { EXPORT_DIRECTORY } from '../../sync/exportFile/format';
 import { mergeUser } from '../../sync/mergeUser';
@@ -29,6 +29,7 @@ export function eraseDeviceData(userId: string): AppThunk<Promise<void>> {
     for (const id of await database.read((db) => listRecordingIds({ db, userId }))) {
       await fileStore.deleteFile(getRecordingFile(id));
     }
+    await fileStore.deleteDirectory(SHARED_RECORDING_DIRECTORY);
     await fileStore.deleteDirectory(EXPORT_DIRECTORY);
     await database.transaction((db) => eraseUser(db, userId));
     dispatch(locationCleared());
