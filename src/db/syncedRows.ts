@@ -9,7 +9,7 @@ import type { WriteScope } from './scope';
 type SyncColumnName = 'userId' | 'updatedAt' | 'deletedAt' | 'isDirty';
 
 /** A row of `Table` without the columns that this module maintains. */
-export type RowValues<Table extends SyncedTable> = Omit<Table['$inferSelect'], SyncColumnName>;
+type RowValues<Table extends SyncedTable> = Omit<Table['$inferSelect'], SyncColumnName>;
 
 /** Matches the user's rows that are not tombstones and meet all `conditions`. */
 export function matchLiveRows(

@@ -2,7 +2,7 @@ import { toAsciiDigits } from './digits';
 import { PAGE_COUNT } from './mushaf/juz';
 
 /** A range of pages that includes both ends. */
-export interface PageRange {
+interface PageRange {
   firstPage: number;
   lastPage: number;
 }

@@ -4,7 +4,7 @@ import type { ProjectedDay } from './schedule/projectDays';
 /** iOS rejects a notification whose time has passed by the moment it is scheduled. */
 const MIN_LEAD_TIME_MS = 5000;
 
-export interface Reminder {
+interface Reminder {
   /** Epoch milliseconds. */
   time: number;
   pages: number[];

@@ -14,7 +14,7 @@ export type AsrMadhab = (typeof ASR_MADHABS)[number];
 export type PrayerAdjustments = Record<'fajr' | 'dhuhr' | 'asr' | 'maghrib' | 'isha', number>;
 
 /** Restarts the rotation at `page` on the first day that is planned on or after `date`. */
-export interface ContinueFrom {
+interface ContinueFrom {
   page: number;
   date: LocalDate;
 }

@@ -14,7 +14,7 @@ export interface HeadingRow {
   isMemorized: boolean;
 }
 
-export interface TextRow {
+interface TextRow {
   kind: 'text';
   tokens: Token[];
   isCentered: boolean;

@@ -2,7 +2,7 @@ import initSqlJs from 'sql.js';
 
 import type { SqlConnection } from '../../src/services/sqlConnection';
 
-export interface InMemorySqlConnection extends SqlConnection {
+interface InMemorySqlConnection extends SqlConnection {
   /** Returns the database as the bytes of a SQLite file. */
   exportFile(): Uint8Array;
 }

@@ -4,7 +4,7 @@ import { syncStates } from '../schema';
 import type { ReadScope } from '../scope';
 
 /** `lastSyncedAt` is `null` from a sign-in until the account's rows are restored. */
-export type SyncState = Omit<typeof syncStates.$inferSelect, 'userId'>;
+type SyncState = Omit<typeof syncStates.$inferSelect, 'userId'>;
 
 const INITIAL_STATE: SyncState = { epoch: null, cursor: 0, lastSyncedAt: null };
 

@@ -1,5 +1,5 @@
 /** In Unicode code points, as the server counts. */
-export const MAX_QUESTION_LENGTH = 2000;
+const MAX_QUESTION_LENGTH = 2000;
 
 export interface CoachMessage {
   id: string;

@@ -10,7 +10,7 @@ export const MAX_SENT_MESSAGE_COUNT = 20;
 /** The server refuses a longer list. */
 const MAX_SENT_ENTRY_COUNT = 10_000;
 
-export interface CoachProgress {
+interface CoachProgress {
   memorizedPages: MemorizedPage[];
   /** The entries of the last `SUMMARY_DAY_COUNT` days, oldest first. */
   recentEntries: RevisionEntry[];

@@ -1,4 +1,4 @@
-export type TextDirection = 'ltr' | 'rtl';
+type TextDirection = 'ltr' | 'rtl';
 
 // Hebrew, Arabic and their neighbours, without Arabic digits and punctuation.
 const RTL_LETTER =

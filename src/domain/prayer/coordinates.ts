@@ -8,7 +8,7 @@ export interface Coordinates {
 
 export type Axis = keyof Coordinates;
 export type CoordinateTexts = Record<Axis, string>;
-export type CoordinateError = 'empty' | 'malformed' | 'outOfRange';
+type CoordinateError = 'empty' | 'malformed' | 'outOfRange';
 
 type ParsedCoordinate = { degrees: number; error?: never } | { error: CoordinateError };
 

@@ -2,7 +2,7 @@ import { addDays, listDates, type LocalDate, toInstant } from '../dates';
 import { calculateSolarDay, getSolarDate, isTwilightLimited } from './solarDay';
 import type { PrayerOptions, PrayerTime } from './types';
 
-export interface Timetable {
+interface Timetable {
   /** From Fajr to Isha. At a high latitude, the last ones can fall after midnight. */
   times: PrayerTime[];
   /** What replaced the method's own definition of some times, if anything. */

@@ -1,7 +1,7 @@
 import { getTrailingRange, type LocalDate } from '../dates';
 import type { MemorizedPage } from '../memorizedPages';
 
-export interface Coverage {
+interface Coverage {
   coveredCount: number;
   pageCount: number;
   /** A whole number that is 0 only if no page is covered, and 100 only if all are. */

@@ -3,7 +3,7 @@ export interface Point {
   y: number;
 }
 
-export interface Frame extends Point {
+interface Frame extends Point {
   width: number;
   height: number;
 }

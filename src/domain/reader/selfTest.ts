@@ -8,7 +8,7 @@ export interface SelfTest {
   mistakes: Mistake[];
 }
 
-export interface CueOptions {
+interface CueOptions {
   showsFirstWords: boolean;
 }
 
@@ -27,7 +27,7 @@ export function toggleText(test: SelfTest): SelfTest {
   return { ...test, isTextHidden: !test.isTextHidden, revealedCount: 0 };
 }
 
-export function revealThrough(test: SelfTest, token: Token): SelfTest {
+function revealThrough(test: SelfTest, token: Token): SelfTest {
   return { ...test, revealedCount: Math.max(test.revealedCount, token.pageWordIndex + 1) };
 }
 

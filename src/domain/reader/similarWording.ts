@@ -2,7 +2,7 @@ import { createRange } from '../createRange';
 import type { MarkedPage } from '../memorizedPages';
 import { parseVerseKey } from '../mushaf/verseKey';
 
-export const MAX_MATCH_COUNT = 5;
+const MAX_MATCH_COUNT = 5;
 
 /** Half-open ranges of word indices, flattened as `[start, end, start, end, …]`. */
 type WordRanges = number[];

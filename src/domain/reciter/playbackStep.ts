@@ -5,7 +5,7 @@ import type { TimingsByVerseKey, VerseTiming } from './timings';
 /** A position this far before the ayah is the user's seek on the lock screen, not imprecision. */
 const SEEK_TOLERANCE_MS = 500;
 
-export type PlaybackStep =
+type PlaybackStep =
   /** No seek is needed: the file is playing the ayah at `cursor`. */
   | { kind: 'continue'; cursor: Cursor; isBasmala: boolean }
   /** The player must move to the start of `cursor`, which may be in another page's file. */

@@ -2,7 +2,7 @@ import type { Rating } from '../entries';
 import { getEntryPages, getPlannedDay, listAssignedPages, type Plan } from './plan';
 import { getAgeDays } from './queue';
 
-export type PageStatus =
+type PageStatus =
   | { kind: 'due' }
   | { kind: 'carried' }
   | { kind: 'weak'; ageDays: number }

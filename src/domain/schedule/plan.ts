@@ -32,7 +32,7 @@ export function listRemainingPages(plan: Plan): number[] {
   return listAssignedPages(plan).filter((page) => !entryPages.has(page));
 }
 
-export function getPlanQuota(plan: Plan, cycleDays = plan.rules.cycleDays): number {
+function getPlanQuota(plan: Plan, cycleDays = plan.rules.cycleDays): number {
   return getQuota(listQueuedPages(plan.pages, plan.date).length, cycleDays);
 }
 

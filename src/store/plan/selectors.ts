@@ -1,7 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 
 import { applyRevisions } from '../../domain/memorizedPages';
-import { getDayStatus } from '../../domain/schedule/dayStatus';
 import { listPageCards } from '../../domain/schedule/pageCards';
 import { isPausedOn } from '../../domain/schedule/pauses';
 import { getPlannedDay, listAssignedPages, listRemainingPages } from '../../domain/schedule/plan';
@@ -44,10 +43,6 @@ export const selectMemorizedPage = (state: RootState, page: number) =>
 export const selectTodayCards = createSelector([selectPlan], listPageCards);
 export const selectRemainingPages = createSelector([selectPlan], listRemainingPages);
 export const selectNextPage = (state: RootState) => selectRemainingPages(state)[0] ?? null;
-
-export const selectTodayStatus = createSelector([selectPlan], (plan) =>
-  getDayStatus(plan, plan.date),
-);
 
 export const selectTodayProgress = createSelector(
   [selectPlan, selectRemainingPages],

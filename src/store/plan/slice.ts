@@ -4,7 +4,7 @@ import { entriesAdded, planChanged, planCleared, planLoaded } from './events';
 import type { WorkingSet } from '../../db/plan/readWorkingSet';
 import { DEFAULT_SETTINGS } from '../../domain/settings';
 
-export interface PlanState extends Omit<WorkingSet, 'settings' | 'userId'> {
+interface PlanState extends Omit<WorkingSet, 'settings' | 'userId'> {
   /** The user whose plan this is, or `null` while none is loaded. */
   userId: string | null;
   /** Increases whenever the stored history may have changed. */

@@ -9,7 +9,7 @@ const initialState = {
   hasSeenGestures: false,
 };
 
-export type ReaderOptions = typeof initialState;
+type ReaderOptions = typeof initialState;
 
 export const readerSlice = createSlice({
   name: 'reader',

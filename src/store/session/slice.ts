@@ -8,7 +8,7 @@ export interface Account {
   token: string;
 }
 
-export interface RejectedAccount {
+interface RejectedAccount {
   user: User;
   rejection: TokenRejection;
 }

@@ -3,7 +3,7 @@ import type { SecureStore } from '../../services/secureStore';
 const STORAGE_KEY = 'session';
 
 /** `userId` is stored with the token, so that a token is never used for another user's rows. */
-export interface StoredSession {
+interface StoredSession {
   userId: string;
   token: string;
   /** Set after the server has refused the token. */
