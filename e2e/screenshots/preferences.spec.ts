@@ -1,5 +1,6 @@
-import { appearance } from '../../src/i18n/en/appearance';
+import { THEME_NAMES } from '../../src/theme/themes';
 import { getButton, openApp, openTab } from '../support/app';
+import { localize } from '../support/localize';
 import { closeSheet } from '../support/reader';
 import { loadSampleHistory } from '../support/samples';
 import { captureScreen } from '../support/screenshot';
@@ -17,16 +18,11 @@ test('Cycle length', async ({ page }) => {
 });
 
 test('Themes', async ({ page }) => {
-  await page.getByRole('radiogroup', { name: 'Theme' }).scrollIntoViewIfNeeded();
+  await page.getByRole('radiogroup', { name: localize('Theme') }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'theme-swatches');
   await openTab(page, 'Progress');
   await getButton(page, 'Previous month').click();
-  for (const [themeName, label] of Object.entries(appearance.themeNames)) {
-    await openTab(page, 'Settings');
-    await page.getByRole('radio', { name: label }).click();
-    await openTab(page, 'Progress');
-    await captureScreen(page, `theme-${themeName}`);
-  }
+  await captureScreen(page, 'theme', THEME_NAMES);
 });
 
 test('About', async ({ page }) => {

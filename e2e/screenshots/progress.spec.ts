@@ -1,4 +1,5 @@
 import { getButton, openApp, openTab, updateDevSettings } from '../support/app';
+import { localize } from '../support/localize';
 import { failDatabaseCalls, getCalendarDay, openInsights } from '../support/progress';
 import { revisePage } from '../support/reader';
 import { loadSampleHistory } from '../support/samples';
@@ -65,7 +66,7 @@ test('Insights', async ({ page }) => {
   await loadSampleHistory(page, 'threeMonths');
   await openInsights(page);
   await captureScreen(page, 'insights');
-  await getButton(page, /mistakes?$/)
+  await getButton(page, /, Ayah /)
     .last()
     .scrollIntoViewIfNeeded();
   await captureScreen(page, 'insights-lists');
@@ -78,6 +79,6 @@ test('Insights of a hafiz', async ({ page }) => {
   await loadSampleHistory(page, 'tenYears');
   await openInsights(page);
   await captureScreen(page, 'insights-hafiz');
-  await page.getByText('Ayahs with mistakes').scrollIntoViewIfNeeded();
+  await page.getByText(localize('Ayahs with mistakes')).scrollIntoViewIfNeeded();
   await captureScreen(page, 'insights-hafiz-lists');
 });

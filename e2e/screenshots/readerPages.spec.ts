@@ -8,18 +8,15 @@ import { openExtraPage } from '../support/today';
 // The opening pages, the loosest and the densest lines, and each arrangement of surah headings.
 const SAMPLE_PAGES = [1, 2, 69, 187, 293, 507, 582, 604];
 
-for (const themeName of ['teal', 'night'] as const) {
-  test(`sample pages in the ${themeName} theme`, async ({ page }) => {
-    await openApp(page);
-    await setUpWholeQuran(page);
-    await page.evaluate((name) => devControls.selectTheme(name), themeName);
-    for (const pageNumber of SAMPLE_PAGES) {
-      await openExtraPage(page, pageNumber);
-      await captureScreen(page, `mushaf-${themeName}-${pageNumber}`);
-      await getButton(page, 'Back').click();
-    }
-  });
-}
+test('sample pages', async ({ page }) => {
+  await openApp(page);
+  await setUpWholeQuran(page);
+  for (const pageNumber of SAMPLE_PAGES) {
+    await openExtraPage(page, pageNumber);
+    await captureScreen(page, `mushaf-${pageNumber}`);
+    await getButton(page, 'Back').click();
+  }
+});
 
 test('a page with a surah that is not memorized', async ({ page }) => {
   await openApp(page);

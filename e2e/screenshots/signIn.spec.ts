@@ -1,6 +1,7 @@
 import { SAMPLE_PROFILES } from '../../dev/samples/sampleProfiles';
 import { getCodeField, readLastCode, requestCode } from '../support/account';
 import { getButton, openApp, openTab, updateDevSettings } from '../support/app';
+import { localize } from '../support/localize';
 import { SERVER_URL } from '../support/ports';
 import { captureScreen } from '../support/screenshot';
 import { buildHistoryRows, openServerAccount } from '../support/serverAccount';
@@ -43,7 +44,7 @@ test('Code', async ({ page }) => {
   }
 
   await getButton(page, 'Send a new code').click();
-  await page.getByText('A new code is on its way.').waitFor();
+  await page.getByText(localize('A new code is on its way.')).waitFor();
   await captureScreen(page, 'code-resent');
 
   await updateDevSettings(page, { isOffline: true });
@@ -60,11 +61,11 @@ test('Restore', async ({ page }) => {
   });
   await requestCode(page, account.email);
   await getCodeField(page).fill(await readLastCode(account.email));
-  await page.getByText(/^\d\d%$/).waitFor();
+  await page.getByText(localize(/^\d\d[%٪]$/)).waitFor();
   await captureScreen(page, 'restore');
 
   await stubServerError(page, '/sync', 429, 'too_many_requests');
-  await page.getByText('The server is having trouble').waitFor();
+  await page.getByText(localize('The server is having trouble')).waitFor();
   await captureScreen(page, 'restore-failed');
 
   await updateDevSettings(page, { isOffline: true });

@@ -26,7 +26,8 @@ const TIMELINE_OVERRIDES = {
 const ISOLATION_STYLE = `:not([data-testid="widget-4x2"], [data-testid="widget-4x2"] *) {
   visibility: hidden;
   background: none !important;
-}`;
+}
+[data-testid="widget-4x2"] { visibility: visible }`;
 
 async function publishTimeline(page: Page, timeline: WidgetTimeline) {
   await page.evaluate((value) => devControls.services.widgets.publishTimeline(value), timeline);

@@ -2,6 +2,7 @@ import { type Browser, expect, type Page } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
 
 import { getButton, openApp } from './app';
+import { localize } from './localize';
 import { SERVER_URL } from './ports';
 import { markJuz30, saveSetup } from './setup';
 
@@ -11,13 +12,13 @@ export function createEmail(): string {
 }
 
 export function getCodeField(page: Page) {
-  return page.getByRole('textbox', { name: 'Sign-in code' });
+  return page.getByRole('textbox', { name: localize('Sign-in code') });
 }
 
 /** Goes from Welcome, or from a guest's Settings, to the Code screen. */
 export async function requestCode(page: Page, email: string) {
   await getButton(page, /^Sign in with e-mail/).click();
-  await page.getByRole('textbox', { name: 'E-mail address' }).fill(email);
+  await page.getByRole('textbox', { name: localize('E-mail address') }).fill(email);
   await getButton(page, 'Send code').click();
   await expect(getCodeField(page)).toBeVisible();
 }
@@ -31,8 +32,8 @@ export async function readLastCode(email: string): Promise<string> {
 export async function signIn(page: Page, email = createEmail()): Promise<string> {
   await requestCode(page, email);
   await getCodeField(page).fill(await readLastCode(email));
-  await expect(page.getByText('Check your e-mail')).toHaveCount(0);
-  await expect(page.getByText('Cancel sign-in')).toHaveCount(0);
+  await expect(page.getByText(localize('Check your e-mail'))).toHaveCount(0);
+  await expect(page.getByText(localize('Cancel sign-in'))).toHaveCount(0);
   return email;
 }
 

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { openTab } from './app';
+import { localize, localizeExact } from './localize';
 import { closeSheet } from './reader';
 import { getRecordingRow, openRecordings, recordPage } from './recordings';
 
@@ -8,9 +9,9 @@ import { getRecordingRow, openRecordings, recordPage } from './recordings';
 export async function queueRecording(page: Page) {
   await recordPage(page, 600, 3);
   await openTab(page, 'Settings');
-  await page.getByRole('switch', { name: 'Back up recordings' }).click();
+  await page.getByRole('switch', { name: localize('Back up recordings') }).click();
   await openRecordings(page);
   await getRecordingRow(page, 600).click();
-  await page.getByRole('switch', { name: 'Back up', exact: true }).click();
+  await page.getByRole('switch', { name: localizeExact('Back up'), exact: true }).click();
   await closeSheet(page);
 }

@@ -5,7 +5,7 @@ import { localize } from './localize';
 import type { FakeCompassState } from '../../dev/prayer/fakeCompass';
 
 export function getPrayerStrip(page: Page): Locator {
-  return getButton(page, /, Qibla \d+°$/);
+  return getButton(page, /, Qibla\s.+°$/);
 }
 
 export function getCoordinateField(page: Page, name: 'Latitude' | 'Longitude'): Locator {

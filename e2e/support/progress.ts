@@ -5,7 +5,7 @@ import { getButton, openTab } from './app';
 
 /** `dayAndMonth` is written as `8 January`. */
 export function getCalendarDay(page: Page, dayAndMonth: string): Locator {
-  return getButton(page, new RegExp(`day, ${dayAndMonth}`));
+  return getButton(page, new RegExp(`, ${dayAndMonth}`));
 }
 
 /** Asserts the fill, as a hex colour, of the topmost filled element at the centre of `day`. */
