@@ -53,11 +53,14 @@ function formatTotals({ days, pages, entryCount, durationSec, ratingCounts }: We
 
 function formatDay({ date, pages, durationSec, isPaused }: ReportDay): string {
   const emptyKey = isPaused ? 'progress.calendar.status.paused' : 'progress.report.noRevision';
-  const activity =
-    pages.length > 0
-      ? joinDetails(formatPageRanges(pages), formatTotalDuration(durationSec))
-      : i18n.t(emptyKey);
+  const activity = pages.length > 0 ? formatActivity(pages, durationSec) : i18n.t(emptyKey);
   return formatItem(formatDate(date, 'shortWeekdayShortMonth'), activity);
+}
+
+function formatActivity(pageNumbers: readonly number[], durationSec: number): string {
+  const pages = formatPageRanges(pageNumbers);
+  const duration = formatTotalDuration(durationSec);
+  return duration ? i18n.t('progress.report.timedPages', { pages, duration }) : pages;
 }
 
 function formatVerseMistakes({ verseKey, page, mistakeCount }: VerseMistakes): string {
