@@ -1,6 +1,6 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
-import { separateTouchingDigits } from './separateTouchingDigits';
 import { isArabic } from '../i18n/i18n';
 import { useColors } from '../theme/ThemeContext';
 import type { ColorName } from '../theme/themes';
@@ -19,7 +19,6 @@ export function AppText({
   color = 'text',
   isCentered,
   style,
-  children,
   ...textProps
 }: AppTextProps) {
   const colors = useColors();
@@ -27,16 +26,24 @@ export function AppText({
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...textProps}
+      {...separateTouchingDigits(textProps.children)}
       style={[
         isArabic() ? [arabicVariants[variant], styles.rtl] : [variants[variant], styles.ltr],
         isCentered && styles.centered,
         { color: colors[color] },
         style,
       ]}
-    >
-      {isArabic() ? separateTouchingDigits(children) : children}
-    </Text>
+    />
   );
+}
+
+/**
+ * In Readex Pro, an Arabic-Indic 2 and a following 6 join into one shape, and `letterSpacing` does
+ * not apply to Arabic. Returns props that show a narrow space, which a screen reader does not get.
+ */
+function separateTouchingDigits(text: ReactNode): TextProps | undefined {
+  if (typeof text !== 'string' || !text.includes('٢٦')) return undefined;
+  return { children: text.replaceAll('٢٦', '٢\u202f٦'), 'aria-label': text };
 }
 
 const variants = StyleSheet.create(typography);

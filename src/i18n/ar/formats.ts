@@ -19,6 +19,8 @@ export const formats = {
   detailSeparator: ' – ',
   durationSeparator: ' و ',
   denominator: 'من {{total, number}}',
+  // After a time or a page, a dash would read as a range.
+  withDuration: '{{text}} ({{duration}})',
   seconds: '{{seconds, number}} ث',
   minutes: '{{minutes, number}} د',
   hours: '{{hours, number}} س',

@@ -99,7 +99,6 @@ export const progress = {
     revisionCount_other: '{{count, number}} مراجعة',
     item: '{{label}}: {{value}}',
     days: 'صفحات كل يوم',
-    timedPages: '{{pages}} ({{duration}})',
     noRevision: 'لا مراجعة',
     weakPages: 'صفحات آخر تقييم لها «ضعيفة»',
     verse: '{{surahName}} ({{surah, number}})، الآية {{ayah, number}}',

@@ -1,5 +1,5 @@
 export const setup = {
   title: 'ماذا تحفظ من القرآن؟',
   subtitle: 'اختر جزءًا أو سورة أو صفحات متفرقة',
-  emptySelection: 'اختر صفحة واحدة على الأقل',
+  emptySelection: 'اختر صفحة على الأقل',
 };

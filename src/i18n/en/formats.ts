@@ -18,6 +18,7 @@ export const formats = {
   detailSeparator: ' · ',
   durationSeparator: ' ',
   denominator: '/ {{total, number}}',
+  withDuration: '{{text}} · {{duration}}',
   seconds: '{{seconds, number}} s',
   minutes: '{{minutes, number}} min',
   hours: '{{hours, number}} h',

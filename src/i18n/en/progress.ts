@@ -77,7 +77,6 @@ export const progress = {
     revisionCount_other: '{{count, number}} revisions',
     item: '{{label}}: {{value}}',
     days: 'Pages by day',
-    timedPages: '{{pages}} · {{duration}}',
     noRevision: 'No revision',
     weakPages: 'Pages last rated Weak',
     verse: '{{surahName}} {{surah, number}}:{{ayah, number}}',

@@ -7,7 +7,10 @@ export function formatEntryDetails({ startedAt, durationSec, mistakes }: Revisio
   return joinDetails(
     durationSec === 0
       ? i18n.t('progress.untimed')
-      : joinDetails(formatInstant(startedAt, 'time'), formatElapsedTime(durationSec)),
+      : i18n.t('formats.withDuration', {
+          text: formatInstant(startedAt, 'time'),
+          duration: formatElapsedTime(durationSec),
+        }),
     mistakes.length > 0 && i18n.t('progress.mistakeCount', { count: mistakes.length }),
   );
 }

@@ -57,10 +57,10 @@ function formatDay({ date, pages, durationSec, isPaused }: ReportDay): string {
   return formatItem(formatDate(date, 'shortWeekdayShortMonth'), activity);
 }
 
-function formatActivity(pageNumbers: readonly number[], durationSec: number): string {
-  const pages = formatPageRanges(pageNumbers);
+function formatActivity(pages: readonly number[], durationSec: number): string {
+  const text = formatPageRanges(pages);
   const duration = formatTotalDuration(durationSec);
-  return duration ? i18n.t('progress.report.timedPages', { pages, duration }) : pages;
+  return duration ? i18n.t('formats.withDuration', { text, duration }) : text;
 }
 
 function formatVerseMistakes({ verseKey, page, mistakeCount }: VerseMistakes): string {
