@@ -24,9 +24,14 @@ export async function inspectPages(pages: number[]) {
   }
 
   function inspectLine(line: Element, pageBox: DOMRect) {
+    // A token's box includes a space on each side, which its negative margins offset.
+    const scale = new DOMMatrix(getComputedStyle(line).transform).a;
+    const spaceWidth = -scale * parseFloat(getComputedStyle(line.children[0]!).marginLeft);
     let rightLimit = pageBox.right;
     for (const token of line.children) {
-      const { left, right, y, height } = token.getBoundingClientRect();
+      const { x, y, width, height } = token.getBoundingClientRect();
+      const left = x + spaceWidth;
+      const right = x + width - spaceWidth;
       const centerY = y + height / 2;
       const id = token.getAttribute('data-testid');
       if (right <= left) faults.push(`${id} has no width`);

@@ -8,6 +8,8 @@ import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { useIsReduceMotionEnabled } from './ReduceMotionProvider';
 import { Title } from './Title';
+import { useIsScreenBlurred } from './useIsScreenBlurred';
+import { useModalLock } from './useModalLock';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { radii, sizes, spacing } from '../theme/tokens';
 
@@ -19,7 +21,7 @@ export interface BottomSheetProps {
   subtitle?: string;
   /** Called for the close button, a backdrop tap, Android back and the screen reader's escape. */
   onClose: () => void;
-  /** Called after the closing animation. iOS can present another modal only from then on. */
+  /** Called after the closing animation. */
   onHidden?: () => void;
   children: ReactNode;
 }
@@ -38,10 +40,15 @@ export function BottomSheet({
   const insets = useSafeAreaInsets();
   const frame = useSafeAreaFrame();
   const isReduceMotionEnabled = useIsReduceMotionEnabled();
+  const { canPresent, contentRef } = useModalLock(isVisible);
+  const isScreenBlurred = useIsScreenBlurred(isVisible);
+  // A widget or a reminder can switch tabs. Android never shows a detached screen's modal again.
+  if (isScreenBlurred) return null;
+
   return (
     <Modal
       aria-label={title}
-      isVisible={isVisible}
+      isVisible={canPresent}
       onBackdropPress={onClose}
       onBackButtonPress={onClose}
       onModalHide={onHidden}
@@ -62,7 +69,7 @@ export function BottomSheet({
         behavior="padding"
         style={[styles.container, { paddingTop: insets.top + spacing.lg }]}
       >
-        <View style={styles.sheet} onAccessibilityEscape={onClose}>
+        <View ref={contentRef} style={styles.sheet} onAccessibilityEscape={onClose}>
           <View style={styles.header}>
             <Title isCentered style={styles.title}>
               {title}

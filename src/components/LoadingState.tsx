@@ -9,7 +9,8 @@ export function LoadingState() {
   const colors = useColors();
   return (
     <ActivityIndicator
-      aria-label={t('common.loading')}
+      accessible
+      accessibilityLabel={t('common.loading')}
       size="large"
       color={colors.accent}
       style={styles.indicator}

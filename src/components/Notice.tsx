@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
-import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
+import { LiveText } from './LiveText';
 import { TextButton } from './TextButton';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { radii, sizes, spacing } from '../theme/tokens';
@@ -28,11 +28,11 @@ export function Notice({
 }: NoticeProps) {
   const styles = useStyles();
   return (
-    <View role={variant === 'error' ? 'alert' : 'status'} aria-live="polite" style={styles.notice}>
+    <View role={variant === 'error' ? 'alert' : 'status'} style={styles.notice}>
       <Icon name={icon} color={VARIANTS[variant].color} />
-      <AppText variant="caption" style={styles.message}>
+      <LiveText variant="caption" style={styles.message}>
         {message}
-      </AppText>
+      </LiveText>
       {action && (
         <TextButton label={action.label} onPress={() => action.onPress()} style={styles.action} />
       )}

@@ -3,6 +3,7 @@ import { TextInput, View } from 'react-native';
 
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
+import { LiveText } from './LiveText';
 import { isRtl } from '../i18n/i18n';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { useColors } from '../theme/ThemeContext';
@@ -74,9 +75,9 @@ export function TextField({
         <View style={styles.action}>{action}</View>
       </View>
       {hasError && (
-        <AppText role="alert" aria-live="polite" variant="caption" color="weak">
+        <LiveText role="alert" variant="caption" color="weak">
           {errorMessage}
-        </AppText>
+        </LiveText>
       )}
     </View>
   );

@@ -1,4 +1,4 @@
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 
@@ -13,7 +13,6 @@ const BOTTOM_OFFSET = 84;
 /** A toast is drawn below an open `BottomSheet`, so a sheet shows its errors in a `Notice`. */
 export function showToast(notice: NoticeProps): void {
   Toast.show({ type: 'notice', props: notice });
-  AccessibilityInfo.announceForAccessibility(notice.message);
 }
 
 export function showSaveFailure(): void {

@@ -42,7 +42,8 @@ export function RecordingPlayer({ recording }: { recording: Recording }) {
         />
         {state === 'loading' ? (
           <ActivityIndicator
-            aria-label={t('common.loading')}
+            accessible
+            accessibilityLabel={t('common.loading')}
             color={colors.controlBackground}
             style={styles.playButton}
           />

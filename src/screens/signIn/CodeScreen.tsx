@@ -4,8 +4,8 @@ import { CodeInput } from './CodeInput';
 import { ResendCodeButton } from './ResendCodeButton';
 import { SignInLayout } from './SignInLayout';
 import { useCodeForm } from './useCodeForm';
-import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
+import { LiveText } from '../../components/LiveText';
 import { Notice } from '../../components/Notice';
 import type { RootScreenProps } from '../../navigation/routes';
 
@@ -26,15 +26,14 @@ export function CodeScreen({ navigation, route }: RootScreenProps<'Code'>) {
       onBack={navigation.goBack}
     >
       <CodeInput code={form.code} isInvalid={isInvalid} onChange={form.changeCode} />
-      <AppText
+      <LiveText
         role={isInvalid ? 'alert' : undefined}
-        aria-live="polite"
         variant="caption"
         color={isInvalid ? 'weak' : hint.color}
         isCentered
       >
         {verifyAction.errorMessage ?? t(hint.textKey)}
-      </AppText>
+      </LiveText>
       {form.codeStatus === 'unusable' ? (
         <Button
           label={t('account.code.resend')}

@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { CompassDial } from './CompassDial';
 import { type CompassStatus, useQiblaCompass } from './useQiblaCompass';
 import { AppText } from '../../../components/AppText';
+import { LiveText } from '../../../components/LiveText';
 import { Notice } from '../../../components/Notice';
 import { formatBearing } from '../../../i18n/prayerFormats';
 import { spacing } from '../../../theme/tokens';
@@ -33,14 +34,13 @@ export function QiblaCompass({ bearing, onRequestLocation }: QiblaCompassProps) 
         <AppText variant="heading" isCentered>
           {t('prayer.qibla.bearingFromNorth', { bearing: formatBearing(bearing) })}
         </AppText>
-        <AppText
-          aria-live="polite"
+        <LiveText
           variant={isAligned ? 'captionBold' : 'caption'}
           color={isAligned ? 'strong' : 'textMuted'}
           isCentered
         >
           {t(`prayer.qibla.status.${status}`)}
-        </AppText>
+        </LiveText>
       </View>
       <CompassHint
         status={status}

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { DockBar } from './DockBar';
 import { AppText } from '../../../components/AppText';
 import { Icon, type IconName } from '../../../components/Icon';
+import { LiveText } from '../../../components/LiveText';
 import { spacing } from '../../../theme/tokens';
 
 interface DockNoticeProps {
@@ -16,10 +17,10 @@ interface DockNoticeProps {
 
 export function DockNotice({ icon, title, hint, children }: DockNoticeProps) {
   return (
-    <DockBar role="alert" aria-live="polite">
+    <DockBar role="alert">
       <Icon name={icon} size={22} color="accent" />
       <View style={styles.texts}>
-        <AppText variant="captionBold">{title}</AppText>
+        <LiveText variant="captionBold">{title}</LiveText>
         <AppText variant="label" color="textMuted">
           {hint}
         </AppText>

@@ -1,7 +1,8 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Text, View } from 'react-native';
+import { View } from 'react-native';
 
+import { MushafText } from './MushafText';
 import { LINE_HEIGHT_EM, RTL_LAYOUT } from './pageStyles';
 import { AppText } from '../../../components/AppText';
 import { TextButton } from '../../../components/TextButton';
@@ -55,9 +56,9 @@ export const CueBar = memo(function CueBar({ page, layout, mistakes, onOpenTool 
             …
           </AppText>
         )}
-        <Text testID="page-cue" allowFontScaling={false} style={styles.cue}>
+        <MushafText testID="page-cue" style={styles.cue}>
           {cue?.text}
-        </Text>
+        </MushafText>
       </View>
       {hasSimilarWording ? compareButton : caption}
     </View>

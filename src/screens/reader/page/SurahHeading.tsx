@@ -1,7 +1,8 @@
 import { memo } from 'react';
-import { Text, View, type ViewStyle } from 'react-native';
+import { View, type ViewStyle } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 
+import { MushafText } from './MushafText';
 import type { PageStyles } from './pageStyles';
 import { buildStarPath } from '../../../components/starGeometry';
 import type { HeadingRow } from '../../../mushaf/pageLayout';
@@ -33,14 +34,13 @@ export const SurahHeading = memo(function SurahHeading({
   return (
     <View style={[style, pageStyles.centeredLine, !row.isMemorized && pageStyles.dimmed]}>
       {isBanner && <BannerFrame starSize={0.9 * pageStyles.word.fontSize} />}
-      <Text
+      <MushafText
         role={isBanner ? 'heading' : undefined}
         aria-disabled={!row.isMemorized}
-        allowFontScaling={false}
         style={[pageStyles.word, isBanner && pageStyles.ornament, isPlaying && pageStyles.playing]}
       >
         {row.text}
-      </Text>
+      </MushafText>
     </View>
   );
 });

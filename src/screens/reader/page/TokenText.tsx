@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { Text } from 'react-native';
 
+import { MushafText } from './MushafText';
 import type { PageStyles } from './pageStyles';
 import { parseVerseKey } from '../../../domain/mushaf/verseKey';
 import type { Token } from '../../../domain/reader/tokens';
@@ -27,8 +28,9 @@ export const TokenText = memo(function TokenText({
   registerElement,
 }: TokenTextProps) {
   const isMarker = token.kind === 'marker';
+  const placeholderStyle = isPlaying ? styles.playingPlaceholder : styles.placeholder;
   const style = isHidden
-    ? [styles.word, styles.hidden, isPlaying && styles.hiddenPlaying]
+    ? [styles.word, styles.hidden]
     : [
         styles.word,
         isMarker && styles.ornament,
@@ -37,7 +39,7 @@ export const TokenText = memo(function TokenText({
         !token.isMemorized && styles.dimmed,
       ];
   return (
-    <Text
+    <MushafText
       ref={(element) => registerElement(token, element)}
       testID={token.id}
       role={isMarker ? 'button' : undefined}
@@ -46,11 +48,10 @@ export const TokenText = memo(function TokenText({
       aria-hidden={isHidden}
       aria-disabled={!token.isMemorized}
       accessible={!isHidden}
-      allowFontScaling={false}
       style={style}
     >
-      {token.text}
-    </Text>
+      {isHidden ? <Text style={placeholderStyle}>{token.text}</Text> : token.text}
+    </MushafText>
   );
 });
 

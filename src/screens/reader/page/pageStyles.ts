@@ -15,6 +15,9 @@ export const LINE_HEIGHT_EM = 2;
  */
 export const RTL_LAYOUT = { direction: 'rtl' } as const;
 
+/** The advance of the space that `MushafText` adds on each side. */
+const SPACE_WIDTH_EM = 0.22;
+
 const MAX_ROW_HEIGHT_EM = 2.6;
 const PLACEHOLDER_THICKNESS = 2;
 
@@ -44,6 +47,9 @@ function createPageStyles(colors: ThemeColors, fontSize: number) {
       fontFamily: fontFamilies.mushaf,
       fontSize,
       lineHeight,
+      // Yoga would otherwise limit the box to a shorter row's height, and clip the lower vowels.
+      height: lineHeight,
+      marginHorizontal: -SPACE_WIDTH_EM * fontSize,
       color: colors.pageText,
       writingDirection: 'rtl',
       userSelect: 'none',
@@ -61,10 +67,8 @@ function createPageStyles(colors: ThemeColors, fontSize: number) {
       borderRadius: 0.35 * fontSize,
     },
     // A transform does not affect layout: the word's box is filled and flattened to a line.
-    hidden: {
-      ...fillWith(colors.pagePlaceholder),
-      transform: [{ scaleY: PLACEHOLDER_THICKNESS / lineHeight }],
-    },
-    hiddenPlaying: fillWith(colors.pageHighlight),
+    hidden: { transform: [{ scaleY: PLACEHOLDER_THICKNESS / lineHeight }] },
+    placeholder: fillWith(colors.pagePlaceholder),
+    playingPlaceholder: fillWith(colors.pageHighlight),
   });
 }

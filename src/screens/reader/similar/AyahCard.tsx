@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { Text, View } from 'react-native';
+import { View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { joinDetails } from '../../../i18n/format';
 import { useMushafPage } from '../../../store/mushaf/useMushafPage';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { radii, spacing } from '../../../theme/tokens';
+import { MushafText } from '../page/MushafText';
 import { RTL_LAYOUT, usePageStyles } from '../page/pageStyles';
 import { formatVerse } from '../reciter/formatVerse';
 
@@ -31,14 +32,13 @@ export function AyahCard({ page, verseKey, differingWordIndices }: AyahCardProps
         {verse?.text.split(' ').map((word, wordIndex) => {
           const isDiffering = differingWordIndices.includes(wordIndex);
           return (
-            <Text
+            <MushafText
               key={wordIndex}
               aria-label={isDiffering ? t('reader.similar.differingWord', { word }) : undefined}
-              allowFontScaling={false}
               style={[pageStyles.word, isDiffering && pageStyles.mistake]}
             >
               {word}
-            </Text>
+            </MushafText>
           );
         })}
       </View>

@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { JuzShortcuts } from './JuzShortcuts';
-import { AppText } from '../../../components/AppText';
 import { BottomSheet } from '../../../components/BottomSheet';
 import { Button } from '../../../components/Button';
+import { LiveText } from '../../../components/LiveText';
 import { Notice } from '../../../components/Notice';
 import type { MarkedPage } from '../../../domain/memorizedPages';
 import { getPageJuz, PAGE_COUNT } from '../../../domain/mushaf/juz';
@@ -83,14 +83,14 @@ function ContinueFromForm({
         onSubmitEditing={submitPage}
       />
       {fieldError === undefined && (
-        <AppText aria-live="polite" variant="caption" color={markedPage ? 'accent' : 'textMuted'}>
+        <LiveText variant="caption" color={markedPage ? 'accent' : 'textMuted'}>
           {markedPage
             ? joinDetails(
                 formatSurahNames(markedPage.surahNumbers),
                 t('common.juz', { juz: getPageJuz(markedPage.page) }),
               )
             : t('routines.continueFrom.hint')}
-        </AppText>
+        </LiveText>
       )}
       <JuzShortcuts
         pages={pages}
