@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import Modal from 'react-native-modal';
@@ -27,14 +27,14 @@ export interface BottomSheetProps {
 }
 
 /** A modal sheet. `children` mount each time it opens, and scroll if they do not fit. */
-export function BottomSheet({
-  isVisible,
-  title,
-  subtitle,
-  onClose,
-  onHidden,
-  children,
-}: BottomSheetProps) {
+export function BottomSheet(props: BottomSheetProps) {
+  // A screen has many sheets, so each costs nothing until it first opens.
+  const [hasOpened, setHasOpened] = useState(props.isVisible);
+  if (props.isVisible && !hasOpened) setHasOpened(true);
+  return hasOpened ? <SheetModal {...props} /> : null;
+}
+
+function SheetModal({ isVisible, title, subtitle, onClose, onHidden, children }: BottomSheetProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
