@@ -1,8 +1,11 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { TestLoginSection } from './account/TestLoginSection';
 import { advanceDays, advanceSeconds, offsetClock } from './clock';
 import { type Permission, updateDevSettings, useDevSettings } from './devSettings';
+import { PrayerDevSection } from './prayer/PrayerDevSection';
+import { SampleHistorySection } from './samples/SampleHistorySection';
 import { useThemeControl } from './themeControl';
 import { BottomSheet } from '../src/components/BottomSheet';
 import { Icon } from '../src/components/Icon';
@@ -11,9 +14,6 @@ import { SwitchRow } from '../src/components/list/SwitchRow';
 import { PillButton } from '../src/components/PillButton';
 import { Touchable } from '../src/components/Touchable';
 import { spacing } from '../src/theme/tokens';
-import { SampleHistorySection } from './samples/SampleHistorySection';
-import { TestLoginSection } from './account/TestLoginSection';
-import { PrayerDevSection } from './prayer/PrayerDevSection';
 
 const PERMISSIONS: Permission[] = ['microphone', 'location', 'notifications'];
 

@@ -1,14 +1,15 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import { createFakeRecorder } from './audio/createFakeRecorder';
 import { updateDevSettings } from './devSettings';
 import { FakeTimePicker } from './FakeTimePicker';
-import type { Services } from '../src/services/services';
-import { FakeBrowserNotifier } from './reminders/FakeBrowserNotifier';
 import { createFakeFileStore } from './files/createFakeFileStore';
 import { fakeSharing } from './files/fakeSharing';
-import { createFakeRecorder } from './audio/createFakeRecorder';
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fakeLocale } from './language/fakeLocale';
 import { fakeCompass } from './prayer/fakeCompass';
 import { fakeWidgets } from './prayer/fakeWidgets';
+import { FakeBrowserNotifier } from './reminders/FakeBrowserNotifier';
+import type { Services } from '../src/services/services';
 
 /** Returns a fake for each capability that a browser lacks. */
 export function createBrowserFakes(): Partial<Services> {

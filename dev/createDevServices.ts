@@ -1,16 +1,16 @@
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 
+import { addMicrophoneDenial } from './audio/addMicrophoneDenial';
 import { offsetClock } from './clock';
 import { createBrowserFakes } from './createBrowserFakes';
 import { getDevSettings } from './devSettings';
 import { addDiskFullMode } from './diskFullMode';
+import { addFileFaults } from './files/addFileFaults';
 import { addOfflineMode } from './offlineMode';
+import { addLocationDenial } from './prayer/locationDenial';
 import { createDeviceServices } from '../src/services/createDeviceServices';
 import type { Services } from '../src/services/services';
-import { addFileFaults } from './files/addFileFaults';
-import { addMicrophoneDenial } from './audio/addMicrophoneDenial';
-import { addLocationDenial } from './prayer/locationDenial';
 
 const isBrowser = Platform.OS === 'web';
 

@@ -1,9 +1,9 @@
 import { advanceDays, advanceSeconds, setClock } from './clock';
 import { updateDevSettings } from './devSettings';
-import { selectTheme } from './themeControl';
-import type { Services } from '../src/services/services';
 import { updateFakeCompass } from './prayer/fakeCompass';
+import { selectTheme } from './themeControl';
 import { navigationRef } from '../src/navigation/navigationRef';
+import type { Services } from '../src/services/services';
 
 function createDevControls(services: Services) {
   return {

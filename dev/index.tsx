@@ -1,6 +1,7 @@
 import { registerRootComponent } from 'expo';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import { Fragment, useEffect, useState } from 'react';
+import { Platform } from 'react-native';
 
 import { createDevServices } from './createDevServices';
 import { exposeDevControls } from './devControls';
@@ -9,7 +10,6 @@ import { loadDevSettings } from './devSettings';
 import { FakeLayoutRoot } from './language/FakeLayoutRoot';
 import { App } from '../src/App';
 import type { Services } from '../src/services/services';
-import { Platform } from 'react-native';
 import { registerAndroidWidgetTask } from '../src/widgets/android/widgetHost';
 
 const LayoutRoot = Platform.OS === 'web' ? FakeLayoutRoot : Fragment;

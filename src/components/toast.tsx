@@ -3,8 +3,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 
 import { Notice, type NoticeProps } from './Notice';
-import { spacing } from '../theme/tokens';
 import { i18n } from '../i18n/i18n';
+import { spacing } from '../theme/tokens';
 
 const VISIBILITY_MS = 5000;
 /** Clears the tab bar and the reader's dock. */

@@ -2,13 +2,13 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
 import type { TabParams } from './routes';
 import { TabBar } from './TabBar';
-import { TodayScreen } from '../screens/today/TodayScreen';
-import { useOpenTodayOnReminderTap } from '../screens/reminders/useOpenTodayOnReminderTap';
-import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { useOpenTodayOnLink } from './useOpenTodayOnLink';
+import { CoachScreen } from '../screens/coach/CoachScreen';
 import { MemorizedScreen } from '../screens/memorized/MemorizedScreen';
 import { ProgressScreen } from '../screens/progress/ProgressScreen';
-import { CoachScreen } from '../screens/coach/CoachScreen';
-import { useOpenTodayOnLink } from './useOpenTodayOnLink';
+import { useOpenTodayOnReminderTap } from '../screens/reminders/useOpenTodayOnReminderTap';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { TodayScreen } from '../screens/today/TodayScreen';
 
 const Tab = createBottomTabNavigator<TabParams>();
 

@@ -4,24 +4,24 @@ import * as SplashScreen from 'expo-splash-screen';
 import { Linking } from 'react-native';
 
 import { deviceClock } from './clock';
-import { createDeviceConnectivity } from './connectivity';
-import { deviceHaptics } from './haptics';
-import type { Services } from './services';
-import { openDeviceSqlConnection } from './sqlConnection';
-import { DeviceTimePicker } from './TimePicker';
-import { deviceWakeLock } from './wakeLock';
-import { deviceNotifier } from './notifier';
-import { deviceFileStore } from './fileStore';
-import { deviceSharing } from './sharing';
-import { createDeviceRecorder } from './recorder';
-import { DevicePlayer } from './player';
-import { deviceSecureStore } from './secureStore';
-import { createSyncSocket } from './syncSocket';
-import { deviceTimer } from './timer';
 import { deviceCompass } from './compass';
-import { deviceWidgets } from './widgets';
+import { createDeviceConnectivity } from './connectivity';
+import { deviceFileStore } from './fileStore';
+import { deviceHaptics } from './haptics';
 import { deviceLocale } from './locale';
 import { deviceLocation } from './location';
+import { deviceNotifier } from './notifier';
+import { DevicePlayer } from './player';
+import { createDeviceRecorder } from './recorder';
+import { deviceSecureStore } from './secureStore';
+import type { Services } from './services';
+import { deviceSharing } from './sharing';
+import { openDeviceSqlConnection } from './sqlConnection';
+import { createSyncSocket } from './syncSocket';
+import { DeviceTimePicker } from './TimePicker';
+import { deviceWakeLock } from './wakeLock';
+import { deviceTimer } from './timer';
+import { deviceWidgets } from './widgets';
 
 export function createDeviceServices(apiUrl: string): Services {
   return {

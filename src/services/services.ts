@@ -2,23 +2,23 @@ import type { ComponentType } from 'react';
 import type { Storage } from 'redux-persist';
 
 import type { Clock } from './clock';
-import type { Connectivity } from './connectivity';
-import type { Haptics } from './haptics';
-import type { SqlConnection } from './sqlConnection';
-import type { TimePickerProps } from './TimePicker';
-import type { WakeLock } from './wakeLock';
-import type { Notifier } from './notifier';
-import type { FileStore } from './fileStore';
-import type { Sharing } from './sharing';
-import type { Recorder } from './recorder';
-import type { Player } from './player';
-import type { SecureStore } from './secureStore';
-import type { SyncSocket } from './syncSocket';
-import type { Timer } from './timer';
 import type { Compass } from './compass';
-import type { Widgets } from './widgets';
+import type { Connectivity } from './connectivity';
+import type { FileStore } from './fileStore';
+import type { Haptics } from './haptics';
 import type { LocaleService } from './locale';
 import type { LocationService } from './location';
+import type { Notifier } from './notifier';
+import type { Player } from './player';
+import type { Recorder } from './recorder';
+import type { SecureStore } from './secureStore';
+import type { Sharing } from './sharing';
+import type { SqlConnection } from './sqlConnection';
+import type { SyncSocket } from './syncSocket';
+import type { TimePickerProps } from './TimePicker';
+import type { Timer } from './timer';
+import type { WakeLock } from './wakeLock';
+import type { Widgets } from './widgets';
 
 /** Every device capability. An entry point passes them to `App`. */
 export interface Services {

@@ -1,12 +1,12 @@
-import { addPlanListeners } from './plan/listeners';
-import { addQueryListeners } from './queryListeners';
-import type { StartListening } from './types';
-import { addReminderListeners } from './reminders/listeners';
-import { addSyncListeners } from './sync/listeners';
-import { addReciterListeners } from './reciter/listeners';
-import { addRecorderListeners } from './recorder/listeners';
 import { addLanguageListeners } from './language/listeners';
 import { addLocationListeners } from './location/listeners';
+import { addPlanListeners } from './plan/listeners';
+import { addQueryListeners } from './queryListeners';
+import { addReciterListeners } from './reciter/listeners';
+import { addRecorderListeners } from './recorder/listeners';
+import { addReminderListeners } from './reminders/listeners';
+import { addSyncListeners } from './sync/listeners';
+import type { StartListening } from './types';
 import { addWidgetListeners } from './widgets/listeners';
 
 export function startListeners(startListening: StartListening): void {

@@ -1,21 +1,21 @@
 import { randomUUID } from 'node:crypto';
 
 import { FakeClock } from './FakeClock';
+import { FakeCompass } from './FakeCompass';
 import { FakeConnectivity } from './FakeConnectivity';
+import { FakeLocale } from './FakeLocale';
+import { FakeLocation } from './FakeLocation';
+import { FakeNotifier } from './FakeNotifier';
+import { FakePlayer } from './FakePlayer';
+import { FakeRecorder } from './FakeRecorder';
+import { FakeSyncSocket } from './FakeSyncSocket';
+import { FakeTimer } from './FakeTimer';
+import { FakeWidgets } from './FakeWidgets';
+import { InMemoryFileStore } from './InMemoryFileStore';
 import { InMemoryStorage } from './InMemoryStorage';
 import { openInMemorySqlConnection } from './openInMemorySqlConnection';
 import type { Services } from '../../src/services/services';
 import type { SqlConnection } from '../../src/services/sqlConnection';
-import { FakeNotifier } from './FakeNotifier';
-import { InMemoryFileStore } from './InMemoryFileStore';
-import { FakeRecorder } from './FakeRecorder';
-import { FakePlayer } from './FakePlayer';
-import { FakeSyncSocket } from './FakeSyncSocket';
-import { FakeTimer } from './FakeTimer';
-import { FakeCompass } from './FakeCompass';
-import { FakeWidgets } from './FakeWidgets';
-import { FakeLocale } from './FakeLocale';
-import { FakeLocation } from './FakeLocation';
 
 export type TestServices = ReturnType<typeof createTestServices>;
 

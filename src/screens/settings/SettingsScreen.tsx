@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { AboutRow } from './AboutRow';
+import { AudioSection } from './audio/AudioSection';
 import { CycleRow } from './CycleRow';
 import { LanguageRow } from './language/LanguageRow';
 import { ReminderRow } from './ReminderRow';
@@ -11,14 +12,13 @@ import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { Sheet } from '../../components/Sheet';
 import { spacing } from '../../theme/tokens';
-import { ContinueFromRow } from '../routines/continueFrom/ContinueFromRow';
-import { CoachSettingsRow } from '../coach/CoachSettingsRow';
-import { AccountSection } from '../account/AccountSection';
 import { AccountActionsSection } from '../account/AccountActionsSection';
+import { AccountSection } from '../account/AccountSection';
+import { CoachSettingsRow } from '../coach/CoachSettingsRow';
 import { ExportRow } from '../dataTransfer/ExportRow';
 import { ImportRow } from '../dataTransfer/ImportRow';
-import { AudioSection } from './audio/AudioSection';
 import { PrayerSettingsSection } from '../prayer/settings/PrayerSettingsSection';
+import { ContinueFromRow } from '../routines/continueFrom/ContinueFromRow';
 
 export function SettingsScreen() {
   const { t } = useTranslation();

@@ -7,9 +7,9 @@ import { PillButton } from '../../components/PillButton';
 import type { PageSelection } from '../../domain/mushaf/selection';
 import { formatList, formatTimeOfDay } from '../../i18n/format';
 import type { Setup } from '../../store/plan/thunks';
+import { LocationPill } from '../prayer/location/LocationPill';
 import { ReminderSheet } from '../reminders/ReminderSheet';
 import { ContinueFromPill } from '../routines/continueFrom/ContinueFromPill';
-import { LocationPill } from '../prayer/location/LocationPill';
 
 export type SetupOptions = Omit<Setup, 'pages'>;
 

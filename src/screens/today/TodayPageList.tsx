@@ -11,8 +11,8 @@ import { useRootNavigation } from '../../navigation/routes';
 import { useAppSelector } from '../../store/hooks';
 import { selectIsTodayPaused, selectTodayCards } from '../../store/plan/selectors';
 import { spacing } from '../../theme/tokens';
-import { TodayMenu } from '../routines/TodayMenu';
 import { PausedEmptyState } from '../routines/PausedEmptyState';
+import { TodayMenu } from '../routines/TodayMenu';
 
 export function TodayPageList() {
   const { t } = useTranslation();

@@ -5,12 +5,12 @@ import { TodayPageList } from './TodayPageList';
 import { TodaySummary } from './TodaySummary';
 import { Screen } from '../../components/Screen';
 import { Sheet } from '../../components/Sheet';
-import { spacing } from '../../theme/tokens';
-import { useIsCompact } from '../../theme/useIsCompact';
 import { useAppSelector } from '../../store/hooks';
 import { selectCurrentPause } from '../../store/plan/routineSelectors';
-import { PausedSummary } from '../routines/PausedSummary';
+import { spacing } from '../../theme/tokens';
+import { useIsCompact } from '../../theme/useIsCompact';
 import { PrayerStrip } from '../prayer/PrayerStrip';
+import { PausedSummary } from '../routines/PausedSummary';
 
 export function TodayScreen() {
   const pause = useAppSelector(selectCurrentPause);

@@ -12,12 +12,12 @@ import { Sheet } from '../../components/Sheet';
 import { Title } from '../../components/Title';
 import { useAsyncAction } from '../../components/useAsyncAction';
 import { isArabic } from '../../i18n/i18n';
+import type { RootScreenProps } from '../../navigation/routes';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectRejectedAccount } from '../../store/session/selectors';
 import { continueAsGuest } from '../../store/session/thunks';
 import { spacing } from '../../theme/tokens';
-import type { RootScreenProps } from '../../navigation/routes';
 import { SessionEndedNotice } from '../account/SessionEndedNotice';
-import { selectRejectedAccount } from '../../store/session/selectors';
 
 const BENEFITS = [
   { icon: 'calendar-outline', textKey: 'welcome.plan' },
