@@ -1,5 +1,6 @@
 /** In Unicode code points, as the server counts. */
 const MAX_QUESTION_LENGTH = 2000;
+const MAX_REPLY_LENGTH = 8000;
 
 export interface CoachMessage {
   id: string;
@@ -16,4 +17,8 @@ export function countExcessCharacters(draft: string): number {
 
 export function isValidQuestion(draft: string): boolean {
   return draft.trim() !== '' && countExcessCharacters(draft) === 0;
+}
+
+export function isWithinLengthLimit({ role, text }: Pick<CoachMessage, 'role' | 'text'>): boolean {
+  return [...text].length <= (role === 'user' ? MAX_QUESTION_LENGTH : MAX_REPLY_LENGTH);
 }

@@ -40,11 +40,22 @@ test.each([
   ['revisionEntries', 'updatedAt', Number.MAX_SAFE_INTEGER],
   ['scheduleDays', 'date', '0001-01-01'],
   ['memorizedPages', 'addedAt', undefined],
+  ['memorizedPages', 'surahNumbers', []],
+  ['memorizedPages', 'surahNumbers', [18]],
   ['settings', 'key', 'latitude'],
   ['settings', 'value', 0],
 ] as const)('an invalid %s.%s of %j is named', async (table, field, value) => {
   await expect(parseText(replaceField(table, field, value))).rejects.toMatchObject({
     problem: { kind: 'invalidValue', path: `tables.${table}.0.${field}` },
+  });
+});
+
+test.each([
+  ['coachMessages', 'text', 'a'.repeat(8001)],
+  ['revisionEntries', 'mistakes', Array(256).fill({ verseKey: '78:1', wordIndex: 0 })],
+] as const)('a %s.%s that is too long to sync is named', async (table, field, value) => {
+  await expect(parseText(replaceField(table, field, value))).rejects.toMatchObject({
+    problem: { path: `tables.${table}.0.${field}` },
   });
 });
 

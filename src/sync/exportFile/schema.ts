@@ -1,7 +1,10 @@
+// No limit here is looser than the server's, because an imported row must be able to sync.
 import * as v from 'valibot';
 
 import { EXPORT_FORMAT, EXPORT_VERSION } from './format';
+import { isWithinLengthLimit } from '../../domain/coach/messages';
 import { RATINGS } from '../../domain/entries';
+import type { MarkedPage } from '../../domain/memorizedPages';
 import { PAGE_COUNT } from '../../domain/mushaf/juz';
 import {
   ASR_MADHABS,
@@ -11,6 +14,7 @@ import {
   type SettingKey,
   type Settings,
 } from '../../domain/settings';
+import { getPagePortion } from '../../mushaf/pageIndex';
 import type { Change } from '../types';
 
 type Schema<Output> = v.GenericSchema<unknown, Output>;
@@ -26,6 +30,12 @@ function createIntegerSchema(min: number, max = Number.MAX_SAFE_INTEGER) {
 /** The range allows for a wrong clock, but not for a date that would take minutes to plan from. */
 function isSupportedDate(text: string): boolean {
   return text >= '1969' && text < '2200' && new Date(text).toJSON() === `${text}T00:00:00.000Z`;
+}
+
+function hasValidSurahs(markedPage: MarkedPage): boolean {
+  const pageSurahNumbers = getPagePortion(markedPage.page).surahNumbers;
+  const { surahNumbers } = markedPage;
+  return surahNumbers.length > 0 && surahNumbers.every((surah) => pageSurahNumbers.includes(surah));
 }
 
 const date = v.pipe(v.string(), v.check(isSupportedDate));
@@ -49,7 +59,7 @@ const settingValues: { [Key in SettingKey]: Schema<Settings[Key]> } = {
     maghrib: minutes,
     isha: minutes,
   }),
-  reciterId: v.nullable(count),
+  reciterId: v.nullable(createIntegerSchema(0, 2 ** 31 - 1)),
   coachEnabled: v.boolean(),
   backupEnabled: v.boolean(),
   continueFrom: v.nullable(v.object({ page, date })),
@@ -62,13 +72,19 @@ const setting = v.variant(
   ),
 );
 
-const memorizedPage = v.object({
-  page,
-  addedAt: date,
-  queueStartDate: date,
-  surahNumbers: v.array(createIntegerSchema(1, 114)),
-  ...versionFields,
-});
+const memorizedPage = v.pipe(
+  v.object({
+    page,
+    addedAt: date,
+    queueStartDate: date,
+    surahNumbers: v.pipe(v.array(v.number()), v.maxLength(114)),
+    ...versionFields,
+  }),
+  v.forward(
+    v.check((row) => hasValidSurahs(row)),
+    ['surahNumbers'],
+  ),
+);
 
 const pause = v.object({ startDate: date, resumeDate: v.nullable(date), ...versionFields });
 
@@ -85,7 +101,7 @@ const revisionEntry = v.object({
   durationSec: count,
   rating: v.picklist(RATINGS),
   recordingId: v.nullable(uuid),
-  mistakes: v.array(mistake),
+  mistakes: v.pipe(v.array(mistake), v.maxLength(255)),
   ...versionFields,
 });
 
@@ -101,13 +117,19 @@ const scheduleDay = v.object({
   ...versionFields,
 });
 
-const coachMessage = v.object({
-  id: uuid,
-  role: v.picklist(['user', 'assistant']),
-  text: v.string(),
-  createdAt: instant,
-  ...versionFields,
-});
+const coachMessage = v.pipe(
+  v.object({
+    id: uuid,
+    role: v.picklist(['user', 'assistant']),
+    text: v.string(),
+    createdAt: instant,
+    ...versionFields,
+  }),
+  v.forward(
+    v.check((row) => isWithinLengthLimit(row)),
+    ['text'],
+  ),
+);
 
 const tables: Schema<ExportedTables> = v.object({
   settings: v.array(setting),
