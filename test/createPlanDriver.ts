@@ -1,7 +1,7 @@
 import { createGuestStore } from './createTestStore';
 import { createTestServices } from './fakes/createTestServices';
+import { selectTodayDay } from './selectTodayDay';
 import type { Rating } from '../src/domain/entries';
-import { selectTodayDay } from '../src/store/plan/selectors';
 import { type FinishedRevision, finishRevision, loadPlan } from '../src/store/plan/thunks';
 import type { RootState } from '../src/store/types';
 

@@ -1,4 +1,5 @@
 import { createGuestStore } from '../../test/createTestStore';
+import { selectTodayDay } from '../../test/selectTodayDay';
 import {
   addPastEntries,
   listEntryIds,
@@ -17,7 +18,7 @@ import {
 } from '../../test/sync/devices';
 import { addRecording, listAllRecordings } from '../../test/sync/recordings';
 import { findGuestUser } from '../db/repositories/users';
-import { selectMemorizedPages, selectTodayDay } from '../store/plan/selectors';
+import { selectMemorizedPages } from '../store/plan/selectors';
 import { changeCycleDays } from '../store/plan/thunks';
 import { selectSettings } from '../store/settings/selectors';
 import { changeSetting } from '../store/settings/thunks';

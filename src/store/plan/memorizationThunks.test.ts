@@ -1,6 +1,7 @@
-import { selectMemorizedPages, selectTodayDay } from './selectors';
+import { selectMemorizedPages } from './selectors';
 import { changeCycleDays, loadDayDetails, saveMemorizedPages } from './thunks';
 import { createPlanDriver } from '../../../test/createPlanDriver';
+import { selectTodayDay } from '../../../test/selectTodayDay';
 import { settings } from '../../db/schema';
 import { createRange } from '../../domain/createRange';
 import { getPagePortion } from '../../mushaf/pageIndex';

@@ -1,10 +1,5 @@
 import { selectDeferrablePageCount, selectPendingContinuePage } from './routineSelectors';
-import {
-  selectRecentAverageDurationSec,
-  selectStreak,
-  selectTodayDay,
-  selectTodayEntries,
-} from './selectors';
+import { selectRecentAverageDurationSec, selectStreak, selectTodayEntries } from './selectors';
 import {
   continueFromPage,
   lightenToday,
@@ -14,6 +9,7 @@ import {
 } from './thunks';
 import { createPlanDriver } from '../../../test/createPlanDriver';
 import { createTestStore } from '../../../test/createTestStore';
+import { selectTodayDay } from '../../../test/selectTodayDay';
 import { getJuzPages } from '../../domain/mushaf/juz';
 import { listPageRatings } from '../../domain/pageLog';
 import { getPagePortion } from '../../mushaf/pageIndex';

@@ -3,7 +3,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import { applyRevisions } from '../../domain/memorizedPages';
 import { listPageCards } from '../../domain/schedule/pageCards';
 import { isPausedOn } from '../../domain/schedule/pauses';
-import { getPlannedDay, listAssignedPages, listRemainingPages } from '../../domain/schedule/plan';
+import { listAssignedPages, listRemainingPages } from '../../domain/schedule/plan';
 import { projectDays } from '../../domain/schedule/projectDays';
 import { extendStreak } from '../../domain/streak';
 import { selectUserId } from '../session/selectors';
@@ -20,7 +20,6 @@ export const selectHistoryVersion = (state: RootState) => state.plan.historyVers
 
 export const selectPlan = (state: RootState) => state.plan.plan;
 export const selectTodayDate = (state: RootState) => selectPlan(state).date;
-export const selectTodayDay = (state: RootState) => getPlannedDay(selectPlan(state));
 export const selectTodayEntries = (state: RootState) => selectPlan(state).entries;
 export const selectPauses = (state: RootState) => selectPlan(state).rules.pauses;
 export const selectHasMemorizedPages = (state: RootState) => selectPlan(state).pages.length > 0;
