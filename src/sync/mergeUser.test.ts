@@ -18,8 +18,8 @@ import {
 } from '../../test/sync/devices';
 import { addRecording, listAllRecordings } from '../../test/sync/recordings';
 import { findGuestUser } from '../db/repositories/users';
-import { selectMemorizedPages } from '../store/plan/selectors';
-import { changeCycleDays } from '../store/plan/thunks';
+import { selectMemorizedPages, selectPauses } from '../store/plan/selectors';
+import { changeCycleDays, pausePlan } from '../store/plan/thunks';
 import { selectSettings } from '../store/settings/selectors';
 import { changeSetting } from '../store/settings/thunks';
 
@@ -97,6 +97,21 @@ test("a new account takes the guest's schedule", async () => {
   const { account } = await createSignedInStore();
   expect(account.listRows('scheduleDays')).toMatchObject([{ assignedPages: [582, 583, 584, 585] }]);
 });
+
+test.each([
+  { dayOffset: -5, expected: [{ startDate: '2027-01-03', resumeDate: '2027-01-08' }] },
+  { dayOffset: 0, expected: [] },
+  { dayOffset: 1, expected: [{ startDate: '2027-01-09', resumeDate: null }] },
+])(
+  "a guest's pause from day $dayOffset covers no stored day of the account",
+  async ({ dayOffset, expected }) => {
+    const { server } = await createSignedInStore();
+    const guest = await createGuest(server, [1], dayOffset);
+    await guest.store.dispatch(pausePlan());
+    await signIn(guest, server);
+    expect(selectState(guest, selectPauses)).toEqual(expected);
+  },
+);
 
 test.each([
   { dayOffset: 1, expected: 'Karachi' },

@@ -1,12 +1,14 @@
-import { getTableColumns, notInArray, sql } from 'drizzle-orm';
+import { eq, getTableColumns, gte, min, notInArray, type SQL, sql } from 'drizzle-orm';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 import { TABLE_RULES } from './tableRules';
 import { getOverwriteOptions } from '../db/insertRows';
+import { listPauses } from '../db/repositories/pauses';
 import { eraseUser } from '../db/repositories/users';
-import { memorizedPages, scheduleDays, type SyncedTable } from '../db/schema';
+import { memorizedPages, pauses, scheduleDays, type SyncedTable } from '../db/schema';
 import type { WriteScope } from '../db/scope';
-import { matchLiveRows, saveRows } from '../db/syncedRows';
+import { deleteRows, matchLiveRows, saveRows, updateRows } from '../db/syncedRows';
+import { isPausedOn } from '../domain/schedule/pauses';
 
 /**
  * Moves the rows of `sourceUserId` to the scope's user, and erases the source user.
@@ -16,6 +18,7 @@ export async function mergeUser(scope: WriteScope, sourceUserId: string): Promis
   for (const { table } of TABLE_RULES) {
     if (table === memorizedPages) await copyMissingPages(scope, sourceUserId);
     else if (table === scheduleDays) await copyScheduleIfMissing(scope, sourceUserId);
+    else if (table === pauses) await copyPauses(scope, sourceUserId);
     else await copyNewerRows(scope, sourceUserId, table);
   }
   await eraseUser(scope.db, sourceUserId);
@@ -37,13 +40,30 @@ async function copyMissingPages(scope: WriteScope, sourceUserId: string): Promis
 
 /** Each day is planned from the one before it, so two users' days cannot be mixed. */
 async function copyScheduleIfMissing(scope: WriteScope, sourceUserId: string): Promise<void> {
-  const targetDay = await scope.db
-    .select({ date: scheduleDays.date })
+  if (!(await findFirstStoredDate(scope))) await copyNewerRows(scope, sourceUserId, scheduleDays);
+}
+
+/** Ends each pause at the target's first stored day within it, to keep the target's streak. */
+async function copyPauses(scope: WriteScope, sourceUserId: string): Promise<void> {
+  const sourceScope = { ...scope, userId: sourceUserId };
+  for (const pause of await listPauses(sourceScope)) {
+    const resumeDate = await findFirstStoredDate(scope, gte(scheduleDays.date, pause.startDate));
+    if (!resumeDate || !isPausedOn([pause], resumeDate)) continue;
+
+    const hasStartDate = eq(pauses.startDate, pause.startDate);
+    if (resumeDate === pause.startDate) await deleteRows(sourceScope, pauses, hasStartDate);
+    else await updateRows(sourceScope, pauses, hasStartDate, { resumeDate });
+  }
+  await copyNewerRows(scope, sourceUserId, pauses);
+}
+
+async function findFirstStoredDate({ db, userId }: WriteScope, condition?: SQL) {
+  const row = await db
+    .select({ date: min(scheduleDays.date) })
     .from(scheduleDays)
-    .where(matchLiveRows(scheduleDays, scope.userId))
-    .limit(1)
+    .where(matchLiveRows(scheduleDays, userId, condition))
     .get();
-  if (!targetDay) await copyNewerRows(scope, sourceUserId, scheduleDays);
+  return row?.date;
 }
 
 async function copyNewerRows(
