@@ -17,14 +17,14 @@ import { ReaderScreen } from '../screens/reader/ReaderScreen';
 import { LogPagesScreen } from '../screens/routines/log/LogPagesScreen';
 import { SetupScreen } from '../screens/setup/SetupScreen';
 import { CodeScreen } from '../screens/signIn/CodeScreen';
+import { RestoreScreen } from '../screens/signIn/RestoreScreen';
 import { SignInScreen } from '../screens/signIn/SignInScreen';
 import { WelcomeScreen } from '../screens/welcome/WelcomeScreen';
 import { useAppSelector } from '../store/hooks';
 import { selectHasMemorizedPages, selectIsPlanLoaded } from '../store/plan/selectors';
-import { useColors } from '../theme/ThemeContext';
-import { RestoreScreen } from '../screens/signIn/RestoreScreen';
 import { selectIsRestoring, selectIsSignedIn } from '../store/session/selectors';
 import type { RootState } from '../store/types';
+import { useColors } from '../theme/ThemeContext';
 
 const Stack = createStackNavigator<RootStackParams>();
 

@@ -19,8 +19,8 @@ import { deviceSharing } from './sharing';
 import { openDeviceSqlConnection } from './sqlConnection';
 import { createSyncSocket } from './syncSocket';
 import { DeviceTimePicker } from './TimePicker';
-import { deviceWakeLock } from './wakeLock';
 import { deviceTimer } from './timer';
+import { deviceWakeLock } from './wakeLock';
 import { deviceWidgets } from './widgets';
 
 export function createDeviceServices(apiUrl: string): Services {
