@@ -1,27 +1,19 @@
-import type { Page } from '@playwright/test';
-
-import { signIn } from './support/account';
+import { setUpAccount } from './support/account';
 import { getButton, openApp, openTab } from './support/app';
 import { COACH_URL, getComposer, getMessages } from './support/coach';
 import { finishPage } from './support/reader';
-import { markJuz30, saveSetup, setUpJuz30 } from './support/setup';
+import { setUpJuz30 } from './support/setup';
 import { expect, test } from './support/test';
 import { openExtraPage } from './support/today';
 
 test.beforeEach(({ page }) => openApp(page));
-
-async function setUpNewAccount(page: Page) {
-  await signIn(page);
-  await markJuz30(page);
-  await saveSetup(page);
-}
 
 test('acceptance 9: a new account sees the enable prompt, and nothing is sent', async ({
   page,
 }) => {
   const requestUrls: string[] = [];
   page.on('request', (request) => requestUrls.push(request.url()));
-  await setUpNewAccount(page);
+  await setUpAccount(page);
 
   await openTab(page, 'Coach');
 
@@ -31,7 +23,7 @@ test('acceptance 9: a new account sees the enable prompt, and nothing is sent', 
 });
 
 test('acceptance 10: the coach names the one weak page', async ({ page }) => {
-  await setUpNewAccount(page);
+  await setUpAccount(page);
   await openExtraPage(page, 590);
   await finishPage(page, 'Weak');
   await openTab(page, 'Coach');
@@ -43,7 +35,7 @@ test('acceptance 10: the coach names the one weak page', async ({ page }) => {
 });
 
 test('the Settings switch turns the coach on', async ({ page }) => {
-  await setUpNewAccount(page);
+  await setUpAccount(page);
   await openTab(page, 'Settings');
 
   await page.getByRole('switch', { name: 'Coach', checked: false }).click();
