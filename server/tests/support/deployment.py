@@ -5,7 +5,6 @@ import subprocess
 import sys
 import uuid
 from contextlib import ExitStack
-from pathlib import Path
 
 import httpx
 
@@ -20,8 +19,8 @@ START_TIMEOUT_SECONDS = 120
 
 
 def build_command(command_line):
-    program, *arguments = command_line.split()
-    return [Path(sys.executable).with_name(program), *arguments]
+    # A console script's shebang can be relative to server/, and these run in another directory.
+    return [sys.executable, "-m", *command_line.split()]
 
 
 def create_unique_email():
@@ -75,7 +74,7 @@ class Deployment:
 
     def create_process(self, command_line, port=None):
         command = build_command(command_line)
-        log_path = self.directory / f"{command[0].name}.log"
+        log_path = self.directory / f"{command_line.split()[0]}.log"
         return ServerProcess(command, log_path, port=port, environment=self.environment)
 
     def run_command(self, command_line):
