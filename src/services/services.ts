@@ -25,28 +25,28 @@ export interface Services {
   /** The server's base URL, without a trailing slash. */
   apiUrl: string;
   clock: Clock;
+  compass: Compass;
   connectivity: Connectivity;
   /** Returns a random UUID. */
   createId: () => string;
   fetch: typeof fetch;
+  fileStore: FileStore;
   haptics: Haptics;
   hideSplashScreen: () => void;
+  locale: LocaleService;
+  location: LocationService;
+  notifier: Notifier;
   openSqlConnection: () => Promise<SqlConnection>;
   /** Opens Dawr's page in the phone's settings. */
   openSystemSettings: () => void;
-  preferenceStorage: Storage;
-  TimePicker: ComponentType<TimePickerProps>;
-  notifier: Notifier;
-  fileStore: FileStore;
-  sharing: Sharing;
-  recorder: Recorder;
   player: Player;
+  preferenceStorage: Storage;
+  recorder: Recorder;
   secureStore: SecureStore;
+  sharing: Sharing;
   syncSocket: SyncSocket;
+  TimePicker: ComponentType<TimePickerProps>;
   timer: Timer;
-  compass: Compass;
-  widgets: Widgets;
-  locale: LocaleService;
-  location: LocationService;
   wakeLock: WakeLock;
+  widgets: Widgets;
 }

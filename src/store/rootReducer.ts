@@ -20,26 +20,26 @@ import { syncSlice } from './sync/slice';
 
 /** Preferences of this device. All other state comes from SQLite. */
 export const persistedSlices = [
-  locationSlice,
-  reciterPreferencesSlice,
-  coachDraftSlice,
-  readerSlice,
-  remindersSlice,
   appearanceSlice,
+  coachDraftSlice,
+  locationSlice,
+  readerSlice,
+  reciterPreferencesSlice,
+  remindersSlice,
 ] as const;
 
 export const rootReducer = combineSlices(
   ...persistedSlices,
-  recorderSlice,
-  reciterPlaybackSlice,
   backupSlice,
   coachSlice,
-  syncSlice,
   connectivitySlice,
   languageSlice,
   planSlice,
   queryApi,
+  reciterPlaybackSlice,
+  recorderSlice,
   serverQueryApi,
   sessionSlice,
   settingsSlice,
+  syncSlice,
 );
