@@ -1,4 +1,5 @@
 import { advanceDays, advanceSeconds, getButton, openApp } from '../support/app';
+import { localize } from '../support/localize';
 import { finishPage, openReader, revisePage } from '../support/reader';
 import { captureScreen } from '../support/screenshot';
 import { setUpJuz30 } from '../support/setup';
@@ -11,6 +12,12 @@ test.beforeEach(async ({ page }) => {
 
 test('Today on the first day', async ({ page }) => {
   await captureScreen(page, 'today-first-day');
+});
+
+test('Today on the longest date', async ({ page }) => {
+  await page.evaluate(() => devControls.setClock(new Date('2027-09-22T12:00Z')));
+  await page.getByText(localize('8 pages to go')).waitFor();
+  await captureScreen(page, 'today-longest-date');
 });
 
 test('Extra page', async ({ page }) => {

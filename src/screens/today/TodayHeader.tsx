@@ -4,11 +4,13 @@ import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { Title } from '../../components/Title';
+import type { LocalDate } from '../../domain/dates';
 import { formatDate } from '../../i18n/format';
 import { useAppSelector } from '../../store/hooks';
 import { selectStreak, selectTodayDate } from '../../store/plan/selectors';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { radii, spacing } from '../../theme/tokens';
+import { useIsCompact } from '../../theme/useIsCompact';
 import { HijriDate } from '../prayer/HijriDate';
 
 /** A longer date does not fit beside the streak, so it is abbreviated. */
@@ -19,13 +21,11 @@ export function TodayHeader() {
   const styles = useStyles();
   const date = useAppSelector(selectTodayDate);
   const { current: count } = useAppSelector(selectStreak);
-  const fullDate = formatDate(date, 'weekdayDayMonth');
+  const isCompact = useIsCompact();
   return (
     <View style={styles.header}>
       <View style={styles.dates}>
-        <Title>
-          {fullDate.length <= MAX_DATE_LENGTH ? fullDate : formatDate(date, 'shortWeekdayDayMonth')}
-        </Title>
+        <Title>{formatHeaderDate(date, isCompact)}</Title>
         <HijriDate date={date} />
       </View>
       <View accessible role="img" aria-label={t('today.streak', { count })} style={styles.streak}>
@@ -34,6 +34,12 @@ export function TodayHeader() {
       </View>
     </View>
   );
+}
+
+function formatHeaderDate(date: LocalDate, isCompact: boolean): string {
+  if (isCompact) return formatDate(date, 'shortWeekdayShortMonth');
+  const fullDate = formatDate(date, 'weekdayDayMonth');
+  return fullDate.length <= MAX_DATE_LENGTH ? fullDate : formatDate(date, 'shortWeekdayDayMonth');
 }
 
 const useStyles = createThemedStyles((colors) => ({
