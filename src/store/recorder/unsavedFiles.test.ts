@@ -65,6 +65,20 @@ test("an erased user's unsaved file is deleted at the next start", async () => {
   expect(device.services.fileStore.contentsByUri.size).toBe(0);
 });
 
+test("an erased user's unsaved file does not block the next user's recording", async () => {
+  const device = await startCapture();
+  const { store, services } = device;
+  await failSave(device);
+  await store.dispatch(eraseDeviceData(selectUserId(store.getState())!));
+  await store.dispatch(continueAsGuest());
+
+  await store.dispatch(startRecording(601));
+  services.recorder.advanceSeconds(10);
+  await store.dispatch(stopAndSaveRecording());
+
+  expect(await readRecordings(device)).toMatchObject([{ page: 601 }]);
+});
+
 test('a second load of the plan keeps the file of a running capture', async () => {
   const { store } = await startCapture();
 

@@ -32,10 +32,16 @@ function parseFileName(fileName: string): UnsavedRecording {
   };
 }
 
-/** Writes the row of the file at `getUnsavedFile(unsaved)`, and moves it to its final location. */
+/**
+ * Writes the row of the file at `getUnsavedFile(unsaved)`, and moves it to its final location.
+ * Deletes the file instead if its user has been erased.
+ */
 export function commitUnsavedFile(unsaved: UnsavedRecording): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { database, services: { clock, fileStore } }) => {
     const { userId, ...recording } = unsaved;
+    const userCount = await database.read((db) => db.$count(users, eq(users.id, userId)));
+    if (userCount === 0) return fileStore.deleteFile(getUnsavedFile(unsaved));
+
     const uri = await fileStore.findUri(getUnsavedFile(unsaved));
     if (!uri) throw new Error(`Recording ${recording.id} has no unsaved file`);
     await database.transaction((db) => saveRecording({ db, userId, now: clock.now() }, recording));
@@ -46,15 +52,12 @@ export function commitUnsavedFile(unsaved: UnsavedRecording): AppThunk<Promise<v
 
 /** Saves or deletes each file that an earlier process left. Call it before any capture starts. */
 export function recoverRecordings(): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { database, services: { fileStore } }) => {
+  return async (dispatch, _getState, { services: { fileStore } }) => {
     // An MPEG-4 file that was not finalized has no index, and cannot be played.
     for (const path of CAPTURE_PATHS) await fileStore.deleteDirectory({ root: 'document', path });
 
     for (const fileName of await fileStore.listFileNames(UNSAVED_DIRECTORY)) {
-      const unsaved = parseFileName(fileName);
-      const userCount = await database.read((db) => db.$count(users, eq(users.id, unsaved.userId)));
-      if (userCount > 0) await dispatch(commitUnsavedFile(unsaved));
-      else await fileStore.deleteFile(getUnsavedFile(unsaved));
+      await dispatch(commitUnsavedFile(parseFileName(fileName)));
     }
   };
 }
