@@ -1,4 +1,5 @@
 import { formatDate, formatDuration, formatElapsedTime, joinDetails } from './format';
+import { i18n } from './i18n';
 
 test.each(['Pacific/Honolulu', 'Asia/Tokyo'])('formatDate keeps the date in %s', (timeZone) => {
   setTimeZone(timeZone);
@@ -27,4 +28,11 @@ test.each([
 
 test('joinDetails omits falsy details', () => {
   expect(joinDetails('Page 590', false, undefined, 'Juz 30')).toBe('Page 590 · Juz 30');
+});
+
+test.each([
+  [999, '999 pages'],
+  [1000, '1,000 pages'],
+])('the count %d is interpolated as %s', (count, expected) => {
+  expect(i18n.t('common.pageCount', { count })).toBe(expected);
 });

@@ -15,8 +15,6 @@ declare module 'i18next' {
   }
 }
 
-const englishNumberFormat = new Intl.NumberFormat('en');
-
 export const i18n = createInstance();
 
 void i18n.use(initReactI18next).init({
@@ -30,7 +28,7 @@ void i18n.use(initReactI18next).init({
 
 // The digits of `Intl.NumberFormat('ar')` differ between versions of Android and iOS.
 i18n.services.formatter?.add('number', (value: number) =>
-  localizeNumber(englishNumberFormat.format(value)),
+  localizeNumber(formatEnglishNumber(value)),
 );
 
 /** Metro's inline requires evaluate the Arabic catalogue only if `language` is Arabic. */
@@ -51,4 +49,10 @@ export const isRtl = isArabic;
 export function localizeNumber(englishNumber: string): string {
   if (!isArabic()) return englishNumber;
   return toArabicIndicDigits(englishNumber).replace('.', '٫').replaceAll(',', '٬');
+}
+
+/** Most numbers need no separator, and the first use of `Intl.NumberFormat` slows the start. */
+function formatEnglishNumber(value: number): string {
+  const needsSeparator = !Number.isInteger(value) || Math.abs(value) >= 1000;
+  return needsSeparator ? value.toLocaleString('en') : String(value);
 }

@@ -1,6 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import { TodayPageRow } from './TodayPageRow';
 import { AppText } from '../../components/AppText';
@@ -36,7 +35,7 @@ export function TodayPageList() {
       {isPaused && cards.length === 0 ? (
         <PausedEmptyState />
       ) : (
-        <FlashList
+        <FlatList
           data={cards}
           keyExtractor={(card) => String(card.page)}
           renderItem={renderCard}
@@ -46,7 +45,8 @@ export function TodayPageList() {
               {t('today.noPages')}
             </AppText>
           }
-          maintainVisibleContentPosition={{ disabled: true }}
+          initialNumToRender={7}
+          windowSize={3}
           contentContainerStyle={styles.list}
         />
       )}

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
@@ -6,7 +7,7 @@ import { selectPlaybackStatus } from '../../../store/reciter/selectors';
 import { selectIsRecorderActive } from '../../../store/recorder/selectors';
 import { DockButton } from '../dock/DockButton';
 
-export function ListenButton({ page }: { page: number }) {
+export const ListenButton = memo(function ListenButton({ page }: { page: number }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const status = useAppSelector(selectPlaybackStatus);
@@ -31,4 +32,4 @@ export function ListenButton({ page }: { page: number }) {
       onPress={() => void dispatch(playReciter(page))}
     />
   );
-}
+});

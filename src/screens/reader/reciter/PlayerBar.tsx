@@ -1,3 +1,5 @@
+import { memo } from 'react';
+
 import { PlaybackFailureNotice } from './PlaybackFailureNotice';
 import { PlayerControls } from './PlayerControls';
 import { PlayerSummary } from './PlayerSummary';
@@ -9,7 +11,7 @@ import { useAppSelector } from '../../../store/hooks';
 import { selectPlayback, selectPlaybackStatus } from '../../../store/reciter/selectors';
 import { DockBar } from '../dock/DockBar';
 
-export function PlayerBar({ page }: { page: number }) {
+export const PlayerBar = memo(function PlayerBar({ page }: { page: number }) {
   const isOpen = useAppSelector((state) => selectPlaybackStatus(state) !== 'closed');
   const failure = useAppSelector((state) => selectPlayback(state).failure);
   const {
@@ -37,4 +39,4 @@ export function PlayerBar({ page }: { page: number }) {
       {sheetName === 'speed' && <SpeedSheet {...sheetProps} />}
     </>
   );
-}
+});

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { showStopToast } from './showStopToast';
@@ -12,7 +13,7 @@ import { startRecording } from '../../../store/recorder/startThunks';
 import { stopAndSaveRecording } from '../../../store/recorder/stopThunks';
 import { DockButton } from '../dock/DockButton';
 
-export function RecordButton({ page }: { page: number }) {
+export const RecordButton = memo(function RecordButton({ page }: { page: number }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const status = useAppSelector(selectRecorderStatus);
@@ -44,4 +45,4 @@ export function RecordButton({ page }: { page: number }) {
       onPress={() => void dispatch(startRecording(page))}
     />
   );
-}
+});
