@@ -1,6 +1,6 @@
 import { getButton, getCheckbox, openApp, updateDevSettings } from '../support/app';
 import { captureScreen } from '../support/screenshot';
-import { markJuz30, markSurah } from '../support/setup';
+import { markSurah } from '../support/setup';
 import { test } from '../support/test';
 
 test.beforeEach(({ page }) => openApp(page));
@@ -16,8 +16,8 @@ test.describe('Setup', () => {
   test('juz grid', async ({ page }) => {
     await getButton(page, 'Save').waitFor();
     await captureScreen(page, 'setup-empty');
-    await markJuz30(page);
-    for (const pageNumber of [562, 563, 564]) await getCheckbox(page, `Page ${pageNumber}`).click();
+    await getCheckbox(page, t('common.juz', { juz: 1 })).click();
+    for (const pageNumber of [22, 23, 24]) await getCheckbox(page, `Page ${pageNumber}`).click();
     await captureScreen(page, 'setup-juz');
     await updateDevSettings(page, { isDiskFull: true });
     await getButton(page, 'Save').click();
