@@ -16,7 +16,7 @@ test.describe('Setup', () => {
   test('juz grid', async ({ page }) => {
     await getButton(page, 'Save').waitFor();
     await captureScreen(page, 'setup-empty');
-    await getCheckbox(page, t('common.juz', { juz: 1 })).click();
+    await getCheckbox(page, 'Juz 1').click();
     for (const pageNumber of [22, 23, 24]) await getCheckbox(page, `Page ${pageNumber}`).click();
     await captureScreen(page, 'setup-juz');
     await updateDevSettings(page, { isDiskFull: true });
