@@ -36,12 +36,13 @@ test('a retry after a failed start opens Today with the saved plan', async () =>
 });
 
 test('dawr://today opens Today from another screen', async () => {
-  const addLinkListener = jest.spyOn(Linking, 'addEventListener');
+  const addLinkListener = jest.spyOn(Linking, 'addEventListener').mockClear();
   await renderWithProviders(<AppRoot />, await createGuestStore());
   await userEvent.press(await screen.findByRole('tab', { name: 'Settings' }));
 
-  const [, onLink] = addLinkListener.mock.lastCall!;
-  await act(async () => onLink({ url: 'dawr://today' }));
+  await act(async () => {
+    for (const [, onLink] of addLinkListener.mock.calls) onLink({ url: 'dawr://today' });
+  });
 
   expect(screen.getByRole('tab', { name: 'Today' })).toBeSelected();
 });

@@ -2,19 +2,17 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
 import type { TabParams } from './routes';
 import { TabBar } from './TabBar';
-import { useOpenTodayOnLink } from './useOpenTodayOnLink';
+import { useOpenTodayRequests } from './useOpenTodayRequests';
 import { CoachScreen } from '../screens/coach/CoachScreen';
 import { MemorizedScreen } from '../screens/memorized/MemorizedScreen';
 import { ProgressScreen } from '../screens/progress/ProgressScreen';
-import { useOpenTodayOnReminderTap } from '../screens/reminders/useOpenTodayOnReminderTap';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { TodayScreen } from '../screens/today/TodayScreen';
 
 const Tab = createBottomTabNavigator<TabParams>();
 
 export function TabNavigator() {
-  useOpenTodayOnLink();
-  useOpenTodayOnReminderTap();
+  useOpenTodayRequests();
   return (
     <Tab.Navigator
       tabBar={(props) => <TabBar {...props} />}
