@@ -3,12 +3,19 @@ import { expect, type Locator, type Page } from '@playwright/test';
 import { getButton, openTab } from './app';
 import { finishPage } from './reader';
 import { openExtraPage } from './today';
+import { toAsciiDigits } from '../../src/domain/digits';
 
-/** Starts a recording in the reader, and lets it run for `seconds`. */
+/** Starts a recording in the reader, and waits until it shows `seconds`. */
 export async function startRecording(page: Page, seconds: number) {
   await getButton(page, 'Record').click();
-  await expect(getButton(page, 'Stop recording')).toBeVisible();
-  await page.waitForTimeout(seconds * 1000);
+  await expect
+    .poll(() => readRecordedSeconds(page), { intervals: [100], timeout: (seconds + 15) * 1000 })
+    .toBeGreaterThanOrEqual(seconds);
+}
+
+async function readRecordedSeconds(page: Page): Promise<number> {
+  const elapsedTime = await getButton(page, 'Stop recording').innerText();
+  return Number(/0:(\d\d)/.exec(toAsciiDigits(elapsedTime))?.[1]);
 }
 
 /** Records and finishes a memorized page, starting from Today and returning to it. */

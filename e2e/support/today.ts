@@ -9,7 +9,7 @@ export function getPageRow(page: Page, pageNumber: number): Locator {
 
 /** Asserts the page numbers of the listed rows, from top to bottom. */
 export async function expectListedPages(page: Page, pageNumbers: number[]) {
-  // FlashList recycles rows, so their order in the DOM is not their order on the screen.
+  // A list may recycle rows, so their order in the DOM is not their order on the screen.
   const readPageNumbers = () =>
     getButton(page, /^Page \d+,/).evaluateAll((rows) =>
       rows
