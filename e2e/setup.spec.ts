@@ -1,4 +1,11 @@
-import { getButton, getCheckbox, openApp, openTab, updateDevSettings } from './support/app';
+import {
+  getButton,
+  getCheckbox,
+  openApp,
+  openTab,
+  updateDevSettings,
+  waitForSheetToClose,
+} from './support/app';
 import { markJuz30, markSurah, saveSetup } from './support/setup';
 import { expect, test } from './support/test';
 import { expectListedPages, getPageRow } from './support/today';
@@ -50,6 +57,15 @@ test('a shorter cycle gives more pages a day', async ({ page }) => {
   await saveSetup(page);
 
   await expectListedPages(page, [582, 583, 584, 585, 586]);
+});
+
+test('a tap outside a sheet closes it without a change', async ({ page }) => {
+  await getButton(page, 'Every 7 days').click();
+  await getButton(page, 'One day shorter').click();
+  await page.mouse.click(195, 40);
+  await waitForSheetToClose(page);
+
+  await expect(getButton(page, 'Every 7 days')).toBeVisible();
 });
 
 test('the suggested cycle for all 604 pages gives 21 pages a day', async ({ page }) => {

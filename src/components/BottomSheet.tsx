@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, Pressable, ScrollView, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -49,7 +49,14 @@ function SheetModal({ isVisible, title, subtitle, onClose, onHidden, children }:
     <Modal
       aria-label={title}
       isVisible={canPresent}
-      onBackdropPress={onClose}
+      customBackdrop={
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          onPress={() => onClose()}
+          style={styles.backdrop}
+        />
+      }
       onBackButtonPress={onClose}
       onModalHide={onHidden}
       animationIn={isReduceMotionEnabled ? 'fadeIn' : 'slideInUp'}
@@ -102,6 +109,7 @@ function SheetModal({ isVisible, title, subtitle, onClose, onHidden, children }:
 
 const useStyles = createThemedStyles((colors) => ({
   modal: { margin: 0 },
+  backdrop: { flex: 1, backgroundColor: 'black' },
   container: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
   sheet: {
     flexShrink: 1,
