@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -14,9 +15,13 @@ interface PageRowProps {
   page: number;
   /** The surahs to name. The default is every surah on the page. */
   surahNumbers?: readonly number[];
+  /** A line between the names and the status chip. */
+  description?: string;
   status: ChipProps;
   /** Text after the status chip. */
   detail?: string;
+  /** Replaces the Arabic name at the end edge. Screen readers get `label`. */
+  accessory?: { element: ReactNode; label: string };
   isDone?: boolean;
   onPress: () => void;
 }
@@ -24,8 +29,10 @@ interface PageRowProps {
 export function PageRow({
   page,
   surahNumbers = getPagePortion(page).surahNumbers,
+  description,
   status,
   detail,
+  accessory,
   isDone,
   onPress,
 }: PageRowProps) {
@@ -34,7 +41,14 @@ export function PageRow({
   const lastSurahNumber = surahNumbers.at(-1);
   const arabicName =
     lastSurahNumber === undefined ? undefined : formatSecondarySurahName(lastSurahNumber);
-  const labelParts = [t('common.page', { page }), surahNames, status.label].concat(detail ?? []);
+  const labelParts = [
+    t('common.page', { page }),
+    surahNames,
+    description,
+    accessory?.label,
+    status.label,
+    detail,
+  ].filter((part) => part !== undefined);
   return (
     <Touchable aria-label={formatList(labelParts)} onPress={() => onPress()} style={styles.row}>
       <StarBadge value={page} isFilled={isDone} />
@@ -48,6 +62,11 @@ export function PageRow({
             </AppText>
           ))}
         </View>
+        {description !== undefined && (
+          <AppText variant="caption" color="textMuted">
+            {description}
+          </AppText>
+        )}
         <View style={styles.status}>
           <Chip {...status} />
           {detail !== undefined && (
@@ -57,7 +76,10 @@ export function PageRow({
           )}
         </View>
       </View>
-      {arabicName !== undefined && <AppText variant="arabicName">{arabicName}</AppText>}
+      {accessory?.element}
+      {!accessory && arabicName !== undefined && (
+        <AppText variant="arabicName">{arabicName}</AppText>
+      )}
     </Touchable>
   );
 }

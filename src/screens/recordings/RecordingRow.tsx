@@ -4,17 +4,16 @@ import { StyleSheet, View } from 'react-native';
 
 import { BACKUP_APPEARANCE } from './backupAppearance';
 import { formatRecordedAt } from './formatRecordedAt';
-import { useSurahNames } from './useSurahNames';
 import { AppText } from '../../components/AppText';
-import { Chip, type ChipProps } from '../../components/Chip';
+import type { ChipProps } from '../../components/Chip';
 import { Icon } from '../../components/Icon';
-import { StarBadge } from '../../components/StarBadge';
-import { Touchable } from '../../components/Touchable';
-import { formatDuration, formatElapsedTime, formatList } from '../../i18n/format';
+import { PageRow } from '../../components/PageRow';
+import { formatDuration, formatElapsedTime } from '../../i18n/format';
 import { useAppSelector } from '../../store/hooks';
+import { selectRevisedSurahNumbers } from '../../store/reader/selectors';
 import type { ListedRecording } from '../../store/recordings/queries';
 import { selectBackupStatus } from '../../store/recordings/selectors';
-import { sizes, spacing } from '../../theme/tokens';
+import { sizes } from '../../theme/tokens';
 
 interface RecordingRowProps {
   recording: ListedRecording;
@@ -24,51 +23,30 @@ interface RecordingRowProps {
 export const RecordingRow = memo(function RecordingRow({ recording, onPress }: RecordingRowProps) {
   const { t } = useTranslation();
   const { page, durationSec, createdAt, isFileMissing } = recording;
-  const surahNames = useSurahNames(page);
-  const recordedAt = formatRecordedAt(createdAt);
+  const surahNumbers = useAppSelector((state) => selectRevisedSurahNumbers(state, page));
   const backupStatus = useAppSelector((state) => selectBackupStatus(state, recording));
-  const chip: ChipProps = isFileMissing
+  const status: ChipProps = isFileMissing
     ? { label: t('recordings.fileMissing'), icon: 'alert-circle-outline', color: 'weak' }
     : { label: t(`recordings.backup.status.${backupStatus}`), ...BACKUP_APPEARANCE[backupStatus] };
-  const label = formatList([
-    t('common.page', { page }),
-    surahNames,
-    recordedAt,
-    formatDuration(durationSec),
-    chip.label,
-  ]);
+  const duration = (
+    <View style={styles.duration}>
+      <Icon name="play-circle" size={34} color={isFileMissing ? 'track' : 'accent'} />
+      <AppText variant="caption">{formatElapsedTime(durationSec)}</AppText>
+    </View>
+  );
 
   return (
-    <Touchable aria-label={label} onPress={() => onPress(recording)} style={styles.row}>
-      <StarBadge value={page} />
-      <View style={styles.texts}>
-        <AppText variant="bodyBold" numberOfLines={1}>
-          {surahNames}
-        </AppText>
-        <AppText variant="caption" color="textMuted">
-          {recordedAt}
-        </AppText>
-        <View style={styles.status}>
-          <Chip {...chip} />
-        </View>
-      </View>
-      <View style={styles.duration}>
-        <Icon name="play-circle" size={34} color={isFileMissing ? 'track' : 'accent'} />
-        <AppText variant="caption">{formatElapsedTime(durationSec)}</AppText>
-      </View>
-    </Touchable>
+    <PageRow
+      page={page}
+      surahNumbers={surahNumbers}
+      description={formatRecordedAt(createdAt)}
+      status={status}
+      accessory={{ element: duration, label: formatDuration(durationSec) }}
+      onPress={() => onPress(recording)}
+    />
   );
 });
 
 const styles = StyleSheet.create({
-  row: {
-    minHeight: sizes.row,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingVertical: spacing.md,
-  },
-  texts: { flex: 1 },
-  status: { flexDirection: 'row', marginTop: spacing.xs },
   duration: { minWidth: sizes.touchTarget, alignItems: 'center' },
 });
