@@ -15,12 +15,18 @@ import { PillButton } from '../src/components/PillButton';
 import { Touchable } from '../src/components/Touchable';
 import { spacing } from '../src/theme/tokens';
 
+const FAULTS = [
+  { setting: 'isOffline', label: 'Offline' },
+  { setting: 'isDiskFull', label: 'Disk full' },
+  { setting: 'isReadStalled', label: 'Stall reads' },
+  { setting: 'isReadFailing', label: 'Fail reads' },
+] as const;
 const PERMISSIONS: Permission[] = ['microphone', 'location', 'notifications'];
 
 /** A handle on the screen's end edge that opens the development tools. */
 export function DevMenu() {
   const [isOpen, setIsOpen] = useState(false);
-  const { isOffline, isDiskFull, deniedPermissions } = useDevSettings();
+  const { deniedPermissions, ...settings } = useDevSettings();
   useThemeControl();
 
   function setPermissionDenied(permission: Permission, isDenied: boolean) {
@@ -46,16 +52,14 @@ export function DevMenu() {
           <PillButton label="Real time" onPress={() => updateDevSettings({ clockOffsetMs: 0 })} />
         </View>
         <ListSection title="Faults">
-          <SwitchRow
-            label="Offline"
-            isOn={isOffline}
-            onChange={(isOn) => updateDevSettings({ isOffline: isOn })}
-          />
-          <SwitchRow
-            label="Disk full"
-            isOn={isDiskFull}
-            onChange={(isOn) => updateDevSettings({ isDiskFull: isOn })}
-          />
+          {FAULTS.map(({ setting, label }) => (
+            <SwitchRow
+              key={setting}
+              label={label}
+              isOn={settings[setting]}
+              onChange={(isOn) => updateDevSettings({ [setting]: isOn })}
+            />
+          ))}
           {PERMISSIONS.map((permission) => (
             <SwitchRow
               key={permission}

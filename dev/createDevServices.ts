@@ -9,6 +9,7 @@ import { addDiskFullMode } from './diskFullMode';
 import { addFileFaults } from './files/addFileFaults';
 import { addOfflineMode } from './offlineMode';
 import { addLocationDenial } from './prayer/locationDenial';
+import { addReadFaults } from './readFaults';
 import { createDeviceServices } from '../src/services/createDeviceServices';
 import type { Services } from '../src/services/services';
 
@@ -27,7 +28,8 @@ export function createDevServices(): Services {
     location: addLocationDenial(services.location),
     fileStore: addFileFaults(services.fileStore),
     recorder: addMicrophoneDenial(services.recorder),
-    openSqlConnection: async () => addDiskFullMode(await services.openSqlConnection()),
+    openSqlConnection: async () =>
+      addReadFaults(addDiskFullMode(await services.openSqlConnection())),
   };
 }
 

@@ -10,6 +10,9 @@ export interface DevSettings {
   isOffline: boolean;
   /** Fails each database write, as a full disk does. */
   isDiskFull: boolean;
+  /** Holds each database read, and the tasks queued behind it, until this is false again. */
+  isReadStalled: boolean;
+  isReadFailing: boolean;
   deniedPermissions: Permission[];
   serverPort: number;
 }
@@ -18,6 +21,8 @@ let settings: DevSettings = {
   clockOffsetMs: 0,
   isOffline: false,
   isDiskFull: false,
+  isReadStalled: false,
+  isReadFailing: false,
   deniedPermissions: [],
   serverPort: 8000,
 };
