@@ -22,7 +22,7 @@ test('Themes', async ({ page }) => {
   await captureScreen(page, 'theme-swatches');
   await openTab(page, 'Progress');
   await getButton(page, 'Previous month').click();
-  await captureScreen(page, 'theme', THEME_NAMES);
+  await captureScreen(page, 'theme', { themeNames: THEME_NAMES });
 });
 
 test('About', async ({ page }) => {
