@@ -29,6 +29,7 @@ export function WidgetGallery() {
     <>
       <Stepper
         value={dayCount}
+        valueText={String(dayCount)}
         min={0}
         max={7}
         decreaseLabel="Preview a day earlier"

@@ -12,6 +12,7 @@ import { Notice } from './Notice';
 import { Stepper } from './Stepper';
 import { getQuota } from '../domain/schedule/quota';
 import { MAX_CYCLE_DAYS, MIN_CYCLE_DAYS } from '../domain/settings';
+import { joinDetails } from '../i18n/format';
 import { spacing } from '../theme/tokens';
 
 interface CycleFormProps {
@@ -44,23 +45,23 @@ export function CycleSheet({ isVisible, onClose, ...formProps }: CycleSheetProps
 function CycleForm({ initialCycleDays, pageCount, errorMessage, onConfirm }: CycleFormProps) {
   const { t } = useTranslation();
   const [cycleDays, setCycleDays] = useState(initialCycleDays);
+  const cycleText = t('common.dayCount', { count: cycleDays });
+  const quotaText =
+    pageCount > 0 ? t('common.pagesPerDay', { count: getQuota(pageCount, cycleDays) }) : null;
   return (
     <>
       <Card style={styles.card}>
         <Stepper
           value={cycleDays}
+          valueText={joinDetails(cycleText, quotaText)}
           min={MIN_CYCLE_DAYS}
           max={MAX_CYCLE_DAYS}
           decreaseLabel={t('cycle.decrease')}
           increaseLabel={t('cycle.increase')}
           onChange={setCycleDays}
         >
-          <AppText variant="figure">{t('common.dayCount', { count: cycleDays })}</AppText>
-          {pageCount > 0 && (
-            <AppText color="textMuted">
-              {t('common.pagesPerDay', { count: getQuota(pageCount, cycleDays) })}
-            </AppText>
-          )}
+          <AppText variant="figure">{cycleText}</AppText>
+          {quotaText !== null && <AppText color="textMuted">{quotaText}</AppText>}
         </Stepper>
         <AppSlider
           accessibilityLabel={t('cycle.title')}

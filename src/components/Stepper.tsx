@@ -2,11 +2,14 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { IconButton } from './IconButton';
+import { LiveRegion } from './LiveRegion';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { spacing } from '../theme/tokens';
 
 interface StepperProps {
   value: number;
+  /** A screen reader announces it after each change. */
+  valueText: string;
   min: number;
   max: number;
   decreaseLabel: string;
@@ -18,6 +21,7 @@ interface StepperProps {
 
 export function Stepper({
   value,
+  valueText,
   min,
   max,
   decreaseLabel,
@@ -36,9 +40,9 @@ export function Stepper({
         onPress={() => onChange(value - 1)}
         style={styles.button}
       />
-      <View aria-live="polite" style={styles.value}>
+      <LiveRegion announcement={valueText} style={styles.value}>
         {children}
-      </View>
+      </LiveRegion>
       <IconButton
         icon="add"
         iconSize={20}

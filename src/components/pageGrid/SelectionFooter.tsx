@@ -3,9 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { formatList } from '../../i18n/format';
 import { spacing } from '../../theme/tokens';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
+import { LiveRegion } from '../LiveRegion';
 import { Notice } from '../Notice';
 import { useIsKeyboardVisible } from '../useIsKeyboardVisible';
 
@@ -28,6 +30,7 @@ export function SelectionFooter({
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const isKeyboardVisible = useIsKeyboardVisible();
+  const countText = t('common.pageCount', { count: pageCount });
   return (
     <View
       style={[
@@ -39,18 +42,23 @@ export function SelectionFooter({
       {children}
       {saveAction.hasFailed && <Notice variant="error" message={t('common.saveFailed')} />}
       <View style={styles.summaryRow}>
-        <View aria-live="polite" style={styles.summary}>
+        <LiveRegion
+          announcement={
+            pageCount === 0 ? t('setup.emptySelection') : formatList([countText, quotaText])
+          }
+          style={styles.summary}
+        >
           {pageCount === 0 ? (
             <AppText color="textMuted">{t('setup.emptySelection')}</AppText>
           ) : (
             <>
-              <AppText variant="bodyBold">{t('common.pageCount', { count: pageCount })}</AppText>
+              <AppText variant="bodyBold">{countText}</AppText>
               <AppText variant="caption" color="textMuted">
                 {quotaText}
               </AppText>
             </>
           )}
-        </View>
+        </LiveRegion>
         <Button
           label={t('common.save')}
           isDisabled={pageCount === 0}

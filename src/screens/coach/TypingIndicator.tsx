@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { useBubbleStyles } from './useBubbleStyles';
-import { AppText } from '../../components/AppText';
+import { LiveText } from '../../components/LiveText';
 import { useColors } from '../../theme/ThemeContext';
 import { spacing } from '../../theme/tokens';
 
@@ -11,11 +11,11 @@ export function TypingIndicator() {
   const colors = useColors();
   const bubbleStyles = useBubbleStyles();
   return (
-    <View aria-live="polite" style={[bubbleStyles.bubble, bubbleStyles.assistant, styles.row]}>
+    <View style={[bubbleStyles.bubble, bubbleStyles.assistant, styles.row]}>
       <ActivityIndicator aria-hidden color={colors.accent} />
-      <AppText color="textMuted" style={styles.label}>
+      <LiveText color="textMuted" style={styles.label}>
         {t('coach.thread.waiting')}
-      </AppText>
+      </LiveText>
     </View>
   );
 }

@@ -88,6 +88,7 @@ function AdjustmentRow({ prayerName, preview, minutes, onChange }: AdjustmentRow
     <ListRowContent label={name} description={preview && formatPrayerTime(preview)}>
       <Stepper
         value={minutes}
+        valueText={formatAdjustment(minutes)}
         min={-MAX_ADJUSTMENT_MINUTES}
         max={MAX_ADJUSTMENT_MINUTES}
         decreaseLabel={t('prayer.adjustments.decrease', { name })}

@@ -4,9 +4,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { Chip, type ChipProps } from '../../../components/Chip';
+import { LiveRegion } from '../../../components/LiveRegion';
 import { getEntryTotals } from '../../../domain/progress/entryTotals';
 import type { DayStatus } from '../../../domain/schedule/dayStatus';
-import { formatDate, joinDetails } from '../../../i18n/format';
+import { formatDate, formatList, joinDetails } from '../../../i18n/format';
 import type { DayDetails } from '../../../store/plan/thunks';
 import { spacing } from '../../../theme/tokens';
 import { formatTotalDuration } from '../formatEntry';
@@ -35,23 +36,27 @@ const EMPTY_MESSAGE_KEYS = {
 export function DaySummary({ details }: { details: DayDetails }) {
   const { t } = useTranslation();
   const { date, status, entries } = details;
+  const title = formatDate(date, 'weekdayDayMonth');
+  const statusLabel = t(`progress.calendar.status.${status}`);
+  const summary =
+    entries.length > 0
+      ? formatTotals(details, t)
+      : t(`progress.calendar.emptyDay.${EMPTY_MESSAGE_KEYS[status]}`);
   return (
-    <View aria-live="polite" style={styles.summary}>
+    <LiveRegion announcement={formatList([title, statusLabel, summary])} style={styles.summary}>
       <SectionHeading
-        title={formatDate(date, 'weekdayDayMonth')}
-        action={<Chip {...STATUS_CHIPS[status]} label={t(`progress.calendar.status.${status}`)} />}
+        title={title}
+        action={<Chip {...STATUS_CHIPS[status]} label={statusLabel} />}
       />
       <AppText variant="caption" color="textMuted">
-        {entries.length > 0
-          ? formatTotals(details, t)
-          : t(`progress.calendar.emptyDay.${EMPTY_MESSAGE_KEYS[status]}`)}
+        {summary}
       </AppText>
       {status === 'pending' && entries.length === 0 && (
         <View style={styles.action}>
           <ReviseNextButton />
         </View>
       )}
-    </View>
+    </LiveRegion>
   );
 }
 

@@ -28,6 +28,7 @@ export function MonthSheet({
   const { t } = useTranslation();
   const instant = toInstant(date);
   const [year, setYear] = useState(getYear(instant));
+  const yearText = formatInstant(new Date(year, 0), 'year');
   const monthsToJanuary = (year - getYear(instant)) * MONTH_INDEXES.length - getMonth(instant);
 
   function selectDate(selectedDate: LocalDate) {
@@ -39,13 +40,14 @@ export function MonthSheet({
     <BottomSheet {...sheetProps} title={t('progress.calendar.chooseMonth')}>
       <Stepper
         value={year}
+        valueText={yearText}
         min={getYear(toInstant(bounds.firstDate))}
         max={getYear(toInstant(bounds.lastDate))}
         decreaseLabel={t('progress.calendar.previousYear')}
         increaseLabel={t('progress.calendar.nextYear')}
         onChange={setYear}
       >
-        <AppText variant="heading">{formatInstant(new Date(year, 0), 'year')}</AppText>
+        <AppText variant="heading">{yearText}</AppText>
       </Stepper>
       <View style={styles.months}>
         {MONTH_INDEXES.map((monthIndex) => {

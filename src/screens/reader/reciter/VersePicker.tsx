@@ -45,6 +45,7 @@ export function VersePicker({ selectedVerse, onSelect }: VersePickerProps) {
       ))}
       <Stepper
         value={page}
+        valueText={t('common.page', { page })}
         min={1}
         max={PAGE_COUNT}
         decreaseLabel={t('reciter.repeat.previousPage')}

@@ -34,6 +34,7 @@ export function OptionList() {
         <ListRowContent label={t('reader.options.textSize')}>
           <Stepper
             value={largeFontSize / FONT_SIZE_STEP}
+            valueText={formatNumber(largeFontSize)}
             min={MIN_FONT_SIZE / FONT_SIZE_STEP}
             max={MAX_FONT_SIZE / FONT_SIZE_STEP}
             decreaseLabel={t('reader.options.smallerText')}

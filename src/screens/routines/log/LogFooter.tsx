@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
+import { LiveRegion } from '../../../components/LiveRegion';
 import { formatPageRanges } from '../../../i18n/formatPageRanges';
 import { spacing } from '../../../theme/tokens';
 
@@ -13,12 +14,12 @@ export function LogFooter({ pages, onContinue }: { pages: number[]; onContinue: 
   const count = pages.length;
   return (
     <View style={[styles.footer, { paddingBottom: Math.max(insets.bottom, spacing.md) }]}>
-      <View aria-live="polite" style={styles.summary}>
+      <LiveRegion announcement={t('common.pageCount', { count })} style={styles.summary}>
         {count > 0 && <AppText variant="bodyBold">{t('common.pageCount', { count })}</AppText>}
         <AppText variant="caption" color="textMuted" numberOfLines={count > 0 ? 1 : undefined}>
           {count > 0 ? formatPageRanges(pages) : t('routines.log.emptySelection')}
         </AppText>
-      </View>
+      </LiveRegion>
       <Button
         label={t('routines.log.rate')}
         endIcon="arrow-forward"

@@ -1,12 +1,14 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { PageCells } from './PageCells';
 import { AppText } from '../../../components/AppText';
 import { Chip } from '../../../components/Chip';
+import { LiveRegion } from '../../../components/LiveRegion';
 import { getStrengthChip } from '../../../components/strengthChips';
 import { RATINGS } from '../../../domain/entries';
 import type { RatingExceptions } from '../../../domain/pageLog';
+import { formatList } from '../../../i18n/format';
 import { formatPageRanges } from '../../../i18n/formatPageRanges';
 import { spacing } from '../../../theme/tokens';
 
@@ -18,10 +20,12 @@ interface RatingExceptionGridProps {
 
 export function RatingExceptionGrid({ pages, exceptions, onPressPage }: RatingExceptionGridProps) {
   const { t } = useTranslation();
-  const groups = RATINGS.map((rating) => ({
+  const chips = RATINGS.map((rating) => ({
     rating,
     ratedPages: pages.filter((page) => exceptions[page] === rating),
-  })).filter(({ ratedPages }) => ratedPages.length > 0);
+  }))
+    .filter(({ ratedPages }) => ratedPages.length > 0)
+    .map(({ rating, ratedPages }) => getStrengthChip(rating, formatPageRanges(ratedPages)));
 
   return (
     <>
@@ -30,16 +34,16 @@ export function RatingExceptionGrid({ pages, exceptions, onPressPage }: RatingEx
         getPageState={(page) => exceptions[page] ?? 'none'}
         onPressPage={onPressPage}
       />
-      <View aria-live="polite" style={styles.summary}>
-        {groups.map(({ rating, ratedPages }) => (
-          <Chip key={rating} {...getStrengthChip(rating, formatPageRanges(ratedPages))} />
+      <LiveRegion announcement={formatList(chips.map(({ label }) => label))} style={styles.summary}>
+        {chips.map((chip) => (
+          <Chip key={chip.label} {...chip} />
         ))}
-        {groups.length === 0 && (
+        {chips.length === 0 && (
           <AppText variant="caption" color="textMuted">
             {t('routines.rating.exceptionHint')}
           </AppText>
         )}
-      </View>
+      </LiveRegion>
       <AppText role="heading" variant="bodyBold">
         {t('routines.rating.otherPages')}
       </AppText>
