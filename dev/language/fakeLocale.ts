@@ -7,6 +7,7 @@ export const fakeLocale: LocaleService = {
   getLanguageCodes: deviceLocale.getLanguageCodes,
   uses24HourClock: () =>
     !new Intl.DateTimeFormat(navigator.language, { hour: 'numeric' }).resolvedOptions().hour12,
+  isTimeZoneStale: () => false,
   getLayoutDirection: () => (localStorage.getItem(DIRECTION_KEY) === 'rtl' ? 'rtl' : 'ltr'),
 
   restartApp(direction) {
