@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { QiblaCompass } from './compass/QiblaCompass';
 import { PrayerSheet } from './settings/PrayerSheet';
-import { usePrayerSheet } from './settings/usePrayerSheet';
+import type { PanelName } from './settings/types';
 import { DayTimetable } from './times/DayTimetable';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
@@ -11,6 +11,7 @@ import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { Sheet } from '../../components/Sheet';
 import { StackHeader } from '../../components/StackHeader';
+import { useSheetItem } from '../../components/useSheetItem';
 import { getQiblaBearing } from '../../domain/prayer/qibla';
 import type { RootScreenProps } from '../../navigation/routes';
 import { useAppSelector } from '../../store/hooks';
@@ -19,8 +20,8 @@ import { selectPrayerOptions } from '../../store/location/selectors';
 export function PrayerScreen({ navigation }: RootScreenProps<'Prayer'>) {
   const { t } = useTranslation();
   const options = useAppSelector(selectPrayerOptions);
-  const sheet = usePrayerSheet();
-  const openLocationPanel = () => sheet.openPanel('location');
+  const sheet = useSheetItem<PanelName>();
+  const openLocationPanel = () => sheet.open('location');
   return (
     <Screen>
       <StackHeader
@@ -31,7 +32,7 @@ export function PrayerScreen({ navigation }: RootScreenProps<'Prayer'>) {
           <IconButton
             icon="ellipsis-horizontal"
             label={t('prayer.menu.open')}
-            onPress={() => sheet.openPanel('menu')}
+            onPress={() => sheet.open('menu')}
           />
         }
       />

@@ -5,11 +5,12 @@ import Svg, { Path } from 'react-native-svg';
 
 import { PRAYER_ICONS } from './prayerIcons';
 import { PrayerSheet } from './settings/PrayerSheet';
-import { usePrayerSheet } from './settings/usePrayerSheet';
+import type { PanelName } from './settings/types';
 import { useCurrentTime } from './useCurrentTime';
 import { AppText } from '../../components/AppText';
 import { Icon, type IconName } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
+import { useSheetItem } from '../../components/useSheetItem';
 import { getNextPrayer } from '../../domain/prayer/getNextPrayer';
 import { getQiblaBearing } from '../../domain/prayer/qibla';
 import type { PrayerOptions } from '../../domain/prayer/types';
@@ -27,7 +28,7 @@ import { radii, sizes, spacing } from '../../theme/tokens';
 export function PrayerStrip() {
   const { t } = useTranslation();
   const options = useAppSelector(selectPrayerOptions);
-  const sheet = usePrayerSheet();
+  const sheet = useSheetItem<PanelName>();
   return (
     <>
       {options ? (
@@ -38,7 +39,7 @@ export function PrayerStrip() {
           label={t('prayer.location.set')}
           title={t('prayer.location.set')}
           detail={t('prayer.location.stripHint')}
-          onPress={() => sheet.openPanel('location')}
+          onPress={() => sheet.open('location')}
         />
       )}
       <PrayerSheet {...sheet} />

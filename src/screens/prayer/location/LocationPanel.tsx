@@ -19,7 +19,7 @@ import { selectCoordinates, selectLocation } from '../../../store/location/selec
 import { coordinatesEntered, locationCleared } from '../../../store/location/slice';
 import { locateDevice, type LocateResult } from '../../../store/location/thunks';
 import { spacing } from '../../../theme/tokens';
-import type { PanelProps } from '../settings/usePrayerSheet';
+import type { PanelProps } from '../settings/types';
 
 /** Explains why Dawr needs a location before any system prompt, and offers typed coordinates. */
 export function LocationPanel({ onDone }: PanelProps) {

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { PanelProps } from './usePrayerSheet';
+import type { PanelProps } from './types';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { ListRowContent } from '../../../components/list/ListRowContent';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import type { PanelName } from './usePrayerSheet';
+import type { PanelName } from './types';
 import { ListRow } from '../../../components/list/ListRow';
 import { ListSection } from '../../../components/list/ListSection';
 import { formatCoordinates } from '../../../i18n/prayerFormats';

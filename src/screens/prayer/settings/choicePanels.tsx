@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import type { PanelProps } from './usePrayerSheet';
+import type { PanelProps } from './types';
 import { ListSection } from '../../../components/list/ListSection';
 import { RadioRow } from '../../../components/list/RadioRow';
 import { Notice } from '../../../components/Notice';

@@ -4,21 +4,13 @@ import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Chip } from '../../../components/Chip';
 import { toLocalDate } from '../../../domain/dates';
-import type { PrayerTime, TimetableName } from '../../../domain/prayer/types';
-import { isRtl } from '../../../i18n/i18n';
+import type { PrayerTime } from '../../../domain/prayer/types';
+import { prayer as arabicStrings } from '../../../i18n/ar/prayer';
+import { isArabic } from '../../../i18n/i18n';
 import { formatCountdown, formatPrayerTime } from '../../../i18n/prayerFormats';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { radii, sizes, spacing } from '../../../theme/tokens';
 import { useIsCompact } from '../../../theme/useIsCompact';
-
-const ARABIC_NAMES: Record<TimetableName, string> = {
-  fajr: 'الفجر',
-  sunrise: 'الشروق',
-  dhuhr: 'الظهر',
-  asr: 'العصر',
-  maghrib: 'المغرب',
-  isha: 'العشاء',
-};
 
 interface TimetableRowProps {
   prayer: PrayerTime;
@@ -29,7 +21,7 @@ interface TimetableRowProps {
 export function TimetableRow({ prayer, now, isNext }: TimetableRowProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const hasArabicName = !useIsCompact() && !isRtl();
+  const hasArabicName = !useIsCompact() && !isArabic();
   const color = prayer.time.getTime() <= now ? 'textMuted' : 'text';
   const date = toLocalDate(prayer.time);
   const today = toLocalDate(now);
@@ -43,7 +35,7 @@ export function TimetableRow({ prayer, now, isNext }: TimetableRowProps) {
       </View>
       {hasArabicName && (
         <AppText aria-hidden variant="arabicName" color={color}>
-          {ARABIC_NAMES[prayer.name]}
+          {arabicStrings.names[prayer.name]}
         </AppText>
       )}
       <View style={styles.time}>
