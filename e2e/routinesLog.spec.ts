@@ -6,6 +6,7 @@ import {
   openTab,
   updateDevSettings,
 } from './support/app';
+import { closeSheet } from './support/reader';
 import { chooseMenuAction, submitPageRange } from './support/routines';
 import { setUpJuz30, setUpWholeQuran } from './support/setup';
 import { expect, test } from './support/test';
@@ -32,14 +33,14 @@ test.describe('with juz 30', () => {
     await getButton(page, 'Select a range').click();
     await submitPageRange(page, '٥٨٣', '584');
     await getButton(page, 'Rate').click();
-    await page.getByRole('switch', { name: 'Some pages went differently' }).click();
+    await page.getByRole('switch', { name: 'Rate some pages differently' }).click();
     await getCheckbox(page.locator('[aria-modal]'), 'Page 584').click();
     await getButton(page, 'Okay').click();
 
     await expect(getButton(page, /^Page \d+,/)).toHaveText([/Due/, /Okay/, /Weak/, /Due/]);
   });
 
-  test('a logged juz can be undone', async ({ page }) => {
+  test('Undo removes every entry of a juz that a double tap logged', async ({ page }) => {
     await chooseMenuAction(page, 'Log pages');
     await getCheckbox(page, 'Juz 30').click();
     await getButton(page, 'Rate').click();
@@ -63,16 +64,48 @@ test.describe('with juz 30', () => {
     await expectListedPages(page, [586, 587, 588, 589]);
   });
 
-  test('a failed save can be repeated', async ({ page }) => {
+  test('Enter in the first field of a range moves to the second', async ({ page }) => {
     await chooseMenuAction(page, 'Log pages');
-    await getButton(page, 'Rate').click();
-    await updateDevSettings(page, { isDiskFull: true });
-    await getButton(page, 'Strong').click();
-    await expect(page.getByRole('alert')).toContainText('could not be saved');
+    await getButton(page, 'Select a range').click();
 
-    await updateDevSettings(page, { isDiskFull: false });
-    await getButton(page, 'Strong').click();
+    await page.getByRole('textbox', { name: 'From page' }).press('Enter');
 
-    await expect(page.getByLabel('4 of 4 pages revised')).toBeVisible();
+    await expect(page.getByRole('textbox', { name: 'To page' })).toBeFocused();
+  });
+
+  test('Back asks before it discards an edited selection', async ({ page }) => {
+    await chooseMenuAction(page, 'Log pages');
+    await getCheckbox(page, 'Page 590').click();
+
+    await getButton(page, 'Back').click();
+    await getButton(page, 'Discard selection').click();
+
+    await expectListedPages(page, [582, 583, 584, 585]);
+  });
+
+  test.describe('after a failed save', () => {
+    test.beforeEach(async ({ page }) => {
+      await chooseMenuAction(page, 'Log pages');
+      await getButton(page, 'Rate').click();
+      await updateDevSettings(page, { isDiskFull: true });
+      await getButton(page, 'Strong').click();
+      await expect(page.getByRole('alert')).toContainText('could not be saved');
+      await updateDevSettings(page, { isDiskFull: false });
+    });
+
+    test('a second attempt logs the pages', async ({ page }) => {
+      await getButton(page, 'Strong').click();
+
+      await expect(page.getByLabel('4 of 4 pages revised')).toBeVisible();
+    });
+
+    test('the sheet opens again without the error', async ({ page }) => {
+      await closeSheet(page);
+
+      await getButton(page, 'Rate').click();
+
+      await expect(getButton(page, 'Strong')).toBeVisible();
+      await expect(page.getByRole('alert')).toBeHidden();
+    });
   });
 });

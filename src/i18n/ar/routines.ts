@@ -17,6 +17,12 @@ export const routines = {
     saved_few: 'دُوّنت {{count, number}} صفحات',
     saved_many: 'دُوّنت {{count, number}} صفحة',
     saved_other: 'دُوّنت {{count, number}} صفحة',
+    discard: {
+      title: 'مغادرة دون تدوين؟',
+      message: 'لن تُدوَّن الصفحات التي اخترتها حتى تقيّمها.',
+      confirmLabel: 'تجاهل الاختيار',
+      cancelLabel: 'متابعة الاختيار',
+    },
   },
   range: {
     title: 'اختيار صفحات متتالية',
@@ -40,7 +46,7 @@ export const routines = {
     pages_many: 'الصفحات {{pages}}',
     pages_other: 'الصفحات {{pages}}',
     hasExceptions: 'لبعض الصفحات تقييم آخر',
-    exceptionHint: 'اضغط على الصفحة حتى يظهر تقييمها',
+    exceptionHint: 'اضغط على صفحة لتغيير تقييمها',
     otherPages: 'وبقية الصفحات؟',
   },
   lighten: {
@@ -60,7 +66,7 @@ export const routines = {
   },
   pause: {
     label: 'إيقاف الخطة مؤقتًا',
-    description: 'يبقى موضعك ومواظبتك',
+    description: 'مع حفظ موضعك ومواظبتك',
     title: 'الخطة متوقفة',
     since: 'منذ {{date}}',
     from: 'بدءًا من {{date}}',

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { ContinueFromSheet } from './ContinueFromSheet';
 import { ListRow } from '../../../components/list/ListRow';
-import { useAsyncAction } from '../../../components/useAsyncAction';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { selectPendingContinuePage } from '../../../store/plan/routineSelectors';
 import { selectMemorizedPages } from '../../../store/plan/selectors';
@@ -17,10 +16,10 @@ export function ContinueFromRow() {
   const pendingPage = useAppSelector(selectPendingContinuePage);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
 
-  const saveAction = useAsyncAction(async (page: number | null) => {
+  async function savePage(page: number | null) {
     await dispatch(continueFromPage(page));
     setIsSheetVisible(false);
-  });
+  }
 
   return (
     <>
@@ -40,8 +39,7 @@ export function ContinueFromRow() {
         clearLabel={t('routines.continueFrom.settingsClear')}
         pages={memorizedPages}
         initialPage={pendingPage}
-        errorMessage={saveAction.hasFailed ? t('common.saveFailed') : undefined}
-        onConfirm={saveAction.run}
+        onConfirm={savePage}
         onClose={() => setIsSheetVisible(false)}
       />
     </>

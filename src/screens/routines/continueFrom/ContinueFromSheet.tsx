@@ -6,6 +6,7 @@ import { BottomSheet } from '../../../components/BottomSheet';
 import { Button } from '../../../components/Button';
 import { LiveText } from '../../../components/LiveText';
 import { Notice } from '../../../components/Notice';
+import { useAsyncAction } from '../../../components/useAsyncAction';
 import type { MarkedPage } from '../../../domain/memorizedPages';
 import { getPageJuz, PAGE_COUNT } from '../../../domain/mushaf/juz';
 import { parsePageNumber } from '../../../domain/pageRanges';
@@ -19,8 +20,8 @@ interface ContinueFromFormProps {
   initialPage: number | null;
   /** The label of the button that clears `initialPage`. */
   clearLabel: string;
-  errorMessage?: string;
-  onConfirm: (page: number | null) => void;
+  /** A rejection is shown as a failed save. */
+  onConfirm: (page: number | null) => void | Promise<void>;
 }
 
 interface ContinueFromSheetProps extends ContinueFromFormProps {
@@ -48,17 +49,12 @@ export function ContinueFromSheet({
   );
 }
 
-function ContinueFromForm({
-  pages,
-  initialPage,
-  clearLabel,
-  errorMessage,
-  onConfirm,
-}: ContinueFromFormProps) {
+function ContinueFromForm({ pages, initialPage, clearLabel, onConfirm }: ContinueFromFormProps) {
   const { t } = useTranslation();
   const [canClear] = useState(initialPage !== null);
   const [text, setText] = useState(initialPage === null ? '' : formatNumber(initialPage));
   const [fieldError, setFieldError] = useState<string>();
+  const confirmAction = useAsyncAction(async (nextPage: number | null) => onConfirm(nextPage));
   const page = parsePageNumber(text);
   const markedPage = pages.find((candidate) => candidate.page === page);
 
@@ -70,7 +66,7 @@ function ContinueFromForm({
   function submitPage() {
     if (page === null) setFieldError(t('routines.invalidPage', { lastPage: PAGE_COUNT }));
     else if (!markedPage) setFieldError(t('routines.continueFrom.notMemorized', { page }));
-    else onConfirm(page);
+    else void confirmAction.run(page);
   }
 
   return (
@@ -79,6 +75,7 @@ function ContinueFromForm({
         label={t('routines.continueFrom.pageLabel')}
         value={text}
         errorMessage={fieldError}
+        returnKeyType="done"
         onChangeText={changeText}
         onSubmitEditing={submitPage}
       />
@@ -97,10 +94,10 @@ function ContinueFromForm({
         selectedPage={page}
         onSelect={(firstPage) => changeText(formatNumber(firstPage))}
       />
-      {errorMessage !== undefined && <Notice variant="error" message={errorMessage} />}
+      {confirmAction.hasFailed && <Notice variant="error" message={t('common.saveFailed')} />}
       <Button label={t('common.done')} onPress={submitPage} />
       {canClear && (
-        <Button label={clearLabel} variant="secondary" onPress={() => onConfirm(null)} />
+        <Button label={clearLabel} variant="secondary" onPress={() => confirmAction.run(null)} />
       )}
     </>
   );

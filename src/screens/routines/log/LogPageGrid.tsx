@@ -15,11 +15,12 @@ import { getGroupState } from '../../../domain/pageLog';
 import { useAppSelector } from '../../../store/hooks';
 import { selectMemorizedPages } from '../../../store/plan/selectors';
 import { sizes, spacing } from '../../../theme/tokens';
+import { HistoryErrorNotice } from '../../progress/HistoryErrorNotice';
 
 /** The date's due pages, followed by every memorized page by juz. */
-export function LogPageGrid({ draft, isToday }: { draft: LogDraft; isToday: boolean }) {
+export function LogPageGrid({ draft }: { draft: LogDraft }) {
   const { t } = useTranslation();
-  const { duePages, toggleSelection } = draft;
+  const { duePages, isToday, toggleSelection } = draft;
   const memorizedPages = useAppSelector(selectMemorizedPages);
   const pages = useMemo(() => memorizedPages.map(({ page }) => page), [memorizedPages]);
   const [isRangeSheetVisible, setIsRangeSheetVisible] = useState(false);
@@ -37,6 +38,7 @@ export function LogPageGrid({ draft, isToday }: { draft: LogDraft; isToday: bool
 
   const header = (
     <View style={styles.header}>
+      {draft.hasReadFailed && <HistoryErrorNotice onRetry={draft.retryRead} />}
       {duePages.length > 0 && (
         <>
           <View>

@@ -5,31 +5,29 @@ import { LogFooter } from './LogFooter';
 import { LogPageGrid } from './LogPageGrid';
 import { LogRatingSheet } from './LogRatingSheet';
 import { useLogDraft } from './useLogDraft';
+import { ConfirmSheet } from '../../../components/ConfirmSheet';
 import { Screen } from '../../../components/Screen';
 import { Sheet } from '../../../components/Sheet';
 import { SheetTabs } from '../../../components/SheetTabs';
 import { StackHeader } from '../../../components/StackHeader';
 import { showSaveFailure, showToast } from '../../../components/toast';
-import { useAsyncAction } from '../../../components/useAsyncAction';
-import { addDays } from '../../../domain/dates';
 import type { PageRating } from '../../../domain/entries';
 import type { RootScreenProps } from '../../../navigation/routes';
 import { useServices } from '../../../services/ServicesContext';
-import { useAppDispatch, useAppSelector } from '../../../store/hooks';
-import { selectTodayDate } from '../../../store/plan/selectors';
+import { useAppDispatch } from '../../../store/hooks';
 import { logRevisions, undoLoggedRevisions } from '../../../store/plan/thunks';
+import { useDiscardGuard } from '../../memorized/useDiscardGuard';
 
 /** Logs pages that were revised without the reader. */
 export function LogPagesScreen({ navigation }: RootScreenProps<'LogPages'>) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { haptics } = useServices();
-  const today = useAppSelector(selectTodayDate);
   const draft = useLogDraft();
-  const isToday = draft.date === today;
+  const guard = useDiscardGuard(draft.hasEditedSelection);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
 
-  const saveAction = useAsyncAction(async (ratings: PageRating[]) => {
+  async function saveRatings(ratings: PageRating[]) {
     // The sheet still receives taps while it closes.
     if (!isSheetVisible) return;
     const entryIds = await dispatch(logRevisions(draft.date, ratings));
@@ -43,8 +41,8 @@ export function LogPagesScreen({ navigation }: RootScreenProps<'LogPages'>) {
         onPress: () => dispatch(undoLoggedRevisions(entryIds)).catch(showSaveFailure),
       },
     });
-    navigation.goBack();
-  });
+    guard.leaveScreen();
+  }
 
   return (
     <Screen>
@@ -55,23 +53,27 @@ export function LogPagesScreen({ navigation }: RootScreenProps<'LogPages'>) {
       />
       <SheetTabs
         tabs={[
-          { value: today, label: t('routines.log.today') },
-          { value: addDays(today, -1), label: t('routines.log.yesterday') },
+          { value: draft.today, label: t('routines.log.today') },
+          { value: draft.yesterday, label: t('routines.log.yesterday') },
         ]}
         selectedValue={draft.date}
         onSelect={draft.setDate}
       />
       <Sheet>
-        <LogPageGrid draft={draft} isToday={isToday} />
+        <LogPageGrid draft={draft} />
       </Sheet>
       <LogFooter pages={draft.selectedPages} onContinue={() => setIsSheetVisible(true)} />
       <LogRatingSheet
         isVisible={isSheetVisible}
-        dateLabel={t(isToday ? 'routines.log.today' : 'routines.log.yesterday')}
+        dateLabel={t(draft.isToday ? 'routines.log.today' : 'routines.log.yesterday')}
         pages={draft.selectedPages}
-        errorMessage={saveAction.hasFailed ? t('common.saveFailed') : undefined}
-        onSubmit={saveAction.run}
+        onSubmit={saveRatings}
         onClose={() => setIsSheetVisible(false)}
+      />
+      <ConfirmSheet
+        {...guard.sheetProps}
+        {...t('routines.log.discard', { returnObjects: true })}
+        isDestructive
       />
     </Screen>
   );

@@ -7,15 +7,16 @@ import { ListSection } from '../../../components/list/ListSection';
 import { SwitchRow } from '../../../components/list/SwitchRow';
 import { Notice } from '../../../components/Notice';
 import { RatingPicker } from '../../../components/RatingPicker';
-import type { PageRating } from '../../../domain/entries';
+import { useAsyncAction } from '../../../components/useAsyncAction';
+import type { PageRating, Rating } from '../../../domain/entries';
 import { cycleException, listPageRatings, type RatingExceptions } from '../../../domain/pageLog';
 import { joinDetails } from '../../../i18n/format';
 import { formatPageRanges } from '../../../i18n/formatPageRanges';
 
 interface LogRatingFormProps {
   pages: number[];
-  errorMessage?: string;
-  onSubmit: (ratings: PageRating[]) => void;
+  /** A rejection is shown as a failed save. */
+  onSubmit: (ratings: PageRating[]) => Promise<void>;
 }
 
 interface LogRatingSheetProps extends LogRatingFormProps {
@@ -47,13 +48,16 @@ export function LogRatingSheet({
   );
 }
 
-function LogRatingForm({ pages, errorMessage, onSubmit }: LogRatingFormProps) {
+function LogRatingForm({ pages, onSubmit }: LogRatingFormProps) {
   const { t } = useTranslation();
   const [hasExceptions, setHasExceptions] = useState(false);
   const [exceptions, setExceptions] = useState<RatingExceptions>({});
   const cyclePage = useCallback(
     (page: number) => setExceptions((current) => cycleException(current, page)),
     [],
+  );
+  const submitAction = useAsyncAction((rating: Rating) =>
+    onSubmit(listPageRatings(pages, rating, hasExceptions ? exceptions : {})),
   );
 
   return (
@@ -70,12 +74,8 @@ function LogRatingForm({ pages, errorMessage, onSubmit }: LogRatingFormProps) {
       {hasExceptions && (
         <RatingExceptionGrid pages={pages} exceptions={exceptions} onPressPage={cyclePage} />
       )}
-      {errorMessage !== undefined && <Notice variant="error" message={errorMessage} />}
-      <RatingPicker
-        onSelect={(rating) =>
-          onSubmit(listPageRatings(pages, rating, hasExceptions ? exceptions : {}))
-        }
-      />
+      {submitAction.hasFailed && <Notice variant="error" message={t('common.saveFailed')} />}
+      <RatingPicker onSelect={submitAction.run} />
     </>
   );
 }

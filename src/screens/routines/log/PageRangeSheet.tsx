@@ -1,6 +1,6 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, type TextInput, View } from 'react-native';
 
 import { BottomSheet } from '../../../components/BottomSheet';
 import { Button } from '../../../components/Button';
@@ -37,14 +37,23 @@ export function PageRangeSheet({ isVisible, onClose, ...formProps }: PageRangeSh
 
 function PageRangeForm({ pages, onConfirm }: PageRangeFormProps) {
   const { t } = useTranslation();
+  const toFieldRef = useRef<TextInput>(null);
   const [texts, setTexts] = useState({ from: '', to: '' });
   const [isSubmitted, setIsSubmitted] = useState(false);
   const ends = { from: parsePageNumber(texts.from), to: parsePageNumber(texts.to) };
   const rangePages = ends.from && ends.to ? filterPagesBetween(pages, [ends.from, ends.to]) : null;
 
-  function changeText(field: keyof typeof texts, text: string) {
-    setTexts({ ...texts, [field]: text });
-    setIsSubmitted(false);
+  function getFieldProps(field: keyof typeof texts) {
+    const isInvalid = isSubmitted && ends[field] === null;
+    return {
+      label: t(`routines.range.${field}`),
+      value: texts[field],
+      errorMessage: isInvalid ? t('routines.invalidPage', { lastPage: PAGE_COUNT }) : undefined,
+      onChangeText(text: string) {
+        setTexts({ ...texts, [field]: text });
+        setIsSubmitted(false);
+      },
+    };
   }
 
   function submitRange() {
@@ -55,21 +64,22 @@ function PageRangeForm({ pages, onConfirm }: PageRangeFormProps) {
   return (
     <>
       <View style={styles.fields}>
-        {(['from', 'to'] as const).map((field) => (
-          <View key={field} style={styles.field}>
-            <PageNumberField
-              label={t(`routines.range.${field}`)}
-              value={texts[field]}
-              errorMessage={
-                isSubmitted && ends[field] === null
-                  ? t('routines.invalidPage', { lastPage: PAGE_COUNT })
-                  : undefined
-              }
-              onChangeText={(text) => changeText(field, text)}
-              onSubmitEditing={submitRange}
-            />
-          </View>
-        ))}
+        <View style={styles.field}>
+          <PageNumberField
+            {...getFieldProps('from')}
+            returnKeyType="next"
+            submitBehavior="submit"
+            onSubmitEditing={() => toFieldRef.current?.focus()}
+          />
+        </View>
+        <View style={styles.field}>
+          <PageNumberField
+            {...getFieldProps('to')}
+            ref={toFieldRef}
+            returnKeyType="done"
+            onSubmitEditing={submitRange}
+          />
+        </View>
       </View>
       {isSubmitted && rangePages?.length === 0 && (
         <Notice variant="error" message={t('routines.range.noPages')} />
