@@ -1,7 +1,13 @@
 import { getButton, openApp, updateDevSettings } from './support/app';
 import { expectAudioToPass, observeAudio, readAudio } from './support/audio';
 import { openReader } from './support/reader';
-import { getRecordingRow, openRecordings, recordPage, startRecording } from './support/recordings';
+import {
+  getBackupSwitch,
+  getRecordingRow,
+  openRecordings,
+  recordPage,
+  startRecording,
+} from './support/recordings';
 import { setUpJuz30 } from './support/setup';
 import { expect, test } from './support/test';
 import { openExtraPage } from './support/today';
@@ -59,6 +65,17 @@ test('the slider seeks within a recording', async ({ page }) => {
 
   await expect(page.getByRole('timer')).toHaveText(/0:0[5-8]/);
   expect((await readAudio(page)).positionSec).toBeGreaterThan(5);
+});
+
+test('a guest who marks a recording for backup is led to the sign-in form', async ({ page }) => {
+  await recordPage(page, 600);
+  await openRecordings(page);
+  await getRecordingRow(page, 600).click();
+  await getBackupSwitch(page).click();
+
+  await getButton(page, 'Sign in').click();
+
+  await expect(page.getByRole('textbox', { name: 'E-mail address' })).toBeVisible();
 });
 
 test('a recording is deleted after a confirmation', async ({ page }) => {

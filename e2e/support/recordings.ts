@@ -1,6 +1,7 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
 import { getButton, openTab } from './app';
+import { localizeExact } from './localize';
 import { finishPage } from './reader';
 import { openExtraPage } from './today';
 import { toAsciiDigits } from '../../src/domain/digits';
@@ -35,8 +36,21 @@ export function getRecordingRow(page: Page, pageNumber: number): Locator {
   return getButton(page, new RegExp(`^Page ${pageNumber}, .*, \\d+:\\d\\d.*, `));
 }
 
+export function getBackupSwitch(page: Page): Locator {
+  return page.getByRole('switch', { name: localizeExact('Back up'), exact: true });
+}
+
 export async function deleteRecordingFiles(page: Page) {
   await page.evaluate(() =>
     devControls.services.fileStore.deleteDirectory({ root: 'document', path: 'recordings' }),
   );
+}
+
+export async function corruptRecordingFiles(page: Page) {
+  await page.evaluate(async () => {
+    const { fileStore } = devControls.services;
+    for (const name of await fileStore.listFileNames({ root: 'document', path: 'recordings' })) {
+      await fileStore.writeText({ root: 'document', path: `recordings/${name}` }, 'not audio');
+    }
+  });
 }

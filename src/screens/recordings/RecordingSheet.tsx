@@ -5,14 +5,15 @@ import { StyleSheet, View } from 'react-native';
 import { BackupControls } from './BackupControls';
 import { formatRecordedAt } from './formatRecordedAt';
 import { RecordingPlayer } from './RecordingPlayer';
-import { useSurahNames } from './useSurahNames';
 import { BottomSheet } from '../../components/BottomSheet';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { useAsyncAction } from '../../components/useAsyncAction';
 import type { ItemSheetProps } from '../../components/useSheetItem';
+import { formatSurahNames } from '../../i18n/surahNames';
 import { useRootNavigation } from '../../navigation/routes';
-import { useAppDispatch } from '../../store/hooks';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectRevisedSurahNumbers } from '../../store/reader/selectors';
 import type { ListedRecording } from '../../store/recordings/queries';
 import { deleteRecording, shareRecording } from '../../store/recordings/thunks';
 import { spacing } from '../../theme/tokens';
@@ -25,17 +26,24 @@ export function RecordingSheet({
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const navigation = useRootNavigation();
-  const surahNames = useSurahNames(recording.page);
+  const surahNumbers = useAppSelector((state) => selectRevisedSurahNumbers(state, recording.page));
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
+  const [isSignInRequested, setIsSignInRequested] = useState(false);
   const shareAction = useAsyncAction(() => dispatch(shareRecording(recording)));
   const deleteAction = useAsyncAction(async () => {
     await dispatch(deleteRecording(recording.id));
     sheetProps.onClose();
   });
 
-  function openSignIn() {
+  function requestSignIn() {
+    setIsSignInRequested(true);
     sheetProps.onClose();
-    navigation.navigate('SignIn');
+  }
+
+  // Android shows no keyboard for a field that takes the focus while a modal is presented.
+  function handleHidden() {
+    sheetProps.onHidden();
+    if (isSignInRequested) navigation.navigate('SignIn');
   }
 
   if (isConfirmingDeletion) {
@@ -64,14 +72,15 @@ export function RecordingSheet({
     <BottomSheet
       {...sheetProps}
       title={t('common.page', { page: recording.page })}
-      subtitle={`${surahNames}\n${formatRecordedAt(recording.createdAt)}`}
+      subtitle={`${formatSurahNames(surahNumbers)}\n${formatRecordedAt(recording.createdAt)}`}
+      onHidden={handleHidden}
     >
       {recording.isFileMissing ? (
         <Notice variant="error" message={t('recordings.fileMissingMessage')} />
       ) : (
         <>
           <RecordingPlayer recording={recording} />
-          <BackupControls recording={recording} onSignIn={openSignIn} />
+          <BackupControls recording={recording} onSignIn={requestSignIn} />
         </>
       )}
       {shareAction.hasFailed && <Notice variant="error" message={t('recordings.shareFailed')} />}

@@ -24,11 +24,10 @@ export function RecordingsTab() {
   const recordings = useMemo(() => data?.pages.flat(), [data]);
   const { item: tappedRecording, open, sheetProps } = useSheetItem<ListedRecording>();
 
-  if (!recordings)
-    return isError ? <ErrorState onRetry={() => void refetch()} /> : <LoadingState />;
+  if (!recordings) return isError ? <ErrorState onRetry={refetch} /> : <LoadingState />;
 
   // A deleted recording is no longer listed while its sheet slides out.
-  const openRecording = recordings.find(({ id }) => id === tappedRecording?.id) ?? tappedRecording;
+  const shownRecording = recordings.find(({ id }) => id === tappedRecording?.id) ?? tappedRecording;
   return (
     <>
       {recordings.length === 0 ? (
@@ -44,7 +43,7 @@ export function RecordingsTab() {
           contentContainerStyle={styles.content}
         />
       )}
-      {openRecording && <RecordingSheet recording={openRecording} {...sheetProps} />}
+      {shownRecording && <RecordingSheet recording={shownRecording} {...sheetProps} />}
     </>
   );
 }
