@@ -2,6 +2,7 @@ import { expect, type Page } from '@playwright/test';
 
 import { getButton, waitForSheetToClose } from './app';
 import { localizeExact } from './localize';
+import { SERVER_URL } from './ports';
 import { getAyahMarker } from './reader';
 
 declare global {
@@ -17,6 +18,10 @@ export async function observeAudio(page: Page) {
       return play.call(this);
     };
   });
+}
+
+export async function stubReciters(page: Page, reciters: { id: number; name: string }[]) {
+  await page.route(`${SERVER_URL}/reciters`, (route) => route.fulfill({ json: { reciters } }));
 }
 
 export function readAudio(page: Page) {

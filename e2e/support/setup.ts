@@ -26,6 +26,12 @@ export async function setUpJuz30(page: Page) {
   await saveSetup(page);
 }
 
+export async function setUpSurah(page: Page, surahName: string) {
+  await getButton(page, 'Continue as guest').click();
+  await markSurah(page, surahName);
+  await saveSetup(page);
+}
+
 export async function setUpWholeQuran(page: Page) {
   await getButton(page, 'Continue as guest').click();
   await getCheckbox(page, 'Whole Qur’an').click();

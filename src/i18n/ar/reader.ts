@@ -1,8 +1,9 @@
 export const reader = {
   ayah: 'الآية {{ayahNumber, number}}',
+  surahAyah: '{{surah}} {{ayahNumber, number}}',
   markedWord: '{{word}}، موضع خطأ',
   previouslyMarkedWord: '{{word}}، موضع خطأ سابق',
-  cue: 'آخر صفحة {{page, number}}',
+  cue: 'نهاية صفحة {{page, number}}',
   dock: {
     timer: 'المؤقّت',
     startTimer: 'تشغيل المؤقّت',
@@ -57,6 +58,7 @@ export const reader = {
   similar: {
     title: 'ألفاظ متشابهة',
     matches: 'تشبه {{references}}',
+    matchesLabel: 'الآية المقارَن بها',
     differences: 'الكلمات المختلفة مظلَّلة.',
     noDifferences: 'رسم الكلمات واحد، وقد يختلف ضبطها.',
     differingWord: '{{word}}، موضع اختلاف',

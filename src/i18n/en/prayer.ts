@@ -15,7 +15,7 @@ export const prayer = {
   tomorrow: 'Tomorrow',
   substitution: {
     latitude:
-      'The sun does not mark every prayer here today, so these are estimates for latitude {{latitude, number}}°. Your mosque may follow another rule.',
+      'Some prayer times do not occur here today, so these are estimates for latitude {{latitude, number}}°. Your mosque may follow another rule.',
     twilight:
       'Twilight is long here at this time of year, so Fajr and Isha are estimates, kept within a seventh of the night. Your mosque may follow another rule.',
   },
@@ -126,7 +126,7 @@ export const prayer = {
   },
   adjustments: {
     title: 'Adjust times',
-    description: 'Move each prayer to match your mosque.',
+    description: 'Shift each time to match your mosque.',
     summary_zero: 'None',
     summary_one: '{{count, number}} prayer',
     summary_other: '{{count, number}} prayers',

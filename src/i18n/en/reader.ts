@@ -1,5 +1,6 @@
 export const reader = {
   ayah: 'Ayah {{ayahNumber, number}}',
+  surahAyah: '{{surah}} {{ayahNumber, number}}',
   markedWord: '{{word}}, marked as a mistake',
   previouslyMarkedWord: '{{word}}, a recent mistake',
   cue: 'Page {{page, number}} ends',
@@ -32,7 +33,7 @@ export const reader = {
     showsFirstWordsHint: 'Stays as a cue when the text is hidden',
     opensNextPage: 'Open the next page after rating',
     largeText: 'Large text',
-    largeTextHint: 'Scrolls, without the printed lines',
+    largeTextHint: 'Lines wrap and the page scrolls',
     textSize: 'Text size',
     smallerText: 'Smaller text',
     largerText: 'Larger text',
@@ -52,7 +53,8 @@ export const reader = {
   },
   similar: {
     title: 'Similar wording',
-    matches: 'Like {{references}}',
+    matches: 'Similar to {{references}}',
+    matchesLabel: 'Ayah to compare with',
     differences: 'The words that differ are highlighted.',
     noDifferences: 'The words are spelled the same. Their vowels may differ.',
     differingWord: '{{word}}, differs',

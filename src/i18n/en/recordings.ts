@@ -12,7 +12,7 @@ export const recordings = {
   notice: {
     limitReached: { title: 'Recording saved', hint: 'It reached the 30-minute limit.' },
     interrupted: { title: 'Recording was interrupted', hint: 'What you recited is saved.' },
-    storageLow: { title: 'Your phone is almost full', hint: 'Recording stopped, and is saved.' },
+    storageLow: { title: 'Your phone is almost full', hint: 'Recording stopped and was saved.' },
     diskFull: { title: 'No space to record', hint: 'Free some space on your phone.' },
     captureFailed: { title: 'Could not record', hint: 'The microphone may be in use.' },
     saveFailed: { title: 'Recording not saved yet', hint: 'Free some space, then try again.' },
@@ -49,8 +49,7 @@ export const recordings = {
   fileMissing: 'File missing',
   fileMissingMessage: 'This recording’s audio file is no longer on this phone, and has no backup.',
   playbackFailure: {
-    download:
-      'This recording is in your backup and could not be downloaded. Check your connection.',
+    download: 'This recording is backed up but could not be downloaded. Check your connection.',
     file: 'This recording could not be played. Its file may be missing or damaged.',
   },
   share: 'Share',

@@ -26,12 +26,12 @@ export function PlaybackFailureNotice({ failure, onChangeReciter }: PlaybackFail
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const hasOtherReciters = useAppSelector((state) => selectReciters(state).length > 1);
+  const hint =
+    failure === 'pageMissing' && !hasOtherReciters
+      ? t('reciter.failure.pageMissing.onlyReciterHint')
+      : t(`reciter.failure.${failure}.hint`);
   return (
-    <DockNotice
-      icon={ICONS[failure]}
-      title={t(`reciter.failure.${failure}.title`)}
-      hint={t(`reciter.failure.${failure}.hint`)}
-    >
+    <DockNotice icon={ICONS[failure]} title={t(`reciter.failure.${failure}.title`)} hint={hint}>
       {hasOtherReciters && (failure === 'pageMissing' || failure === 'offline') && (
         <IconButton
           icon="people-outline"

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { formatVerse } from './formatVerse';
 import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
 import { Touchable } from '../../../components/Touchable';
 import { detectTextDirection } from '../../../domain/coach/textDirection';
 import { parseVerseKey } from '../../../domain/mushaf/verseKey';
 import { formatList, joinDetails } from '../../../i18n/format';
+import { formatVerse } from '../../../i18n/formatVerse';
 import { useAppSelector } from '../../../store/hooks';
 import { selectPlayback, selectReciter } from '../../../store/reciter/selectors';
 import { sizes, spacing } from '../../../theme/tokens';
@@ -53,13 +53,14 @@ function useProgressText(page: number): string {
 
   const isOnPage = verse.page === page;
   const verseText = isOnPage
-    ? t('reciter.ayah', { ayah: parseVerseKey(verse.verseKey).ayahNumber })
-    : formatVerse(verse);
+    ? t('reader.ayah', parseVerseKey(verse.verseKey))
+    : formatVerse(verse.verseKey);
   const { playNumber } = cursor;
   const { playCount } = queue.repeat;
   if (playCount === 1) return verseText;
-  if (playCount === null)
+  if (playCount === null) {
     return joinDetails(verseText, t('reciter.endlessPlayNumber', { playNumber }));
+  }
   const key = isOnPage && !isCompact ? 'reciter.playNumber' : 'reciter.shortPlayNumber';
   return joinDetails(verseText, t(key, { playNumber, playCount }));
 }

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
-import { formatVerse } from './formatVerse';
 import { OptionGrid } from './OptionGrid';
 import { ListRow } from '../../../components/list/ListRow';
 import { ListSection } from '../../../components/list/ListSection';
 import { createRange } from '../../../domain/createRange';
 import { MAX_PLAY_COUNT, type Repeat, type VerseRange } from '../../../domain/reciter/queue';
 import { formatNumber } from '../../../i18n/format';
+import { formatVerse } from '../../../i18n/formatVerse';
 import { useAppSelector } from '../../../store/hooks';
 import { selectRecitedVerses } from '../../../store/reciter/selectors';
 
@@ -51,7 +51,7 @@ export function RepeatForm({ page, repeat, onChange, onEditBound }: RepeatFormPr
             <ListRow
               key={bound}
               label={t(`reciter.repeat.bound.${bound}`)}
-              value={formatVerse(repeat.range[bound])}
+              value={formatVerse(repeat.range[bound].verseKey)}
               onPress={() => onEditBound(bound)}
             />
           ))}

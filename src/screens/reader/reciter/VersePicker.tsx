@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { formatVerse } from './formatVerse';
 import { OptionGrid } from './OptionGrid';
 import { AppText } from '../../../components/AppText';
 import { Stepper } from '../../../components/Stepper';
@@ -9,6 +8,7 @@ import { PAGE_COUNT } from '../../../domain/mushaf/juz';
 import { parseVerseKey } from '../../../domain/mushaf/verseKey';
 import type { PageVerse } from '../../../domain/reciter/queue';
 import { formatNumber } from '../../../i18n/format';
+import { formatVerse } from '../../../i18n/formatVerse';
 import { formatSurahName } from '../../../i18n/surahNames';
 import { useAppSelector } from '../../../store/hooks';
 import { selectRecitedVerses } from '../../../store/reciter/selectors';
@@ -37,7 +37,7 @@ export function VersePicker({ selectedVerse, onSelect }: VersePickerProps) {
           options={verses.filter((verse) => getSurahNumber(verse) === surahNumber)}
           selectedOption={verses.find(({ verseKey }) => verseKey === selectedVerse.verseKey)}
           describeOption={(verse) => ({
-            label: formatVerse(verse),
+            label: formatVerse(verse.verseKey),
             shortLabel: formatNumber(parseVerseKey(verse.verseKey).ayahNumber),
           })}
           onSelect={onSelect}

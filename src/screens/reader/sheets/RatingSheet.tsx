@@ -34,7 +34,7 @@ export function RatingSheet({ revision, onSaved, ...sheetProps }: RatingSheetPro
     );
   }
 
-  const save = useAsyncAction(async (rating: Rating) => {
+  const saveAction = useAsyncAction(async (rating: Rating) => {
     if (isSavedRef.current) return;
     const { entryId, nextPage } = await dispatch(saveRevision({ ...revision, rating }));
     isSavedRef.current = true;
@@ -56,8 +56,8 @@ export function RatingSheet({ revision, onSaved, ...sheetProps }: RatingSheetPro
         recordingId !== null && t('reader.rating.recordingSaved'),
       )}
     >
-      {save.hasFailed && <Notice variant="error" message={t('common.saveFailed')} />}
-      <RatingPicker onSelect={(rating) => void save.run(rating)} />
+      {saveAction.hasFailed && <Notice variant="error" message={t('common.saveFailed')} />}
+      <RatingPicker onSelect={saveAction.run} />
       <OptionSwitch option="opensNextPage" label={t('reader.options.opensNextPage')} />
     </BottomSheet>
   );

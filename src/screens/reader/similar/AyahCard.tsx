@@ -3,12 +3,12 @@ import { View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { joinDetails } from '../../../i18n/format';
+import { formatVerse } from '../../../i18n/formatVerse';
 import { useMushafPage } from '../../../store/mushaf/useMushafPage';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { radii, spacing } from '../../../theme/tokens';
 import { MushafText } from '../page/MushafText';
 import { RTL_LAYOUT, usePageStyles } from '../page/pageStyles';
-import { formatVerse } from '../reciter/formatVerse';
 
 const FONT_SIZE = 22;
 
@@ -26,7 +26,7 @@ export function AyahCard({ page, verseKey, differingWordIndices }: AyahCardProps
   return (
     <View testID={`ayah-card-${verseKey}`} style={styles.card}>
       <AppText variant="captionBold" color="pageOrnament">
-        {joinDetails(formatVerse({ page, verseKey }), t('common.page', { page }))}
+        {joinDetails(formatVerse(verseKey), t('common.page', { page }))}
       </AppText>
       <View style={[styles.words, pageStyles.paragraph, RTL_LAYOUT]}>
         {verse?.text.split(' ').map((word, wordIndex) => {

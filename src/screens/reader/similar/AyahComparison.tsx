@@ -6,8 +6,8 @@ import { AyahCard } from './AyahCard';
 import type { MatchedVerse } from './useSimilarWording';
 import { AppText } from '../../../components/AppText';
 import { PillButton } from '../../../components/PillButton';
+import { formatVerse } from '../../../i18n/formatVerse';
 import { spacing } from '../../../theme/tokens';
-import { formatVerse } from '../reciter/formatVerse';
 
 /** An ayah of `page` above the selected one of its matches. */
 export function AyahComparison({ page, verseKey, matches }: MatchedVerse & { page: number }) {
@@ -31,13 +31,17 @@ export function AyahComparison({ page, verseKey, matches }: MatchedVerse & { pag
       />
       <AyahCard {...matchCardProps} />
       {matches.length > 1 && (
-        <View role="radiogroup" style={styles.matches}>
+        <View
+          role="radiogroup"
+          aria-label={t('reader.similar.matchesLabel')}
+          style={styles.matches}
+        >
           {matches.map((match, index) => (
             <PillButton
               key={match.verseKey}
               role="radio"
               aria-checked={index === selectedIndex}
-              label={formatVerse(match)}
+              label={formatVerse(match.verseKey)}
               isHighlighted={index === selectedIndex}
               onPress={() => setSelectedIndex(index)}
             />

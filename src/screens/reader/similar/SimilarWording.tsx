@@ -8,7 +8,7 @@ import { ListSection } from '../../../components/list/ListSection';
 import { Notice } from '../../../components/Notice';
 import { TextButton } from '../../../components/TextButton';
 import { formatList } from '../../../i18n/format';
-import { formatVerse } from '../reciter/formatVerse';
+import { formatVerse } from '../../../i18n/formatVerse';
 
 interface SimilarWordingProps {
   page: number;
@@ -43,9 +43,9 @@ export function SimilarWording({ page, verseKeys }: SimilarWordingProps) {
       {matchedVerses.map((verse) => (
         <ListRow
           key={verse.verseKey}
-          label={formatVerse({ page, verseKey: verse.verseKey })}
+          label={formatVerse(verse.verseKey)}
           description={t('reader.similar.matches', {
-            references: formatList(verse.matches.map(formatVerse)),
+            references: formatList(verse.matches.map(({ verseKey }) => formatVerse(verseKey))),
           })}
           onPress={() => setSelectedVerse(verse)}
         />
