@@ -1,5 +1,6 @@
 import { getButton, getCheckbox, openApp, openTab, updateDevSettings } from '../support/app';
 import { openPageEditor } from '../support/progress';
+import { closeSheet } from '../support/reader';
 import { loadSampleHistory } from '../support/samples';
 import { captureScreen } from '../support/screenshot';
 import { saveSetup } from '../support/setup';
@@ -14,6 +15,10 @@ test('The strength map', async ({ page }) => {
   await captureScreen(page, 'memorized');
   await getPageRow(page, 564).click();
   await captureScreen(page, 'memorized-page');
+  await closeSheet(page);
+  await updateDevSettings(page, { isReadFailing: true });
+  await getPageRow(page, 565).click();
+  await captureScreen(page, 'memorized-page-history-error');
 });
 
 test('The strength map of a beginner', async ({ page }) => {

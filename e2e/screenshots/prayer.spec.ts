@@ -7,7 +7,7 @@ import {
   submitCoordinates,
   updateFakeCompass,
 } from '../support/prayer';
-import { captureScreen } from '../support/screenshot';
+import { captureBusyScreen, captureScreen } from '../support/screenshot';
 import { setUpJuz30 } from '../support/setup';
 import { expect, test } from '../support/test';
 
@@ -26,6 +26,18 @@ test('Location sheet', async ({ page, context }) => {
   await expect(page.getByText(localize(/^Your position could not be found/))).toBeVisible();
   await submitCoordinates(page, '91', '');
   await captureScreen(page, 'prayer-location-errors');
+});
+
+test('Waiting for the position', async ({ page, context }) => {
+  await context.grantPermissions(['geolocation']);
+  await openApp(page);
+  await setUpJuz30(page);
+  await page.evaluate(() => {
+    devControls.services.location.getCoordinates = () => new Promise(() => {});
+  });
+  await getButton(page, 'Set location').click();
+  await getButton(page, 'Use my location').click();
+  await captureBusyScreen(page, 'prayer-location-loading');
 });
 
 test.describe('in London', () => {
@@ -59,12 +71,23 @@ test.describe('in London', () => {
     await captureScreen(page, 'prayer-compass-no-sensor');
   });
 
+  test('Compass before its first reading', async ({ page }) => {
+    await page.evaluate(() => {
+      devControls.services.compass.subscribe = () => () => {};
+    });
+    await openPrayerScreen(page);
+    await captureScreen(page, 'prayer-compass-starting');
+  });
+
   test('Prayer settings', async ({ page }) => {
     await openPrayerScreen(page);
     await getButton(page, 'Prayer settings').click();
     await captureScreen(page, 'prayer-settings-menu');
     await getButton(page, /^Method,/).click();
     await captureScreen(page, 'prayer-settings-method');
+    await updateDevSettings(page, { isDiskFull: true });
+    await page.getByRole('radio', { name: localize('Umm al-Qura') }).click();
+    await captureScreen(page, 'prayer-settings-method-failed');
     await getButton(page, 'Close').click();
     await openPrayerSetting(page, 'Asr');
     await captureScreen(page, 'prayer-settings-madhab');
@@ -73,6 +96,8 @@ test.describe('in London', () => {
     await getButton(page, 'Fajr a minute earlier').click({ clickCount: 12 });
     await getButton(page, 'Maghrib a minute later').click({ clickCount: 3 });
     await captureScreen(page, 'prayer-settings-adjustments');
+    await getButton(page, 'Save').click();
+    await captureScreen(page, 'prayer-settings-adjustments-failed');
   });
 
   test('Removed location', async ({ page }) => {
@@ -101,10 +126,9 @@ for (const { name, timezoneId, lat, lng } of SUMMER_CITIES) {
       await setLocation(page, lat, lng);
       await captureScreen(page, `prayer-today-${name}`);
       await openPrayerScreen(page);
-      await page
-        .getByText(localize(/Your mosque may follow another rule/))
-        .scrollIntoViewIfNeeded();
-      await captureScreen(page, `prayer-times-${name}`);
+      await captureScreen(page, `prayer-times-${name}`, {
+        scrollTarget: page.getByText(localize(/Your mosque may follow another rule/)),
+      });
     });
   });
 }

@@ -1,7 +1,8 @@
 import { getButton, openApp, openTab, updateDevSettings } from '../support/app';
 import { localize } from '../support/localize';
-import { failDatabaseCalls, getCalendarDay, openInsights } from '../support/progress';
+import { getCalendarDay, openInsights } from '../support/progress';
 import { revisePage } from '../support/reader';
+import { captureReadStates } from '../support/readStates';
 import { loadSampleHistory } from '../support/samples';
 import { captureScreen } from '../support/screenshot';
 import { setUpJuz30 } from '../support/setup';
@@ -21,11 +22,10 @@ test('Progress without history', async ({ page }) => {
   await captureScreen(page, 'insights-first-page');
 });
 
-test('Progress after a failed read', async ({ page }) => {
+test('Progress with a slow or failed read', async ({ page }) => {
   await setUpJuz30(page);
-  await failDatabaseCalls(page);
-  await openTab(page, 'Progress');
-  await captureScreen(page, 'calendar-error');
+  await captureReadStates(page, 'calendar', () => openTab(page, 'Progress'));
+  await captureReadStates(page, 'insights', () => openTab(page, 'Insights'));
 });
 
 test('Calendar', async ({ page }) => {
@@ -66,12 +66,16 @@ test('Insights', async ({ page }) => {
   await loadSampleHistory(page, 'threeMonths');
   await openInsights(page);
   await captureScreen(page, 'insights');
-  await getButton(page, /, Ayah /)
-    .last()
-    .scrollIntoViewIfNeeded();
-  await captureScreen(page, 'insights-lists');
-  await getButton(page, /^Weekly report/).click();
+  await captureScreen(page, 'insights-lists', { scrollTarget: getButton(page, /, Ayah /).last() });
+  await captureReadStates(page, 'insights-report', () => getButton(page, /^Weekly report/).click());
+  await getButton(page, 'Try again').click();
+  await getButton(page, 'Share report').waitFor();
   await captureScreen(page, 'insights-report');
+  await page.evaluate(() => {
+    devControls.services.sharing.shareText = () => Promise.reject(new Error('Sharing failed'));
+  });
+  await getButton(page, 'Share report').click();
+  await captureScreen(page, 'insights-report-share-failed');
 });
 
 test('Insights of a hafiz', async ({ page }) => {
@@ -79,6 +83,7 @@ test('Insights of a hafiz', async ({ page }) => {
   await loadSampleHistory(page, 'tenYears');
   await openInsights(page);
   await captureScreen(page, 'insights-hafiz');
-  await page.getByText(localize('Ayahs with mistakes')).scrollIntoViewIfNeeded();
-  await captureScreen(page, 'insights-hafiz-lists');
+  await captureScreen(page, 'insights-hafiz-lists', {
+    scrollTarget: page.getByText(localize('Ayahs with mistakes')),
+  });
 });

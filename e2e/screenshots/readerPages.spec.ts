@@ -1,7 +1,7 @@
 import { getButton, openApp } from '../support/app';
 import { openReader, startSelfTest } from '../support/reader';
 import { captureScreen } from '../support/screenshot';
-import { markSurah, saveSetup, setUpWholeQuran } from '../support/setup';
+import { setUpSurah, setUpWholeQuran } from '../support/setup';
 import { test } from '../support/test';
 import { openExtraPage } from '../support/today';
 
@@ -20,9 +20,7 @@ test('sample pages', async ({ page }) => {
 
 test('a page with a surah that is not memorized', async ({ page }) => {
   await openApp(page);
-  await getButton(page, 'Continue as guest').click();
-  await markSurah(page, 'Al-Kahf');
-  await saveSetup(page);
+  await setUpSurah(page, 'Al-Kahf');
   await openReader(page, 293);
   await startSelfTest(page);
   await captureScreen(page, 'reader-partly-memorized');

@@ -22,6 +22,19 @@ test('recording in the reader', async ({ page }) => {
   await captureScreen(page, 'recorder-saved');
 });
 
+test('a recording that is too short', async ({ page }) => {
+  await openExtraPage(page, 590);
+  await page.evaluate(() => {
+    const { recorder } = devControls.services;
+    const { stop } = recorder;
+    recorder.stop = async () => ({ ...(await stop()), durationMs: 300 });
+  });
+  await startRecording(page, 0);
+  await getButton(page, 'Stop recording').click();
+  await expect(page.getByText(localize('That recording was too short to keep.'))).toBeVisible();
+  await captureScreen(page, 'recorder-too-short');
+});
+
 test('an interrupted recording', async ({ page }) => {
   await openExtraPage(page, 590);
   await startRecording(page, 2);

@@ -28,7 +28,15 @@ test('logging pages', async ({ page }) => {
   await submitPageRange(page, '582', '700');
   await captureScreen(page, 'routines-log-range-error');
 
+  await submitPageRange(page, '100', '110');
+  await captureScreen(page, 'routines-log-range-empty');
+
   await submitPageRange(page, '582', '595');
+  await waitForSheetToClose(page);
+  await getButton(page, 'Back').click();
+  await captureScreen(page, 'routines-log-discard');
+
+  await getButton(page, 'Keep selecting').click();
   await getButton(page, 'Rate').click();
   await captureScreen(page, 'routines-log-rating');
 
@@ -44,6 +52,14 @@ test('logging pages', async ({ page }) => {
   await captureScreen(page, 'routines-log-save-failed');
 });
 
+test('logging without the pages of yesterday', async ({ page }) => {
+  await setUpJuz30(page);
+  await updateDevSettings(page, { isReadFailing: true });
+  await chooseMenuAction(page, 'Log pages');
+  await openTab(page, 'Yesterday');
+  await captureScreen(page, 'routines-log-read-error');
+});
+
 test('lightening and pausing', async ({ page }) => {
   await setUpJuz30(page);
   await advanceDays(page, 1);
@@ -51,10 +67,24 @@ test('lightening and pausing', async ({ page }) => {
   await getButton(page, 'More actions').click();
   await captureScreen(page, 'routines-menu');
 
-  await getButton(page, /^Pause the plan,/).click();
+  await updateDevSettings(page, { isDiskFull: true });
+  await getButton(page, /^Lighten today,/).click();
+  await captureScreen(page, 'routines-menu-failed');
+
+  await updateDevSettings(page, { isDiskFull: false });
+  await getButton(page, /^Lighten today,/).click();
   await waitForSheetToClose(page);
+  await captureScreen(page, 'routines-lightened');
+
+  await page.getByText(localize('4 pages moved to later days')).waitFor({ state: 'hidden' });
+  await chooseMenuAction(page, 'Pause the plan');
   await captureScreen(page, 'routines-paused');
 
+  await updateDevSettings(page, { isDiskFull: true });
+  await getButton(page, 'Resume').click();
+  await captureScreen(page, 'routines-resume-failed');
+
+  await updateDevSettings(page, { isDiskFull: false });
   await getButton(page, 'Resume').click();
   await chooseMenuAction(page, 'Log pages');
   await getButton(page, 'Rate').click();
@@ -80,4 +110,9 @@ test('continuing from a page', async ({ page }) => {
   await submitContinuePage(page, '293');
   await waitForSheetToClose(page);
   await captureScreen(page, 'routines-continue-pending');
+
+  await getButton(page, /^Continue from a page,/).click();
+  await updateDevSettings(page, { isDiskFull: true });
+  await getButton(page, 'Keep my current place').click();
+  await captureScreen(page, 'routines-continue-save-failed');
 });
