@@ -1,4 +1,10 @@
-import { advanceSeconds, getButton, openApp, updateDevSettings } from './support/app';
+import {
+  advanceSeconds,
+  getButton,
+  openApp,
+  updateDevSettings,
+  waitForSheetToClose,
+} from './support/app';
 import {
   closeSheet,
   expectReaderPage,
@@ -16,16 +22,24 @@ test.beforeEach(async ({ page }) => {
   await openReader(page, 582);
 });
 
-test('leaving with a running timer asks first', async ({ page }) => {
-  await getButton(page, 'Start timer').click();
+test.describe('on Back with a running timer', () => {
+  test.beforeEach(async ({ page }) => {
+    await getButton(page, 'Start timer').click();
+    await getButton(page, 'Back').click();
+  });
 
-  await getButton(page, 'Back').click();
-  await getButton(page, 'Keep revising').click();
-  await expect(getButton(page, 'Stop timer')).toBeVisible();
+  test('Keep revising keeps the timer running', async ({ page }) => {
+    await getButton(page, 'Keep revising').click();
+    await waitForSheetToClose(page);
 
-  await getButton(page, 'Back').click();
-  await getButton(page, 'Leave without saving').click();
-  await expect(getPageRow(page, 582)).toContainText('Due');
+    await expect(getButton(page, 'Stop timer')).toBeVisible();
+  });
+
+  test('Leave without saving keeps the page due', async ({ page }) => {
+    await getButton(page, 'Leave without saving').click();
+
+    await expect(getPageRow(page, 582)).toContainText('Due');
+  });
 });
 
 test('the timer pauses while the rating sheet is open', async ({ page }) => {
@@ -53,7 +67,7 @@ test('Undo removes the one entry that a double tap on a rating saves', async ({ 
   await expect(getPageRow(page, 582)).toContainText('Due');
 });
 
-test('a failed save says so, and keeps the sheet open for a retry', async ({ page }) => {
+test('a failed save can be retried', async ({ page }) => {
   await updateDevSettings(page, { isDiskFull: true });
   await getButton(page, 'Finish').click();
   await getButton(page, 'Weak').click();
@@ -65,12 +79,18 @@ test('a failed save says so, and keeps the sheet open for a retry', async ({ pag
   await expect(getPageRow(page, 582)).toContainText('Weak');
 });
 
-test('"Open the next page after rating" is remembered and runs through the day', async ({
-  page,
-}) => {
+test('a reader option persists across a restart', async ({ page }) => {
   await toggleReaderOption(page, 'Open the next page after rating');
+
   await page.goto('/');
+
   await openReader(page, 582);
+  await getButton(page, 'Reader options').click();
+  await expect(page.getByRole('switch', { name: 'Open the next page' })).toBeChecked();
+});
+
+test('"Open the next page after rating" runs through the day', async ({ page }) => {
+  await toggleReaderOption(page, 'Open the next page after rating');
 
   for (const pageNumber of [582, 583, 584, 585]) {
     await expectReaderPage(page, pageNumber);

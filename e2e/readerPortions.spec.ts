@@ -1,13 +1,11 @@
-import { getButton, openApp } from './support/app';
+import { openApp } from './support/app';
 import { getWord, longPress, openReader, startSelfTest } from './support/reader';
-import { markSurah, saveSetup } from './support/setup';
+import { setUpSurah } from './support/setup';
 import { expect, test } from './support/test';
 
 test.beforeEach(async ({ page }) => {
   await openApp(page);
-  await getButton(page, 'Continue as guest').click();
-  await markSurah(page, 'Al-Kahf');
-  await saveSetup(page);
+  await setUpSurah(page, 'Al-Kahf');
   await openReader(page, 293);
   await startSelfTest(page);
 });

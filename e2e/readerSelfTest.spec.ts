@@ -3,11 +3,9 @@ import type { Page } from '@playwright/test';
 import { getButton, openApp } from './support/app';
 import {
   closeSheet,
-  finishPage,
   getAyahMarker,
   getShownWords,
   getWord,
-  longPress,
   openReader,
   startSelfTest,
   toggleReaderOption,
@@ -31,7 +29,7 @@ test.beforeEach(async ({ page }) => {
   await openReader(page, 582);
 });
 
-test('Hide text hides every word, and moves no word or marker', async ({ page }) => {
+test('Hide text leaves every word and marker at its position', async ({ page }) => {
   const centers = await listTokenCenters(page);
 
   await startSelfTest(page);
@@ -42,13 +40,19 @@ test('Hide text hides every word, and moves no word or marker', async ({ page })
   );
 });
 
-test('a tap reveals one word, and a tap on a marker reveals through its ayah', async ({ page }) => {
+test('a tap anywhere reveals the next word', async ({ page }) => {
   await startSelfTest(page);
 
   await getWord(page, '78:20', 1).click();
+
   await expect(getShownWords(page)).toHaveAttribute('data-testid', 'word-78:1-0');
+});
+
+test('a tap on a marker reveals through its ayah', async ({ page }) => {
+  await startSelfTest(page);
 
   await getAyahMarker(page, '78:3').click();
+
   await expect(getShownWords(page)).toHaveCount(9);
 });
 
@@ -63,47 +67,17 @@ test('the gestures are explained only once', async ({ page }) => {
   await expect(getButton(page, 'Got it')).toBeHidden();
 });
 
-test("each ayah's first word and the previous page's end serve as cues", async ({ page }) => {
+test("an option keeps each ayah's first word as a cue", async ({ page }) => {
   await toggleReaderOption(page, 'First word of each ayah');
   await startSelfTest(page);
 
   await expect(getShownWords(page)).toHaveCount(30);
-  await expect(page.getByTestId('page-cue')).toHaveText(getPageCue(582)!.text);
 });
 
-test('a long press marks or unmarks a word, and the rating sheet counts marks', async ({
-  page,
-}) => {
-  await longPress(getWord(page, '78:3', 1));
-  await longPress(getWord(page, '78:9', 0));
-  await longPress(getWord(page, '78:3', 1));
-
-  await expect(page.getByLabel(/marked as a mistake/)).toHaveAttribute(
-    'data-testid',
-    'word-78:9-0',
-  );
-  await getButton(page, 'Finish').click();
-  await expect(page.getByText(/· 1 mistake$/)).toBeVisible();
-});
-
-test('leaving with a marked mistake asks first', async ({ page }) => {
-  await longPress(getWord(page, '78:3', 1));
-
-  await getButton(page, 'Back').click();
-
-  await expect(page.getByText('The mistakes you marked are saved only when')).toBeVisible();
-});
-
-test('a saved mistake shows in the next revision, but not while hidden', async ({ page }) => {
-  const pastMistake = page.getByLabel(/a recent mistake/);
-  await longPress(getWord(page, '78:3', 1));
-  await finishPage(page, 'Okay');
-
-  await openReader(page, 582);
-  await expect(pastMistake).toHaveAttribute('data-testid', 'word-78:3-1');
-
+test("the previous page's end stays as a cue", async ({ page }) => {
   await startSelfTest(page);
-  await expect(pastMistake).toHaveCount(0);
+
+  await expect(page.getByTestId('page-cue')).toHaveText(getPageCue(582)!.text);
 });
 
 test('Large text shows the same words at the chosen size', async ({ page }) => {

@@ -30,17 +30,3 @@ export async function openPageEditor(page: Page) {
   await openTab(page, 'Memorized');
   await getButton(page, 'Edit pages').click();
 }
-
-/** Fails every database call until the returned function is called. SQLite runs in a worker. */
-export async function failDatabaseCalls(page: Page) {
-  const restore = await page.evaluateHandle(() => {
-    const { postMessage } = Worker.prototype;
-    Worker.prototype.postMessage = () => {
-      throw new Error('disk I/O error');
-    };
-    return () => {
-      Worker.prototype.postMessage = postMessage;
-    };
-  });
-  return () => restore.evaluate((restorePostMessage) => restorePostMessage());
-}

@@ -6,7 +6,7 @@ import {
   updateDevSettings,
   waitForSheetToClose,
 } from './support/app';
-import { expectDayColor, failDatabaseCalls, getCalendarDay } from './support/progress';
+import { expectDayColor, getCalendarDay } from './support/progress';
 import { finishPage, revisePage } from './support/reader';
 import { chooseMenuAction } from './support/routines';
 import { setUpJuz30 } from './support/setup';
@@ -105,11 +105,11 @@ test('the selected day survives a visit to Insights', async ({ page }) => {
 });
 
 test('a failed read can be retried', async ({ page }) => {
-  const restoreDatabase = await failDatabaseCalls(page);
+  await updateDevSettings(page, { isReadFailing: true });
   await openTab(page, 'Progress');
   await expect(page.getByText('Something went wrong')).toBeVisible();
 
-  await restoreDatabase();
+  await updateDevSettings(page, { isReadFailing: false });
   await getButton(page, 'Try again').click();
 
   await expect(getCalendarDay(page, '8 January')).toBeVisible();
