@@ -1,8 +1,11 @@
 // `watchPlugins` is not valid in a project's configuration.
 const { watchPlugins, ...expoPreset } = require('jest-expo/ios/jest-preset');
 
-const roots = ['<rootDir>'];
-const modulePathIgnorePatterns = ['<rootDir>/server/', '<rootDir>/dist/', '<rootDir>/dev/dist/'];
+const projectOptions = {
+  roots: ['<rootDir>'],
+  modulePathIgnorePatterns: ['<rootDir>/server/', '<rootDir>/dist/', '<rootDir>/dev/dist/'],
+  setupFilesAfterEnv: ['<rootDir>/test/cancelTimeouts.js'],
+};
 
 // These packages ship ES modules or untranspiled React Native source.
 const transformedPackages = [
@@ -20,18 +23,16 @@ module.exports = {
   testTimeout: 60_000,
   projects: [
     {
+      ...projectOptions,
       displayName: 'logic',
-      roots,
-      modulePathIgnorePatterns,
       testMatch: ['**/*.test.ts'],
       testEnvironment: '<rootDir>/test/TimeZoneEnvironment.js',
       transformIgnorePatterns: ['/node_modules/(?!expo/virtual)'],
     },
     {
       ...expoPreset,
+      ...projectOptions,
       displayName: 'components',
-      roots,
-      modulePathIgnorePatterns,
       testMatch: ['**/*.test.tsx'],
       setupFiles: [...expoPreset.setupFiles, '<rootDir>/test/mockNativeModules.js'],
       transformIgnorePatterns: [
