@@ -7,6 +7,8 @@ import type { RootState } from '../src/store/types';
 
 type Options = NonNullable<Parameters<typeof createGuestStore>[0]> & { time?: string };
 
+export type PlanDriver = Awaited<ReturnType<typeof createPlanDriver>>;
+
 /** A guest who saved Setup at `time`, with shortcuts for what such a user does from day to day. */
 export async function createPlanDriver({
   time = '2027-03-01T09:00',

@@ -1,18 +1,22 @@
 import type { LocalDate } from '../../domain/dates';
 import { computePlan } from '../../domain/schedule/computePlan';
-import type { Plan } from '../../domain/schedule/plan';
+import { listAssignedPages, type Plan } from '../../domain/schedule/plan';
 import type { Settings } from '../../domain/settings';
 import { listMemorizedPages } from '../repositories/memorizedPages';
 import { listPauses } from '../repositories/pauses';
 import { listEntries } from '../repositories/revisionEntries';
-import { findEarliestDay, findLatestFreshDay } from '../repositories/scheduleDays';
+import {
+  findEarliestDay,
+  findLatestFreshDay,
+  listDaysWithHistory,
+} from '../repositories/scheduleDays';
 import { getSettings } from '../repositories/settings';
 import type { ReadScope } from '../scope';
 
 export interface ReadPlanResult {
   plan: Plan;
   settings: Settings;
-  /** True if the plan's day is stored and not stale. */
+  /** True if the plan's day is stored, is not stale, and has lost no page since. */
   isDayStored: boolean;
 }
 
@@ -31,7 +35,10 @@ export async function readPlan(
   const firstDate = storedDay?.date ?? date;
   const pages = await listMemorizedPages(scope, firstDate, 2 * cycleDays);
   const entries = await listEntries(scope, { firstDate, lastDate: date });
+  const staleDays = firstDate < date ? await listDaysWithHistory(scope, firstDate, date) : [];
 
-  const plan = computePlan({ date, today, storedDay, pages, entries, rules });
-  return { plan, settings, isDayStored: freshDay?.date === date };
+  const plan = computePlan({ date, today, storedDay, staleDays, pages, entries, rules });
+  const isDayStored =
+    freshDay?.date === date && freshDay.assignedPages.length === listAssignedPages(plan).length;
+  return { plan, settings, isDayStored };
 }

@@ -1,4 +1,18 @@
-import { and, asc, desc, eq, gt, isNull, lt, lte, notExists, or, type SQL, sql } from 'drizzle-orm';
+import {
+  and,
+  asc,
+  desc,
+  eq,
+  gt,
+  isNotNull,
+  isNull,
+  lt,
+  lte,
+  notExists,
+  or,
+  type SQL,
+  sql,
+} from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 
 import type { LocalDate } from '../../domain/dates';
@@ -21,6 +35,26 @@ export function findLatestFreshDay(scope: ReadScope, lastDate: LocalDate) {
 /** Returns the earliest day up to `lastDate`, whether it is fresh or stale. */
 export function findEarliestDay(scope: ReadScope, lastDate: LocalDate) {
   return findUnpausedDay(scope, lte(date, lastDate), asc(date));
+}
+
+/**
+ * Returns the days after `startDate`, through `lastDate`, that were planned from a history.
+ * The day of Setup was not, and must not limit the plan of a history that is imported later.
+ */
+export function listDaysWithHistory(
+  { db, userId }: ReadScope,
+  startDate: LocalDate,
+  lastDate: LocalDate,
+): Promise<ScheduleDay[]> {
+  const isInRange = and(gt(date, startDate), lte(date, lastDate));
+  const hasHistory = or(
+    isNotNull(scheduleDays.lastEntryDate),
+    sql`json_array_length(${carriedPages}) > 0`,
+  );
+  return db
+    .select(dayColumns)
+    .from(scheduleDays)
+    .where(matchLiveRows(scheduleDays, userId, isInRange, hasHistory));
 }
 
 /** Returns the watermark for a day that is planned now for `dayDate`. */

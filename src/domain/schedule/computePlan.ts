@@ -14,6 +14,8 @@ export interface PlanHistory {
   today: LocalDate;
   /** The day at which the history starts. With `null`, it starts at `date`. */
   storedDay: ScheduleDay | null;
+  /** The days after `storedDay` that are planned again because of a late entry. */
+  staleDays?: ScheduleDay[];
   /** As of the start of the history. */
   pages: MemorizedPage[];
   /** From the start of the history through `date`, in chronological order. */
@@ -21,19 +23,21 @@ export interface PlanHistory {
   rules: ScheduleRules;
 }
 
-export function computePlan({ date, today, storedDay, pages, entries, rules }: PlanHistory): Plan {
+export function computePlan(history: PlanHistory): Plan {
+  const { date, today, storedDay, staleDays, pages, entries, rules } = history;
   const storedState: ScheduleState = {
     date: storedDay?.date ?? date,
     latestDay: storedDay,
     revisedPages: [],
     pages: correctQueueStartDates(pages, today),
   };
-  const state = replaySchedule(storedState, entries, rules, date).pop() ?? storedState;
+  const state = replaySchedule(storedState, entries, rules, date, staleDays).pop() ?? storedState;
   const plan = { ...state, rules, entries: entries.filter((entry) => entry.date === date) };
 
+  if (date < today) return plan;
   if (storedDay?.date === date) return { ...plan, latestDay: dropRemovedPages(storedDay, plan) };
 
-  const isFirstDay = !storedDay && date === today && !isPausedOn(rules.pauses, date);
+  const isFirstDay = !storedDay && !isPausedOn(rules.pauses, date);
   return isFirstDay ? { ...plan, latestDay: planFirstDay(plan) } : plan;
 }
 
@@ -42,7 +46,7 @@ export function planFirstDay(plan: Plan): ScheduleDay {
   return planStateDate({ ...plan, latestDay: null, revisedPages: [] }, plan.rules);
 }
 
-/** A page that is no longer queued stays in a stored day only if it was revised on that day. */
+/** A page that is no longer queued stays in today's stored day only if it was revised today. */
 function dropRemovedPages(day: ScheduleDay, plan: Plan): ScheduleDay {
   const queuedPages = listQueuedPages(plan.pages, plan.date).map(({ page }) => page);
   return filterDay(day, new Set([...queuedPages, ...getEntryPages(plan)]));

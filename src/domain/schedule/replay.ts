@@ -5,7 +5,7 @@ import type { Settings } from '../settings';
 import { isPausedOn, type Pause } from './pauses';
 import { planNextDay } from './planNextDay';
 import { getOverduePages, listQueuedPages } from './queue';
-import { createEmptyDay } from './scheduleDay';
+import { createEmptyDay, limitToStaleDay } from './scheduleDay';
 import type { ScheduleDay } from './types';
 
 export interface ScheduleRules extends Pick<Settings, 'cycleDays' | 'continueFrom'> {
@@ -42,14 +42,17 @@ export function planStateDate(state: ScheduleState, rules: ScheduleRules): Sched
 /**
  * Returns the state of each date after `initialState.date`, through `lastDate`.
  * `revisions` are those from `initialState.date` on, in chronological order.
+ * Each of `staleDays` limits the unrevised pages of the day that is planned for its date.
  */
 export function replaySchedule(
   initialState: ScheduleState,
   revisions: Revision[],
   rules: ScheduleRules,
   lastDate: LocalDate,
+  staleDays: ScheduleDay[] = [],
 ): ScheduleState[] {
   const revisionsByDate = groupByDate(revisions);
+  const staleDaysByDate = new Map(staleDays.map((day) => [day.date, day]));
   const queueChangeDates = new Set(initialState.pages.map((page) => page.queueStartDate));
   if (rules.continueFrom) queueChangeDates.add(rules.continueFrom.date);
 
@@ -68,10 +71,17 @@ export function replaySchedule(
       pages: applyRevisions(state.pages, previousRevisions),
     };
     if (!isPausedOn(rules.pauses, date)) {
-      const day: ScheduleDay = repeatingDay
+      let day: ScheduleDay = repeatingDay
         ? repeatDay(repeatingDay, state, rules)
         : planStateDate(state, rules);
       repeatingDay = day.assignedPages.length === day.carriedPages.length ? day : null;
+
+      const staleDay = staleDaysByDate.get(date);
+      if (staleDay) {
+        const revisedPages = new Set(revisionsByDate.get(date)?.map(({ page }) => page));
+        day = limitToStaleDay(day, staleDay, revisedPages);
+        repeatingDay = null;
+      }
       state = { ...state, latestDay: day, revisedPages: [] };
     }
     states.push(state);

@@ -44,3 +44,14 @@ export function trimDay(
     deferredPages: [...excessPages, ...day.deferredPages],
   };
 }
+
+/** Trims `day` until it has no more unrevised pages than `staleDay`, which it replaces. */
+export function limitToStaleDay(
+  day: ScheduleDay,
+  staleDay: ScheduleDay,
+  revisedPages: Set<number>,
+): ScheduleDay {
+  const revisedCount = day.assignedPages.filter((page) => revisedPages.has(page)).length;
+  const maxUnrevisedCount = staleDay.assignedPages.filter((page) => !revisedPages.has(page)).length;
+  return trimDay(day, revisedPages, revisedCount + maxUnrevisedCount);
+}

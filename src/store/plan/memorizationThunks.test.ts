@@ -1,3 +1,4 @@
+import { loadRemainingPages } from './queries';
 import { selectMemorizedPages } from './selectors';
 import { changeCycleDays, loadDayDetails, saveMemorizedPages } from './thunks';
 import { createPlanDriver } from '../../../test/createPlanDriver';
@@ -58,6 +59,29 @@ describe('saveMemorizedPages', () => {
     expect((await dispatch(loadDayDetails('2027-03-01'))).entries).toMatchObject([{ page: 582 }]);
   });
 
+  test('leaves a past day partly done when its unrevised pages are removed', async () => {
+    const { dispatch, revisePages, advanceDays } = await createPlanDriver();
+    await revisePages([584, 585]);
+    await advanceDays(3);
+    await dispatch(savePagesFrom(584));
+    expect((await dispatch(loadDayDetails('2027-03-01'))).status).toBe('partial');
+  });
+
+  test('leaves a day done if its unrevised pages were removed before it ended', async () => {
+    const { dispatch, revisePages, advanceDays } = await createPlanDriver();
+    await revisePages([584, 585]);
+    await dispatch(savePagesFrom(584));
+    await advanceDays(1);
+    expect((await dispatch(loadDayDetails('2027-03-01'))).status).toBe('done');
+  });
+
+  test("leaves yesterday's other pages, and no removed one, to be logged", async () => {
+    const { dispatch, advanceDays } = await createPlanDriver();
+    await advanceDays(2);
+    await dispatch(savePagesFrom(588));
+    expect(await dispatch(loadRemainingPages('2027-03-02'))).toEqual([588, 589]);
+  });
+
   test('refuses to remove every page', async () => {
     const { dispatch, select } = await createPlanDriver();
     await expect(dispatch(saveMemorizedPages([]))).rejects.toThrow('at least one page');
@@ -97,6 +121,13 @@ describe('changeCycleDays', () => {
     await revisePages([586, 587, 588, 589]);
     await advanceDays(1);
     expect(getAssignedPages()).toEqual(createRange(590, 595));
+  });
+
+  test("keeps yesterday's pages", async () => {
+    const { dispatch, advanceDays } = await createPlanDriver();
+    await advanceDays(2);
+    await dispatch(changeCycleDays(2));
+    expect(await dispatch(loadRemainingPages('2027-03-02'))).toEqual(createRange(582, 589));
   });
 
   test.each([0, 61, 2.5, NaN])('rejects %d', async (cycleDays) => {

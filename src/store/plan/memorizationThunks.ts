@@ -2,7 +2,8 @@ import { commitPlanChange } from './commit';
 import { storeDay } from '../../db/plan/storeDay';
 import { replaceMemorizedPages } from '../../db/repositories/memorizedPages';
 import { getSettings, saveSettings } from '../../db/repositories/settings';
-import { addDays } from '../../domain/dates';
+import type { WriteScope } from '../../db/scope';
+import { addDays, type LocalDate } from '../../domain/dates';
 import type { MarkedPage } from '../../domain/memorizedPages';
 import { planFirstDay } from '../../domain/schedule/computePlan';
 import { fitDayToCycle } from '../../domain/schedule/plan';
@@ -39,11 +40,14 @@ export function saveSetup(setup: Setup): AppThunk<Promise<void>> {
 export function saveMemorizedPages(pages: MarkedPage[]): AppThunk<Promise<void>> {
   return commitPlanChange(async (scope, today) => {
     assertHasPages(pages);
+    await storeYesterday(scope, today);
     await storeDay(scope, today);
     await replaceMemorizedPages(scope, pages, {
       addedAt: today,
       queueStartDate: addDays(today, 1),
     });
+    // Stores today without its removed pages, because a past day is read as it was stored.
+    await storeDay(scope, today);
   });
 }
 
@@ -51,9 +55,15 @@ export function saveMemorizedPages(pages: MarkedPage[]): AppThunk<Promise<void>>
 export function changeCycleDays(cycleDays: number): AppThunk<Promise<void>> {
   return commitPlanChange(async (scope, today) => {
     assertCycleDays(cycleDays);
+    await storeYesterday(scope, today);
     await storeDay(scope, today, (day, plan) => fitDayToCycle(day, plan, cycleDays));
     await saveSettings(scope, { cycleDays });
   });
+}
+
+/** Pages can still be logged for yesterday, so it must keep the list that it had. */
+function storeYesterday(scope: WriteScope, today: LocalDate): Promise<void> {
+  return storeDay(scope, addDays(today, -1));
 }
 
 function assertHasPages(pages: MarkedPage[]): void {

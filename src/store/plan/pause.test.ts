@@ -1,6 +1,6 @@
 import { selectCurrentPause, selectResumePages } from './routineSelectors';
 import { selectIsTodayPaused, selectStreak } from './selectors';
-import { continueFromPage, loadDayDetails, pausePlan, resumePlan } from './thunks';
+import { changeCycleDays, continueFromPage, loadDayDetails, pausePlan, resumePlan } from './thunks';
 import { createPlanDriver } from '../../../test/createPlanDriver';
 
 /** Finishes 582–585 on 1 March, pauses, and advances to 10 March. */
@@ -82,4 +82,12 @@ test('a page to continue from applies on resuming', async () => {
   await advanceDays(5);
   await dispatch(resumePlan());
   expect(getAssignedPages()).toEqual([600, 601, 602, 603]);
+});
+
+test('a longer cycle that was set during a pause trims the resumed day', async () => {
+  const { dispatch, getAssignedPages } = await createPlanDriver();
+  await dispatch(pausePlan());
+  await dispatch(changeCycleDays(12));
+  await dispatch(resumePlan());
+  expect(getAssignedPages()).toEqual([582, 583]);
 });

@@ -6,7 +6,7 @@ import { deleteEntries, listEntries } from '../../db/repositories/revisionEntrie
 import { saveSettings } from '../../db/repositories/settings';
 import { addDays, type LocalDate } from '../../domain/dates';
 import type { PageRating, RevisionEntry } from '../../domain/entries';
-import { lightenDay } from '../../domain/schedule/plan';
+import { fitDayToCycle, lightenDay } from '../../domain/schedule/plan';
 import type { AppThunk } from '../types';
 
 /** Saves untimed entries for pages that were revised without the reader. Returns their IDs. */
@@ -47,7 +47,8 @@ export function pausePlan(): AppThunk<Promise<void>> {
 export function resumePlan(): AppThunk<Promise<void>> {
   return commitPlanChange(async (scope, today) => {
     await endPauses(scope, today);
-    await storeDay(scope, today);
+    // Today may have been stored before the pause, and the cycle changed during it.
+    await storeDay(scope, today, (day, plan) => fitDayToCycle(day, plan, plan.rules.cycleDays));
   });
 }
 
