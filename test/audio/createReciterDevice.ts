@@ -6,8 +6,7 @@ import {
 } from '../../src/store/reciter/selectors';
 import { createGuestStore } from '../createTestStore';
 import { buildSegments, FakeAudioServer, SEGMENT_DURATION_MS } from '../fakes/FakeAudioServer';
-
-const waitForEventLoop = () => new Promise((resolve) => setImmediate(resolve));
+import { flushMicrotasks } from '../flushMicrotasks';
 
 /** A guest with juz 30, whose requests go to a fake audio server. */
 export async function createReciterDevice() {
@@ -19,7 +18,7 @@ export async function createReciterDevice() {
   const getPlayback = () => selectPlayback(store.getState());
 
   async function waitUntilLoaded() {
-    do await waitForEventLoop();
+    do await flushMicrotasks();
     while (getPlayback().status === 'loading');
   }
 

@@ -15,6 +15,10 @@ export async function findGuestUser(db: Queryable): Promise<User | null> {
   return (await db.select(userColumns).from(users).where(eq(users.isGuest, true)).get()) ?? null;
 }
 
+export async function hasUser(db: Queryable, userId: string): Promise<boolean> {
+  return (await db.$count(users, eq(users.id, userId))) > 0;
+}
+
 /** Makes `user` the only active user, and adds it if the device does not have it yet. */
 export async function activateUser(db: Queryable, user: User): Promise<void> {
   await deactivateUsers(db);

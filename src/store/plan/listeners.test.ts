@@ -1,5 +1,6 @@
 import { selectStreak, selectTodayDate, selectTodayProgress } from './selectors';
 import { createPlanDriver } from '../../../test/createPlanDriver';
+import { flushMicrotasks } from '../../../test/flushMicrotasks';
 import { appForegrounded, minuteElapsed } from '../appEvents';
 
 async function createDriverIn(timeZone: string, time: string) {
@@ -9,7 +10,7 @@ async function createDriverIn(timeZone: string, time: string) {
   async function dispatchAt(eventTime: string, event: { type: string } = minuteElapsed()) {
     driver.services.clock.setTime(eventTime);
     driver.dispatch(event);
-    await new Promise(setImmediate);
+    await flushMicrotasks();
   }
   return { ...driver, dispatchAt };
 }

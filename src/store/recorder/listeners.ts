@@ -1,9 +1,10 @@
 import { selectHasSaveFailed } from './selectors';
 import { checkMicrophonePermission } from './startThunks';
-import { stopAndSaveRecording } from './stopThunks';
+import { retryFailedSaves, stopAndSaveRecording } from './stopThunks';
 import { recoverRecordings } from './unsavedFiles';
 import { appForegrounded } from '../appEvents';
 import { selectIsPlanLoaded } from '../plan/selectors';
+import { signedOut } from '../session/slice';
 import type { StartListening } from '../types';
 
 export function addRecorderListeners(startListening: StartListening): void {
@@ -14,6 +15,12 @@ export function addRecorderListeners(startListening: StartListening): void {
       unsubscribe();
       await dispatch(recoverRecordings()).catch(console.warn);
     },
+  });
+
+  // If the session ended because its user was erased, the retry deletes that user's files.
+  startListening({
+    actionCreator: signedOut,
+    effect: (_action, { dispatch }) => dispatch(retryFailedSaves()).catch(console.warn),
   });
 
   // In the phone's settings, the user may have freed storage or changed the permission.

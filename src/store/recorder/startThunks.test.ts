@@ -2,6 +2,7 @@ import { selectIsMicrophoneDenied, selectRecorder } from './selectors';
 import { checkMicrophonePermission, startRecording } from './startThunks';
 import { createReciterDevice } from '../../../test/audio/createReciterDevice';
 import { createGuestStore } from '../../../test/createTestStore';
+import { flushMicrotasks } from '../../../test/flushMicrotasks';
 import { appForegrounded } from '../appEvents';
 import { playReciter } from '../reciter/controlThunks';
 
@@ -52,7 +53,7 @@ describe('the microphone permission', () => {
     services.recorder.permission = 'granted';
 
     store.dispatch(appForegrounded());
-    await new Promise((resolve) => setImmediate(resolve));
+    await flushMicrotasks();
 
     expect(selectIsMicrophoneDenied(store.getState())).toBe(false);
   });

@@ -1,8 +1,8 @@
 import { addListener } from '@reduxjs/toolkit';
 
-import { selectRecorder, selectRecorderStatus } from './selectors';
+import { selectHasSaveFailed, selectRecorder, selectRecorderStatus } from './selectors';
 import { recorderActions, type RecorderNotice, type StartedRecording } from './slice';
-import { commitUnsavedFile, getUnsavedFile } from './unsavedFiles';
+import { commitUnsavedFile, commitUnsavedFiles, getUnsavedFile } from './unsavedFiles';
 import { MAX_RECORDING_DURATION_SEC, MIN_RECORDING_DURATION_SEC } from '../../domain/recordings';
 import type { AppDispatch, AppThunk, RootState } from '../types';
 
@@ -50,6 +50,20 @@ export function closeRecorder(): AppThunk<Promise<StopResult>> {
     const result = await dispatch(stopAndSaveRecording());
     dispatch(recorderActions.recorderClosed());
     return result;
+  };
+}
+
+/**
+ * Repeats each failed save, also of an earlier process, and rejects if one fails again.
+ * Call it before a merge, which erases the user that an unsaved file belongs to.
+ */
+export function retryFailedSaves(): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    if (selectHasSaveFailed(getState())) {
+      const { outcome } = await dispatch(stopAndSaveRecording());
+      if (outcome === 'saveFailed') throw new Error('The unsaved recording failed to save again');
+    }
+    await dispatch(commitUnsavedFiles());
   };
 }
 

@@ -1,8 +1,6 @@
-import { eq } from 'drizzle-orm';
-
 import type { StartedRecording } from './slice';
 import { saveRecording } from '../../db/repositories/recordings';
-import { users } from '../../db/schema';
+import { hasUser } from '../../db/repositories/users';
 import { getRecordingFile } from '../../domain/recordings';
 import type { FileLocation } from '../../services/fileStore';
 import { publishRecordingChange } from '../recordings/thunks';
@@ -39,8 +37,8 @@ function parseFileName(fileName: string): UnsavedRecording {
 export function commitUnsavedFile(unsaved: UnsavedRecording): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { database, services: { clock, fileStore } }) => {
     const { userId, ...recording } = unsaved;
-    const userCount = await database.read((db) => db.$count(users, eq(users.id, userId)));
-    if (userCount === 0) return fileStore.deleteFile(getUnsavedFile(unsaved));
+    const isUserErased = !(await database.read((db) => hasUser(db, userId)));
+    if (isUserErased) return fileStore.deleteFile(getUnsavedFile(unsaved));
 
     const uri = await fileStore.findUri(getUnsavedFile(unsaved));
     if (!uri) throw new Error(`Recording ${recording.id} has no unsaved file`);
@@ -50,14 +48,19 @@ export function commitUnsavedFile(unsaved: UnsavedRecording): AppThunk<Promise<v
   };
 }
 
+export function commitUnsavedFiles(): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { services: { fileStore } }) => {
+    for (const fileName of await fileStore.listFileNames(UNSAVED_DIRECTORY)) {
+      await dispatch(commitUnsavedFile(parseFileName(fileName)));
+    }
+  };
+}
+
 /** Saves or deletes each file that an earlier process left. Call it before any capture starts. */
 export function recoverRecordings(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { services: { fileStore } }) => {
     // An MPEG-4 file that was not finalized has no index, and cannot be played.
     for (const path of CAPTURE_PATHS) await fileStore.deleteDirectory({ root: 'document', path });
-
-    for (const fileName of await fileStore.listFileNames(UNSAVED_DIRECTORY)) {
-      await dispatch(commitUnsavedFile(parseFileName(fileName)));
-    }
+    await dispatch(commitUnsavedFiles());
   };
 }

@@ -9,6 +9,7 @@ import { EXPORT_DIRECTORY } from '../../sync/exportFile/format';
 import { mergeUser } from '../../sync/mergeUser';
 import type { AccountContext } from '../../sync/types';
 import { locationCleared } from '../location/slice';
+import { retryFailedSaves } from '../recorder/stopThunks';
 import type { AppThunk } from '../types';
 
 /** Deletes the signed-in user's account. The device is cleared only after the server confirms. */
@@ -40,6 +41,7 @@ export function eraseDeviceData(userId: string): AppThunk<Promise<void>> {
 /** Gives the guest the rows of an account that was deleted on another device. */
 export function keepDataAsGuest(deletedUserId: string): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { database, services }) => {
+    await dispatch(retryFailedSaves());
     const now = services.clock.now();
     await database.transaction(async (db) => {
       const guest = await activateGuestUser(db, { id: services.createId(), createdAt: now });

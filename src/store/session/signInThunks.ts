@@ -7,6 +7,7 @@ import { unwrapResponse } from '../../api/unwrapResponse';
 import { updateSyncState } from '../../db/repositories/syncStates';
 import { activateUser, deactivateUsers, findGuestUser } from '../../db/repositories/users';
 import { i18n } from '../../i18n/i18n';
+import { retryFailedSaves } from '../recorder/stopThunks';
 import type { AppThunk } from '../types';
 
 export function requestCode(email: string): AppThunk<Promise<void>> {
@@ -19,6 +20,7 @@ export function requestCode(email: string): AppThunk<Promise<void>> {
 /** Starts a session. The sync that follows restores the account and merges the guest into it. */
 export function verifyCode(email: string, code: string): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { api, database, services }) => {
+    await dispatch(retryFailedSaves());
     const response = await unwrapResponse(api.POST('/auth/verify', { body: { email, code } }));
     const { token } = response;
     const user = { ...response.user, isGuest: false };
