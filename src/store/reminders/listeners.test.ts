@@ -55,6 +55,13 @@ describe('reminders', () => {
     expect((await getNotifications(0))[0]?.utcTime).toBe('2027-03-02T06:30');
   });
 
+  test('skip a day that is finished after the app was left', async () => {
+    const { dispatch, revisePages, getNotifications } = await createDriver();
+    dispatch(appBackgrounded());
+    await revisePages([582, 583, 584, 585]);
+    expect(await getNotifications(0)).toHaveLength(30);
+  });
+
   test('skip a time that has passed', async () => {
     const { dispatch, getNotifications } = await createDriver();
     await dispatch(changeReminderTime('04:59'));

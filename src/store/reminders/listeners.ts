@@ -3,7 +3,7 @@ import { isAnyOf } from '@reduxjs/toolkit';
 import { selectNeedsFirstPermissionRequest } from './selectors';
 import { permissionAnswered } from './slice';
 import { renewReminders, requestReminderPermission } from './thunks';
-import { appBackgrounded } from '../appEvents';
+import { addDebouncedJob } from '../addDebouncedJob';
 import { isPlanUpdate } from '../plan/events';
 import type { StartListening } from '../types';
 
@@ -18,13 +18,9 @@ export function addReminderListeners(startListening: StartListening): void {
   });
 
   // The plan is also loaded on each return to the foreground.
-  startListening({
-    matcher: isAnyOf(isPlanUpdate, permissionAnswered),
-    effect: async (_action, { cancelActiveListeners, dispatch, signal, take }) => {
-      cancelActiveListeners();
-      // Timers stop in the background, so leaving the app ends the delay.
-      await take(appBackgrounded.match, DEBOUNCE_MS);
-      await dispatch(renewReminders(signal));
-    },
+  addDebouncedJob(startListening, {
+    isTrigger: isAnyOf(isPlanUpdate, permissionAnswered),
+    delayMs: DEBOUNCE_MS,
+    run: renewReminders,
   });
 }

@@ -24,7 +24,7 @@ export function changeReminderTime(time: LocalTime | null): AppThunk<Promise<voi
 }
 
 /** Replaces the scheduled notifications. It stops early if `signal` is aborted. */
-export function renewReminders(signal: { aborted: boolean }): AppThunk<Promise<void>> {
+export function renewReminders(signal: AbortSignal): AppThunk<Promise<void>> {
   return async (dispatch, getState, { services: { clock, notifier } }) => {
     const isGranted = await notifier.hasPermission();
     dispatch(permissionRead({ isGranted }));

@@ -50,6 +50,12 @@ test('leaving the app publishes a pending change at once', async () => {
   expect((await waitForWidgets(0)).getEntryAt(NOW).progress?.ratioText).toBe('1/4');
 });
 
+test('a change in the background is published at once', async () => {
+  driver.dispatch(appBackgrounded());
+  await driver.revisePage(582);
+  expect((await waitForWidgets(0)).getEntryAt(NOW).progress?.ratioText).toBe('1/4');
+});
+
 test('a pause shows on the following days, with the prayer times', async () => {
   await driver.dispatch(pausePlan());
   expect((await getEntryAt('2027-01-20T09:00')).inlineText).toBe('Paused · Dhuhr 12:12 · 119°');

@@ -2,8 +2,8 @@ import { isAnyOf } from '@reduxjs/toolkit';
 
 import { themes } from '../../theme/themes';
 import { buildWidgetTimeline } from '../../widgets/buildWidgetTimeline';
+import { addDebouncedJob } from '../addDebouncedJob';
 import { selectThemeName, themeSelected } from '../appearance/slice';
-import { appBackgrounded } from '../appEvents';
 import { selectPrayerOptions } from '../location/selectors';
 import { coordinatesEntered, deviceLocated, locationCleared } from '../location/slice';
 import { isPlanUpdate } from '../plan/events';
@@ -12,34 +12,35 @@ import {
   selectMemorizedPages,
   selectProjectedDays,
 } from '../plan/selectors';
-import type { StartListening } from '../types';
+import type { AppThunk, StartListening } from '../types';
 
 /** Also keeps the work out of start-up and of the transition that follows Finish. */
 export const WIDGET_DEBOUNCE_MS = 1000;
 
 /** Publishes a new timeline after each change of what the widgets show. */
 export function addWidgetListeners(startListening: StartListening): void {
-  startListening({
-    matcher: isAnyOf(
+  addDebouncedJob(startListening, {
+    isTrigger: isAnyOf(
       isPlanUpdate,
       deviceLocated,
       coordinatesEntered,
       locationCleared,
       themeSelected,
     ),
-    effect: async (_action, { cancelActiveListeners, take, getState, extra }) => {
-      cancelActiveListeners();
-      // Timers stop in the background, so leaving the app ends the wait.
-      await take(appBackgrounded.match, WIDGET_DEBOUNCE_MS);
-
-      const state = getState();
-      const timeline = buildWidgetTimeline({
-        projectedDays: selectHasMemorizedPages(state) ? selectProjectedDays(state) : [],
-        memorizedPages: selectMemorizedPages(state),
-        prayerOptions: selectPrayerOptions(state),
-        theme: themes[selectThemeName(state)],
-      });
-      await extra.services.widgets.publishTimeline(timeline);
-    },
+    delayMs: WIDGET_DEBOUNCE_MS,
+    run: publishTimeline,
   });
+}
+
+function publishTimeline(): AppThunk<Promise<void>> {
+  return async (_dispatch, getState, { services }) => {
+    const state = getState();
+    const timeline = buildWidgetTimeline({
+      projectedDays: selectHasMemorizedPages(state) ? selectProjectedDays(state) : [],
+      memorizedPages: selectMemorizedPages(state),
+      prayerOptions: selectPrayerOptions(state),
+      theme: themes[selectThemeName(state)],
+    });
+    await services.widgets.publishTimeline(timeline);
+  };
 }
