@@ -14,9 +14,12 @@ test.each<[number, number]>([
   expect(filterPagesBetween([1, 2, 582, 590, 591], [firstEnd, secondEnd])).toEqual([2, 582, 590]);
 });
 
-test.each(['590', ' 590 ', '0590', '٥٩٠', '۵۹۰'])('parsePageNumber reads "%s"', (text) => {
-  expect(parsePageNumber(text)).toBe(590);
-});
+test.each(['590', ' 590 ', '0590', '٥٩٠', '۵۹۰', '\u200f٥٩٠\u200e\u00a0'])(
+  'parsePageNumber reads "%s"',
+  (text) => {
+    expect(parsePageNumber(text)).toBe(590);
+  },
+);
 
 test.each(['', '0', '605', '-5', '5.5', '1e2', '5 9', 'five'])(
   'parsePageNumber rejects "%s"',

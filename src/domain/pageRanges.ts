@@ -1,5 +1,5 @@
-import { toAsciiDigits } from './digits';
 import { PAGE_COUNT } from './mushaf/juz';
+import { normalizeTypedText } from './typedText';
 
 /** A range of pages that includes both ends. */
 interface PageRange {
@@ -25,7 +25,7 @@ export function filterPagesBetween(pages: readonly number[], ends: [number, numb
 
 /** Returns `null` unless `text` is the number of a page of the Mushaf. */
 export function parsePageNumber(text: string): number | null {
-  const digits = toAsciiDigits(text).trim();
+  const digits = normalizeTypedText(text);
   const page = Number(digits);
   return /^\d+$/.test(digits) && page >= 1 && page <= PAGE_COUNT ? page : null;
 }

@@ -12,6 +12,7 @@ test.each([
   ['Persian digits', '۳۵٫۶۹', 35.69],
   ['an Arabic comma', '٥١،٥', 51.5],
   ['bidirectional marks', '\u061c-٠٫١٢\u200f', -0.12],
+  ['a zero-width non-joiner', '۳۵\u200c', 35],
   ['a plus sign and outer spaces', ' +7 ', 7],
   ['a missing integer part', '.5', 0.5],
   ['zero', '0', 0],

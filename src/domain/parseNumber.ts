@@ -1,21 +1,15 @@
-import { toAsciiDigits } from './digits';
+import { normalizeTypedText } from './typedText';
 
-const BIDI_CONTROLS = /[\u061c\u200e\u200f\u202a-\u202e\u2066-\u2069]/g;
 const LEADING_MINUS_SIGN = /^[-\u2010-\u2015\u2212]\s*/;
 const DECIMAL_SEPARATOR = /[,\u060c\u066b]/;
 const DECIMAL_NUMBER = /^[+-]?(\d+(\.\d*)?|\.\d+)$/;
-
-/** Removes outer spaces and the invisible marks of copied right-to-left text; digits become ASCII. */
-export function normalizeNumericText(text: string): string {
-  return toAsciiDigits(text).replace(BIDI_CONTROLS, '').trim();
-}
 
 /**
  * Reads a decimal number as people type it, such as `69,6492`, `−0.1278` or `٥١٫٥٠٧٤`.
  * A comma is always the decimal separator. Returns `null` for empty or malformed `text`.
  */
 export function parseNumber(text: string): number | null {
-  const asciiText = normalizeNumericText(text)
+  const asciiText = normalizeTypedText(text)
     .replace(LEADING_MINUS_SIGN, '-')
     .replace(DECIMAL_SEPARATOR, '.');
   const value = Number(asciiText);

@@ -1,15 +1,13 @@
-import { toAsciiDigits } from './digits';
+import { normalizeTypedText } from './typedText';
 
 export const CODE_LENGTH = 6;
 
 const MAX_EMAIL_LENGTH = 254;
 const EMAIL_PATTERN = /^[^\s@]+@[^\s@.,]+(\.[^\s@.,]+)+$/;
-// Zero-width characters and direction marks, which text copied from Arabic often contains.
-const INVISIBLE_CHARACTER_PATTERN = /[\u061c\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
 
 /** Returns the address as the server stores it, or `null` if `text` is not an address. */
 export function parseEmail(text: string): string | null {
-  const email = toAsciiDigits(text).replace(INVISIBLE_CHARACTER_PATTERN, '').trim().toLowerCase();
+  const email = normalizeTypedText(text).toLowerCase();
   return email.length <= MAX_EMAIL_LENGTH && EMAIL_PATTERN.test(email) ? email : null;
 }
 
@@ -25,7 +23,7 @@ export function extractCode(text: string, previousCode = ''): string {
 }
 
 function extractDigits(text: string): string {
-  const digitRuns: string[] = toAsciiDigits(text).match(/\d+/g) ?? [];
+  const digitRuns: string[] = normalizeTypedText(text).match(/\d+/g) ?? [];
   const completeRun = digitRuns.find((digits) => digits.length === CODE_LENGTH);
   return completeRun ?? digitRuns.join('').slice(0, CODE_LENGTH);
 }
