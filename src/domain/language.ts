@@ -1,4 +1,4 @@
-export const LANGUAGES = ['en', 'ar'] as const;
+const LANGUAGES = ['en', 'ar'] as const;
 export const LANGUAGE_PREFERENCES = ['system', ...LANGUAGES] as const;
 
 export type Language = (typeof LANGUAGES)[number];

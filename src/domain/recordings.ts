@@ -11,7 +11,8 @@ export const RECORDINGS_DIRECTORY = { root: 'document', path: 'recordings' } as 
 /** Holds the copy that was last passed to the share sheet. */
 export const SHARED_RECORDING_DIRECTORY = { root: 'cache', path: 'shared-recording' } as const;
 
-export type UploadState = 'local' | 'uploading' | 'uploaded' | 'failed';
+export const UPLOAD_STATES = ['local', 'uploading', 'uploaded', 'failed'] as const;
+export type UploadState = (typeof UPLOAD_STATES)[number];
 
 export interface Recording {
   id: string;

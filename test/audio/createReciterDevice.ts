@@ -24,13 +24,13 @@ export async function createReciterDevice() {
 
   /**
    * Advances the player as a phone's does, until it stops or `maxCount` segments have played.
-   * `heard` comes from the player's file and position, and `highlighted` from the store.
+   * `played` comes from the player's file and position, and `highlighted` from the store.
    */
   async function playSegments(maxCount = 200) {
-    const heard: string[] = [];
+    const played: string[] = [];
     const highlighted: (string | null)[] = [];
     await waitUntilLoaded();
-    while (player.request && player.status.state === 'playing' && heard.length < maxCount) {
+    while (player.request && player.status.state === 'playing' && played.length < maxCount) {
       const segments = buildSegments(Number(/(\d+)\.mp3$/.exec(player.request.uri)![1]));
       const { positionMs } = player.status;
       const segment = segments.find(
@@ -38,7 +38,7 @@ export async function createReciterDevice() {
       );
       if (segment) {
         const state = store.getState();
-        heard.push(segment.kind === 'ayah' ? segment.verseKey : 'basmala');
+        played.push(segment.kind === 'ayah' ? segment.verseKey : 'basmala');
         highlighted.push(
           selectPlayingBasmalaSurah(state) ? 'basmala' : selectPlayingVerseKey(state),
         );
@@ -46,7 +46,7 @@ export async function createReciterDevice() {
       player.emitStatus({ positionMs: positionMs + STATUS_INTERVAL_MS });
       await waitUntilLoaded();
     }
-    return { heard, highlighted };
+    return { played, highlighted };
   }
 
   return { ...device, player, server, getPlayback, playSegments, waitUntilLoaded };

@@ -10,6 +10,7 @@ import {
 
 import { createUserIdColumn } from './deviceTables';
 import { type Mistake, RATINGS } from '../../domain/entries';
+import { UPLOAD_STATES } from '../../domain/recordings';
 import type { SettingKey, Settings } from '../../domain/settings';
 
 const createSyncColumns = () => ({
@@ -104,7 +105,7 @@ export const recordings = sqliteTable(
     remoteKey: text(),
     // The next three columns stay on the device.
     localUri: text(),
-    uploadState: text({ enum: ['local', 'uploading', 'uploaded', 'failed'] }).notNull(),
+    uploadState: text({ enum: UPLOAD_STATES }).notNull(),
     isMarkedForBackup: integer({ mode: 'boolean' }).notNull(),
     ...createSyncColumns(),
   },

@@ -2,7 +2,7 @@ import { type DateRange, listDates, type LocalDate } from '../dates';
 import type { Rating, RevisionEntry } from '../entries';
 import { type EntryTotals, getEntryTotals, type VerseMistakes } from './entryTotals';
 import { countStrengths } from './strengths';
-import { parseVerseKey } from '../mushaf/verseKey';
+import { compareVerses } from '../mushaf/verseKey';
 import { isPausedOn, type Pause } from '../schedule/pauses';
 
 export interface ReportDay extends EntryTotals {
@@ -46,13 +46,4 @@ export function buildWeeklyReport(history: WeekHistory): WeeklyReport {
     weakPages: totals.pages.filter((page) => lastRatings.get(page) === 'weak'),
     verseMistakes: [...verseMistakes].sort(compareVerses),
   };
-}
-
-function compareVerses(first: VerseMistakes, second: VerseMistakes): number {
-  const firstVerse = parseVerseKey(first.verseKey);
-  const secondVerse = parseVerseKey(second.verseKey);
-  return (
-    firstVerse.surahNumber - secondVerse.surahNumber ||
-    firstVerse.ayahNumber - secondVerse.ayahNumber
-  );
 }

@@ -23,13 +23,13 @@ function getToken(id: string) {
   return tokens.find((token) => token.id === id)!;
 }
 
-function tapPage(test: SelfTest, token?: Token, options = NO_CUES) {
-  return revealOnTap(test, words, token, options);
+function tapPage(selfTest: SelfTest, token?: Token, options = NO_CUES) {
+  return revealOnTap(selfTest, words, token, options);
 }
 
-function listShownIds(test: SelfTest, options = NO_CUES) {
+function listShownIds(selfTest: SelfTest, options = NO_CUES) {
   return words
-    .filter((word) => word.isMemorized && !isTokenHidden(test, word, options))
+    .filter((word) => word.isMemorized && !isTokenHidden(selfTest, word, options))
     .map((word) => word.id);
 }
 
@@ -63,9 +63,9 @@ describe('a tap', () => {
   });
 
   test('skips a first word that is already shown', () => {
-    const test = tapPage(HIDDEN_TEST, undefined, FIRST_WORD_CUES);
+    const selfTest = tapPage(HIDDEN_TEST, undefined, FIRST_WORD_CUES);
 
-    expect(listShownIds(test, FIRST_WORD_CUES)).toContain('word-113:1-1');
+    expect(listShownIds(selfTest, FIRST_WORD_CUES)).toContain('word-113:1-1');
   });
 
   test('on a marker reveals through its ayah', () => {
@@ -73,9 +73,9 @@ describe('a tap', () => {
   });
 
   test('on the marker of a revealed ayah reveals the next word', () => {
-    const test = tapPage(HIDDEN_TEST, getToken('marker-113:2'));
+    const selfTest = tapPage(HIDDEN_TEST, getToken('marker-113:2'));
 
-    expect(listShownIds(tapPage(test, getToken('marker-113:1')))).toHaveLength(9);
+    expect(listShownIds(tapPage(selfTest, getToken('marker-113:1')))).toHaveLength(9);
   });
 
   test('on a marker outside the memorized surahs reveals only the next word', () => {
@@ -83,9 +83,9 @@ describe('a tap', () => {
   });
 
   test('changes nothing once every word is revealed', () => {
-    const test = tapPage(HIDDEN_TEST, getToken('marker-113:5'));
+    const selfTest = tapPage(HIDDEN_TEST, getToken('marker-113:5'));
 
-    expect(tapPage(test)).toBe(test);
+    expect(tapPage(selfTest)).toBe(selfTest);
   });
 });
 
@@ -99,9 +99,9 @@ describe('a mistake', () => {
   });
 
   test('is removed by a second toggle', () => {
-    const test = toggleMistake(INITIAL_SELF_TEST, lastWordOfAyah);
+    const selfTest = toggleMistake(INITIAL_SELF_TEST, lastWordOfAyah);
 
-    expect(toggleMistake(test, lastWordOfAyah).mistakes).toEqual([]);
+    expect(toggleMistake(selfTest, lastWordOfAyah).mistakes).toEqual([]);
   });
 
   test('on a hidden word reveals through that word', () => {

@@ -17,42 +17,42 @@ export const INITIAL_SELF_TEST: SelfTest = { isTextHidden: false, revealedCount:
 /** A word shows a faint mark if one of this many latest entries of its page has it as a mistake. */
 export const PAST_MISTAKE_ENTRY_COUNT = 3;
 
-export function isTokenHidden(test: SelfTest, token: Token, options: CueOptions): boolean {
-  if (!test.isTextHidden || token.kind === 'marker' || !token.isMemorized) return false;
+export function isTokenHidden(selfTest: SelfTest, token: Token, options: CueOptions): boolean {
+  if (!selfTest.isTextHidden || token.kind === 'marker' || !token.isMemorized) return false;
   if (options.showsFirstWords && token.wordIndex === 0) return false;
-  return token.pageWordIndex >= test.revealedCount;
+  return token.pageWordIndex >= selfTest.revealedCount;
 }
 
-export function toggleText(test: SelfTest): SelfTest {
-  return { ...test, isTextHidden: !test.isTextHidden, revealedCount: 0 };
+export function toggleText(selfTest: SelfTest): SelfTest {
+  return { ...selfTest, isTextHidden: !selfTest.isTextHidden, revealedCount: 0 };
 }
 
-function revealThrough(test: SelfTest, token: Token): SelfTest {
-  return { ...test, revealedCount: Math.max(test.revealedCount, token.pageWordIndex + 1) };
+function revealThrough(selfTest: SelfTest, token: Token): SelfTest {
+  return { ...selfTest, revealedCount: Math.max(selfTest.revealedCount, token.pageWordIndex + 1) };
 }
 
 /** Reveals the next hidden word of `words`, and all up to `tappedToken` if that is a marker. */
 export function revealOnTap(
-  test: SelfTest,
+  selfTest: SelfTest,
   words: Token[],
   tappedToken: Token | undefined,
   options: CueOptions,
 ): SelfTest {
-  const nextWord = words.find((word) => isTokenHidden(test, word, options));
-  if (!nextWord) return test;
+  const nextWord = words.find((word) => isTokenHidden(selfTest, word, options));
+  if (!nextWord) return selfTest;
   const isMarkerAhead =
     tappedToken?.kind === 'marker' &&
     tappedToken.isMemorized &&
     tappedToken.pageWordIndex > nextWord.pageWordIndex;
-  return revealThrough(test, isMarkerAhead ? tappedToken : nextWord);
+  return revealThrough(selfTest, isMarkerAhead ? tappedToken : nextWord);
 }
 
 /** Marks or unmarks `word`. A hidden word is revealed, since the user could not recall it. */
-export function toggleMistake(test: SelfTest, word: Token): SelfTest {
-  const mistakes = isMarked(test.mistakes, word)
-    ? test.mistakes.filter((mistake) => !isSameWord(mistake, word))
-    : [...test.mistakes, { verseKey: word.verseKey, wordIndex: word.wordIndex }];
-  return { ...revealThrough(test, word), mistakes };
+export function toggleMistake(selfTest: SelfTest, word: Token): SelfTest {
+  const mistakes = isMarked(selfTest.mistakes, word)
+    ? selfTest.mistakes.filter((mistake) => !isSameWord(mistake, word))
+    : [...selfTest.mistakes, { verseKey: word.verseKey, wordIndex: word.wordIndex }];
+  return { ...revealThrough(selfTest, word), mistakes };
 }
 
 export function isMarked(mistakes: readonly Mistake[], token: Token): boolean {

@@ -12,7 +12,7 @@ export type IndexedMatch = [
   verseKey: string,
   page: number,
   differing: WordRanges,
-  ownDiffering: WordRanges,
+  comparedDiffering: WordRanges,
 ];
 
 export interface SimilarVerse {
@@ -37,11 +37,11 @@ export function listMemorizedMatches(
   return matches
     .filter(isMemorized)
     .slice(0, MAX_MATCH_COUNT)
-    .map(([verseKey, page, differing, ownDiffering]) => ({
+    .map(([verseKey, page, differing, comparedDiffering]) => ({
       verseKey,
       page,
       differingWordIndices: expandRanges(differing),
-      comparedDifferingWordIndices: expandRanges(ownDiffering),
+      comparedDifferingWordIndices: expandRanges(comparedDiffering),
     }));
 }
 

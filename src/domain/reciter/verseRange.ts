@@ -1,5 +1,5 @@
 import type { PageVerse, VerseRange } from './queue';
-import { parseVerseKey } from '../mushaf/verseKey';
+import { compareVerses } from '../mushaf/verseKey';
 
 export function isVerseInRange(verse: PageVerse, { first, last }: VerseRange): boolean {
   return compareVerses(first, verse) <= 0 && compareVerses(verse, last) <= 0;
@@ -13,10 +13,4 @@ export function setRangeBound(
 ): VerseRange {
   const changed = { ...range, [bound]: verse };
   return compareVerses(changed.first, changed.last) <= 0 ? changed : { first: verse, last: verse };
-}
-
-function compareVerses(a: PageVerse, b: PageVerse): number {
-  const keyA = parseVerseKey(a.verseKey);
-  const keyB = parseVerseKey(b.verseKey);
-  return keyA.surahNumber - keyB.surahNumber || keyA.ayahNumber - keyB.ayahNumber;
 }

@@ -1,7 +1,6 @@
-import type { PlanningContext } from './carryOver';
 import { getAgeDays } from './queue';
 import { getDayCapacity } from './quota';
-import type { ScheduleDay } from './types';
+import type { PlanningContext, ScheduleDay } from './types';
 
 /** A weak page is assigned out of turn once it has this age. */
 const MIN_WEAK_AGE_DAYS = 3;
@@ -14,10 +13,12 @@ export function fillSlots(day: ScheduleDay, context: PlanningContext): ScheduleD
 
   // Weak pages share the day with overdue ones, or they could block the rotation indefinitely.
   const carriedPages = new Set(day.carriedPages);
-  const isRotationBehind = [...context.overduePages].some((page) => !carriedPages.has(page));
+  const hasUnassignedOverduePage = [...context.overduePages].some(
+    (page) => !carriedPages.has(page),
+  );
   const weakPages = listDueWeakPages(context)
     .filter((page) => !carriedPages.has(page))
-    .slice(0, isRotationBehind ? Math.floor(slotCount / 2) : slotCount);
+    .slice(0, hasUnassignedOverduePage ? Math.floor(slotCount / 2) : slotCount);
 
   const priorityPages = new Set([...carriedPages, ...weakPages, ...day.deferredPages]);
   const assignedPages = [...priorityPages].slice(0, capacity);

@@ -1,10 +1,10 @@
 import type { LocalDate } from '../dates';
-import { carryOver, type PlanningContext } from './carryOver';
+import { carryOverPages } from './carryOverPages';
 import { fillSlots } from './fillSlots';
 import { correctQueueStartDates, getOverduePages, listQueuedPages } from './queue';
 import { getQuota } from './quota';
 import { createEmptyDay } from './scheduleDay';
-import type { ScheduleDay, SchedulePage } from './types';
+import type { PlanningContext, ScheduleDay, SchedulePage } from './types';
 
 export interface PlanNextDayInput {
   date: LocalDate;
@@ -34,7 +34,7 @@ export function planNextDay({
   };
 
   const unfilledDay = previousDay
-    ? carryOver(previousDay, new Set(revisedPages), context)
+    ? carryOverPages(previousDay, new Set(revisedPages), context)
     : createEmptyDay(date);
   return fillSlots(unfilledDay, context);
 }

@@ -1,7 +1,7 @@
 import { addDays, countDaysBetween, type LocalDate } from '../dates';
 import type { SchedulePage } from './types';
 
-const DISTANT_PAST: LocalDate = '1970-01-01';
+const EPOCH_DATE: LocalDate = '1970-01-01';
 
 /** A `queueStartDate` after tomorrow was written by a wrong clock, and would hide its page. */
 export function correctQueueStartDates<Page extends SchedulePage>(
@@ -10,7 +10,7 @@ export function correctQueueStartDates<Page extends SchedulePage>(
 ): Page[] {
   const tomorrow = addDays(today, 1);
   return pages.map((page) =>
-    page.queueStartDate > tomorrow ? { ...page, queueStartDate: DISTANT_PAST } : page,
+    page.queueStartDate > tomorrow ? { ...page, queueStartDate: EPOCH_DATE } : page,
   );
 }
 

@@ -21,6 +21,15 @@ export type SchedulePage = Pick<
   'page' | 'queueStartDate' | 'lastRevisedDate' | 'strength'
 >;
 
+export interface PlanningContext {
+  date: LocalDate;
+  /** The pages that can be assigned on `date`. */
+  pages: SchedulePage[];
+  /** The pages that were last revised more than a cycle ago. */
+  overduePages: Set<number>;
+  quota: number;
+}
+
 /** Identifies the entries that a day was planned from. A late entry makes the day stale. */
 export interface EntryWatermark {
   /** The latest date before the day that has entries, tombstones included. */

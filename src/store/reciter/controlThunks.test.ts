@@ -20,7 +20,7 @@ async function playFromAyah3() {
 test('playFromVerse plays from that ayah to the end of the page', async () => {
   const { playSegments } = await playFromAyah3();
 
-  expect((await playSegments()).heard).toEqual(['1:3', '1:4', '1:5', '1:6', '1:7']);
+  expect((await playSegments()).played).toEqual(['1:3', '1:4', '1:5', '1:6', '1:7']);
 });
 
 test('playFromVerse outside the range ends the range', async () => {
@@ -31,7 +31,7 @@ test('playFromVerse outside the range ends the range', async () => {
 
   await store.dispatch(playFromVerse(1, '1:6'));
 
-  expect((await playSegments()).heard).toEqual(['1:6', '1:7']);
+  expect((await playSegments()).played).toEqual(['1:6', '1:7']);
 });
 
 test('playPreviousVerse goes back one ayah', async () => {
@@ -39,7 +39,7 @@ test('playPreviousVerse goes back one ayah', async () => {
 
   await store.dispatch(playPreviousVerse());
 
-  expect((await playSegments(2)).heard).toEqual(['1:2', '1:3']);
+  expect((await playSegments(2)).played).toEqual(['1:2', '1:3']);
 });
 
 test("playNextVerse skips the current ayah's remaining repeats", async () => {
@@ -48,7 +48,7 @@ test("playNextVerse skips the current ayah's remaining repeats", async () => {
 
   await store.dispatch(playNextVerse());
 
-  expect((await playSegments(2)).heard).toEqual(['1:4', '1:4']);
+  expect((await playSegments(2)).played).toEqual(['1:4', '1:4']);
 });
 
 test('playback resumes from the paused position', async () => {
@@ -75,7 +75,7 @@ test('a finished page plays again from its first ayah', async () => {
 
   await store.dispatch(playReciter(1));
 
-  expect((await playSegments(1)).heard).toEqual(['1:1']);
+  expect((await playSegments(1)).played).toEqual(['1:1']);
 });
 
 test.each([

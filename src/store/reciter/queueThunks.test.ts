@@ -27,41 +27,41 @@ async function playRepeat(page: number, repeat: Repeat, maxCount?: number) {
 }
 
 test('a page plays once, with a basmala before each surah', async () => {
-  const { heard } = await playRepeat(604, { scope: 'page', playCount: 1 });
+  const { played } = await playRepeat(604, { scope: 'page', playCount: 1 });
 
-  expect(heard).toEqual([
+  expect(played).toEqual([
     ...['basmala', ...listVerseKeys(112, 4)],
     ...['basmala', ...listVerseKeys(113, 5)],
     ...['basmala', ...listVerseKeys(114, 6)],
   ]);
 });
 
-test('the highlight follows what is heard', async () => {
-  const { heard, highlighted } = await playRepeat(604, { scope: 'ayah', playCount: 2 });
+test('the highlight follows what is played', async () => {
+  const { played, highlighted } = await playRepeat(604, { scope: 'ayah', playCount: 2 });
 
   expect(highlighted).toHaveLength(33);
-  expect(highlighted).toEqual(heard);
+  expect(highlighted).toEqual(played);
 });
 
 test('range 1:1–1:3 played once stops after 1:3', async () => {
-  const { heard, player } = await playRepeat(1, buildRangeRepeat([1, '1:1'], [1, '1:3'], 1));
+  const { played, player } = await playRepeat(1, buildRangeRepeat([1, '1:1'], [1, '1:3'], 1));
 
-  expect(heard).toEqual(['1:1', '1:2', '1:3']);
+  expect(played).toEqual(['1:1', '1:2', '1:3']);
   expect(player.request).toBeNull();
 });
 
 test('range 104:1–105:5 three times plays 42 ayahs in order', async () => {
-  const { heard } = await playRepeat(601, buildRangeRepeat([601, '104:1'], [601, '105:5'], 3));
+  const { played } = await playRepeat(601, buildRangeRepeat([601, '104:1'], [601, '105:5'], 3));
 
   const expectedPass = [...listVerseKeys(104, 9), ...listVerseKeys(105, 5)];
-  const ayahs = heard.filter((segment) => segment !== 'basmala');
+  const ayahs = played.filter((segment) => segment !== 'basmala');
   expect(ayahs).toEqual([...expectedPass, ...expectedPass, ...expectedPass]);
 });
 
 test('a range repeats across pages', async () => {
-  const { heard } = await playRepeat(603, buildRangeRepeat([603, '111:5'], [604, '112:1'], 2));
+  const { played } = await playRepeat(603, buildRangeRepeat([603, '111:5'], [604, '112:1'], 2));
 
-  expect(heard).toEqual(['111:5', 'basmala', '112:1', '111:5', 'basmala', '112:1']);
+  expect(played).toEqual(['111:5', 'basmala', '112:1', '111:5', 'basmala', '112:1']);
 });
 
 test("a range's next page is downloaded before playback reaches it", async () => {
@@ -73,21 +73,21 @@ test("a range's next page is downloaded before playback reaches it", async () =>
 });
 
 test('a repeated ayah has its basmala only the first time', async () => {
-  const { heard } = await playRepeat(604, { scope: 'ayah', playCount: 2 }, 5);
+  const { played } = await playRepeat(604, { scope: 'ayah', playCount: 2 }, 5);
 
-  expect(heard).toEqual(['basmala', '112:1', '112:1', '112:2', '112:2']);
+  expect(played).toEqual(['basmala', '112:1', '112:1', '112:2', '112:2']);
 });
 
 test('an ayah without a play count repeats past ten times', async () => {
-  const { heard } = await playRepeat(1, { scope: 'ayah', playCount: null }, 15);
+  const { played } = await playRepeat(1, { scope: 'ayah', playCount: null }, 15);
 
-  expect(heard).toEqual(Array(15).fill('1:1'));
+  expect(played).toEqual(Array(15).fill('1:1'));
 });
 
 test('a page repeats from its first ayah', async () => {
-  const { heard } = await playRepeat(1, { scope: 'page', playCount: 2 });
+  const { played } = await playRepeat(1, { scope: 'page', playCount: 2 });
 
-  expect(heard).toEqual([...listVerseKeys(1, 7), ...listVerseKeys(1, 7)]);
+  expect(played).toEqual([...listVerseKeys(1, 7), ...listVerseKeys(1, 7)]);
 });
 
 test('with only al-Kahf memorized, page 293 plays 18:1–4', async () => {
@@ -96,7 +96,7 @@ test('with only al-Kahf memorized, page 293 plays 18:1–4', async () => {
 
   await store.dispatch(playReciter(293));
 
-  expect((await playSegments()).heard).toEqual(['basmala', ...listVerseKeys(18, 4)]);
+  expect((await playSegments()).played).toEqual(['basmala', ...listVerseKeys(18, 4)]);
 });
 
 test('progress within an ayah dispatches no action', async () => {

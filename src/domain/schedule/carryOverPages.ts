@@ -1,18 +1,8 @@
-import type { LocalDate } from '../dates';
 import { listQueuedPages } from './queue';
-import type { ScheduleDay, SchedulePage } from './types';
-
-export interface PlanningContext {
-  date: LocalDate;
-  /** The pages that can be assigned on `date`. */
-  pages: SchedulePage[];
-  /** The pages that were last revised more than a cycle ago. */
-  overduePages: Set<number>;
-  quota: number;
-}
+import type { PlanningContext, ScheduleDay, SchedulePage } from './types';
 
 /** Returns the next day before its free slots are filled: only carried pages are assigned. */
-export function carryOver(
+export function carryOverPages(
   previousDay: ScheduleDay,
   revisedPages: Set<number>,
   context: PlanningContext,
