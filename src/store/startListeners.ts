@@ -5,6 +5,7 @@ import { addQueryListeners } from './queryListeners';
 import { addReciterListeners } from './reciter/listeners';
 import { addRecorderListeners } from './recorder/listeners';
 import { addReminderListeners } from './reminders/listeners';
+import { addRevocationListener } from './session/revocation';
 import { addSyncListeners } from './sync/listeners';
 import type { StartListening } from './types';
 import { addWidgetListeners } from './widgets/listeners';
@@ -18,5 +19,6 @@ export function startListeners(startListening: StartListening): void {
   addRecorderListeners(startListening);
   addReciterListeners(startListening);
   addSyncListeners(startListening);
+  addRevocationListener(startListening);
   addReminderListeners(startListening);
 }

@@ -2,7 +2,8 @@ import { randomInt, randomUUID } from 'node:crypto';
 
 import { InMemoryAccount } from './InMemoryAccount';
 
-const ACCOUNT_ROUTE_PATTERN = / \/(account|auth|recordings|sync)\b/;
+const ACCOUNT_ROUTE_PATTERN = / \/(account|recordings|sync)\b/;
+const REVOCATION_TOKEN_PREFIX = 'revoke-';
 
 const RECITERS = [1, 2].map((id) => ({ id, name: `Reciter ${id}` }));
 
@@ -18,6 +19,7 @@ export class InMemoryServer {
     const route = `${request.method} ${new URL(request.url).pathname}`;
     if (route === 'POST /auth/code') return this.sendCode(await request.json());
     if (route === 'POST /auth/verify') return this.verifyCode(await request.json());
+    if (route === 'DELETE /auth/session') return this.revokeSession(request);
     if (route === 'GET /reciters') return Response.json({ reciters: RECITERS });
     if (ACCOUNT_ROUTE_PATTERN.test(route)) return this.handleAccountRequest(route, request);
     return createErrorResponse(404, 'not_found');
@@ -54,12 +56,17 @@ export class InMemoryServer {
     const token = randomUUID();
     const account = this.getAccount(email);
     this.sessionsByToken.set(token, { email, account });
-    return Response.json({ token, user: { id: account.id, email, createdAt: 0 } });
+    const revocationToken = REVOCATION_TOKEN_PREFIX + token;
+    return Response.json({ token, revocationToken, user: { id: account.id, email, createdAt: 0 } });
+  }
+
+  private revokeSession(request: Request) {
+    this.sessionsByToken.delete(getBearerToken(request).replace(REVOCATION_TOKEN_PREFIX, ''));
+    return createEmptyResponse();
   }
 
   private async handleAccountRequest(route: string, request: Request) {
-    const token = request.headers.get('Authorization')?.replace('Bearer ', '') ?? '';
-    const session = this.sessionsByToken.get(token);
+    const session = this.sessionsByToken.get(getBearerToken(request));
     if (!session) return createErrorResponse(401, 'invalid_token');
     const { email, account } = session;
     const isDeleted = this.accountsByEmail.get(email) !== account;
@@ -68,9 +75,6 @@ export class InMemoryServer {
     switch (route) {
       case 'POST /sync':
         return Response.json(account.exchangeChanges(await request.json()));
-      case 'DELETE /auth/session':
-        this.sessionsByToken.delete(token);
-        return createEmptyResponse();
       case 'DELETE /account':
         this.accountsByEmail.delete(email);
         return createEmptyResponse();
@@ -90,6 +94,10 @@ async function handleRecordingRequest({ id: userId, files }: InMemoryAccount, re
   if (request.method === 'GET') return new Response(files.get(id));
   files.delete(id);
   return createEmptyResponse();
+}
+
+function getBearerToken(request: Request) {
+  return request.headers.get('Authorization')?.replace('Bearer ', '') ?? '';
 }
 
 export function createErrorResponse(status: number, code: string, headers?: HeadersInit) {

@@ -1,8 +1,8 @@
 from flask import Response, g
 
-from dawr_server.api import create_blueprint
+from dawr_server.api import BEARER_SCHEME_NAME, create_blueprint
 from dawr_server.auth.codes import consume_code, create_code
-from dawr_server.auth.guard import create_authenticated_blueprint, get_current_identity
+from dawr_server.auth.guard import get_bearer_token
 from dawr_server.auth.hashing import hash_email
 from dawr_server.auth.schemas import Account, CodeRequest, VerifyRequest, VerifyResponse
 from dawr_server.auth.sessions import create_session, revoke_session
@@ -13,7 +13,7 @@ from dawr_server.rate_limits import limiter
 from dawr_server.settings import get_settings
 
 sign_in_blueprint = create_blueprint("auth")
-session_blueprint = create_authenticated_blueprint("session")
+session_blueprint = create_blueprint("session", security_scheme=BEARER_SCHEME_NAME)
 
 address_rate_limit = limiter.limit(
     lambda: get_settings().code_rate_limit_per_address, key_func=lambda: g.email_hash
@@ -41,15 +41,17 @@ def verify_code(body: VerifyRequest) -> VerifyResponse:
     """Exchange a sign-in code for a session token, creating the account if it is new."""
     consume_code(body.email, body.code)
     user = get_or_create_user(body.email)
-    token = create_session(user.id)
+    tokens = create_session(user.id)
     db.session.commit()
     return VerifyResponse(
-        token=token, user=Account(id=user.id, email=user.email, created_at=user.created_at)
+        token=tokens.token,
+        revocation_token=tokens.revocation_token,
+        user=Account(id=user.id, email=user.email, created_at=user.created_at),
     )
 
 
 @session_blueprint.delete("/auth/session", responses={204: None})
 def delete_session() -> Response:
-    """Sign out by revoking the request's token."""
-    revoke_session(get_current_identity().session_id)
+    """Sign out, with the session's token or its revocation token. A repeat also succeeds."""
+    revoke_session(get_bearer_token())
     return Response(status=204)

@@ -54,4 +54,5 @@ class Account(ApiModel):
 
 class VerifyResponse(ApiModel):
     token: str
+    revocation_token: str = Field(description="Valid only for DELETE /auth/session.")
     user: Account

@@ -53,6 +53,26 @@ def test_sign_out_revokes_the_token(signed_in_client):
     assert get_error(post_sync(signed_in_client)) == (401, "invalid_token")
 
 
+def test_revocation_token_revokes_its_session(client, signed_in_client):
+    headers = {"Authorization": f"Bearer {signed_in_client.revocation_token}"}
+
+    client.delete("/auth/session", headers=headers)
+
+    assert get_error(post_sync(signed_in_client)) == (401, "invalid_token")
+
+
+def test_revocation_token_gives_no_access_to_the_account(client, signed_in_client):
+    headers = {"Authorization": f"Bearer {signed_in_client.revocation_token}"}
+
+    assert get_error(post_sync(client, headers=headers)) == (401, "invalid_token")
+
+
+def test_repeated_sign_out_succeeds(signed_in_client):
+    signed_in_client.delete("/auth/session")
+
+    assert signed_in_client.delete("/auth/session").status_code == 204
+
+
 def test_sign_out_keeps_other_devices_signed_in(sign_in):
     phone, tablet = sign_in(), sign_in()
 

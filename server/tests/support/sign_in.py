@@ -11,10 +11,11 @@ def verify_code(client, code, email=DEFAULT_EMAIL):
 
 
 def create_signed_in_client(app, mailer, email=DEFAULT_EMAIL):
-    """Return a test client that sends a new session's token. It has `token` and `user_id`."""
+    """Return a signed-in test client that has `token`, `revocation_token` and `user_id`."""
     client = app.test_client()
     session = verify_code(client, request_code(client, mailer, email), email).json
     client.token = session["token"]
+    client.revocation_token = session["revocationToken"]
     client.user_id = session["user"]["id"]
     client.environ_base["HTTP_AUTHORIZATION"] = f"Bearer {client.token}"
     return client

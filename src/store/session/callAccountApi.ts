@@ -1,6 +1,6 @@
 import { selectAccount } from './selectors';
 import { type Account, tokenRejected } from './slice';
-import { type TokenRejection, writeStoredSession } from './storedSession';
+import { readStoredSession, type TokenRejection, writeStoredSession } from './storedSession';
 import { ApiError } from '../../api/ApiError';
 import { createAccountApiClient } from '../../api/createApiClient';
 import type { AccountContext } from '../../sync/types';
@@ -47,9 +47,10 @@ function getTokenRejection(error: unknown): TokenRejection | null {
 }
 
 function rejectToken({ user, token }: Account, rejection: TokenRejection): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { services }) => {
+  return async (dispatch, _getState, { services: { secureStore } }) => {
     dispatch(tokenRejected({ user, rejection }));
     await dispatch(loadPlan());
-    await writeStoredSession(services.secureStore, { userId: user.id, token, rejection });
+    const session = await readStoredSession(secureStore);
+    if (session?.token === token) await writeStoredSession(secureStore, { ...session, rejection });
   };
 }

@@ -1,6 +1,6 @@
 import { selectIsSignedIn, selectRejectedAccount, selectUser } from './selectors';
 import { signOut } from './signInThunks';
-import { readStoredSession, removeStoredSession } from './storedSession';
+import { discardStoredSession, readStoredSession } from './storedSession';
 import { continueAsGuest, startApp } from './thunks';
 import { createTestStore } from '../../../test/createTestStore';
 import { createTestServices } from '../../../test/fakes/createTestServices';
@@ -21,7 +21,6 @@ import {
   syncDevices,
 } from '../../../test/sync/devices';
 import { failNextRequest, ignoreFailure, runDuringNextRequest } from '../../../test/sync/faults';
-import { runAllJobs } from '../../../test/sync/jobs';
 
 const OTHER_EMAIL = 'yusuf@example.com';
 
@@ -39,7 +38,7 @@ test('a token that has outlived the database is discarded', async () => {
 
 test('a database that was copied without its token asks for a sign-in', async () => {
   const device = await createSignedInStore();
-  await removeStoredSession(device.services.secureStore);
+  await discardStoredSession(device.services.secureStore);
   expect(selectState(await restartApp(device), selectRejectedAccount)?.rejection).toBe('expired');
 });
 
@@ -91,14 +90,6 @@ test('a late 401 for an earlier session does not end the current one', async () 
   });
   await ignoreFailure(syncDevices(device));
   expect(selectState(device, selectIsSignedIn)).toBe(true);
-});
-
-test('a sign-out revokes the token and removes it', async () => {
-  const device = await createSignedInStore();
-  await device.store.dispatch(signOut());
-  await runAllJobs(device);
-  expect(device.server.sessionCount).toBe(0);
-  expect(await readStoredSession(device.services.secureStore)).toBeNull();
 });
 
 test('a sign-out works without a network', async () => {

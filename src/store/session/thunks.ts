@@ -1,5 +1,6 @@
+import { sendPendingRevocations } from './revocation';
 import { signedIn, signedOut, tokenRejected, userChanged } from './slice';
-import { readStoredSession, removeStoredSession } from './storedSession';
+import { discardStoredSession, readStoredSession } from './storedSession';
 import { getSyncState } from '../../db/repositories/syncStates';
 import { activateGuestUser, findActiveUser } from '../../db/repositories/users';
 import { loadPlan } from '../plan/thunks';
@@ -14,7 +15,7 @@ export function startApp(): AppThunk<Promise<void>> {
     ]);
     const session = storedSession?.userId === user?.id ? storedSession : null;
     // The iOS Keychain outlives an uninstall.
-    if (storedSession && !session) await removeStoredSession(services.secureStore);
+    if (storedSession && !session) await discardStoredSession(services.secureStore);
 
     if (!user || user.isGuest) {
       dispatch(userChanged(user));
@@ -43,6 +44,7 @@ export function closeSession(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { services }) => {
     dispatch(signedOut());
     await dispatch(loadPlan());
-    await removeStoredSession(services.secureStore);
+    await discardStoredSession(services.secureStore);
+    dispatch(sendPendingRevocations()).catch(console.warn);
   };
 }
