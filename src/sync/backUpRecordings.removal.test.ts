@@ -9,21 +9,17 @@ import {
 import { runAllJobs } from '../../test/sync/jobs';
 import {
   addBackedUpRecording,
+  deleteRecording,
   hasLocalFile,
   listAllRecordings,
   queueRecording,
   runBackup,
   setBackupMark,
 } from '../../test/sync/recordings';
-import { deleteRecordingRow } from '../db/repositories/recordings';
 import { backUpRecordings, downloadRecording } from '../store/backup/thunks';
 import { changeSetting } from '../store/settings/thunks';
-import { writeUserData } from '../store/userData/thunks';
 
 const unmarkRecording = (device: TestDevice, id: string) => setBackupMark(device, id, false);
-
-const deleteRecording = ({ store }: TestDevice, id: string) =>
-  store.dispatch(writeUserData((scope) => deleteRecordingRow(scope, id)));
 
 async function createBackedUpDevice() {
   const device = await createSignedInStore();

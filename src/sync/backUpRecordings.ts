@@ -1,4 +1,5 @@
 import {
+  completeRemoval,
   findNextUpload,
   listDeletedLocalFiles,
   listPendingRemovals,
@@ -39,9 +40,7 @@ export async function deleteObsoleteFiles(account: AccountContext, onRemoteDelet
   }
   for (const id of await account.read(listPendingRemovals)) {
     await deleteRemoteFile(account, id);
-    await account.write((scope) =>
-      updateDeviceState(scope, id, { remoteKey: null, uploadState: 'local' }),
-    );
+    await account.write((scope) => completeRemoval(scope, id));
     onRemoteDeletion();
   }
 }

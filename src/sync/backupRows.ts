@@ -2,7 +2,7 @@
 import { and, eq, isNotNull, isNull, ne, not, notInArray, or, type SQL } from 'drizzle-orm';
 
 import { hasBackup, isBackupRow, needsBackup } from './recordingRules';
-import { listTableRows, matchKeys, RULES_BY_TABLE } from './tableRules';
+import { listTableRows, matchKeys, matchVersions, RULES_BY_TABLE } from './tableRules';
 import type { Change } from './types';
 import { recordings } from '../db/schema';
 import type { ReadScope, WriteScope } from '../db/scope';
@@ -11,6 +11,8 @@ import { updateRows } from '../db/syncedRows';
 type DeviceValues = Partial<typeof recordings.$inferSelect>;
 
 const { id, createdAt, deletedAt, isDirty, localUri, remoteKey, uploadState } = recordings;
+
+const NO_BACKUP: DeviceValues = { remoteKey: null, uploadState: 'local' };
 
 export async function findNextUpload(scope: ReadScope, skippedIds: string[]) {
   const isMissing = or(ne(uploadState, 'uploaded'), isNull(remoteKey));
@@ -55,6 +57,19 @@ export async function saveRemoteKey(scope: WriteScope, recordingId: string, key:
   });
 }
 
+/** Records that the file was deleted, unless the recording was marked again meanwhile. */
+export function completeRemoval(scope: WriteScope, recordingId: string) {
+  return setDeviceValues(scope, and(eq(id, recordingId), not(needsBackup)), NO_BACKUP);
+}
+
+/** Queues another upload of each of `pushedChanges`, whose files the server lacks. */
+export async function clearMissingBackups(scope: WriteScope, pushedChanges: Change[]) {
+  if (pushedChanges.length === 0) return;
+  const rules = RULES_BY_TABLE.recordings;
+  const isPushedVersion = matchVersions(rules, scope.userId, listTableRows(pushedChanges, rules));
+  await setDeviceValues(scope, isPushedVersion, NO_BACKUP);
+}
+
 /** Changes what this device knows of a recording, and leaves nothing to push. */
 export function updateDeviceState(scope: WriteScope, recordingId: string, values: DeviceValues) {
   return setDeviceValues(scope, eq(id, recordingId), values);
@@ -78,11 +93,7 @@ export async function requeueRemovals(scope: WriteScope, pulledChanges: Change[]
 
 /** Makes every recording local, for a user whose files the server has deleted. */
 export async function clearBackups(scope: WriteScope): Promise<void> {
-  await setDeviceValues(scope, undefined, {
-    remoteKey: null,
-    uploadState: 'local',
-    isMarkedForBackup: false,
-  });
+  await setDeviceValues(scope, undefined, { ...NO_BACKUP, isMarkedForBackup: false });
 }
 
 /** Unlike `updateRows`, this makes no new version of a row, and also applies to tombstones. */

@@ -1,6 +1,6 @@
 import { and, count, eq, not, type SQL, sql } from 'drizzle-orm';
 
-import { getRowKey, groupByTable, listTableRows, matchKeys, TABLE_RULES } from './tableRules';
+import { groupByTable, listTableRows, matchKeys, matchVersions, TABLE_RULES } from './tableRules';
 import type { Change, TableRules } from './types';
 import type { ReadScope, WriteScope } from '../db/scope';
 
@@ -42,11 +42,8 @@ export async function markRowsClean(
   pushedChanges: Change[],
 ): Promise<void> {
   for (const [rules, rows] of groupByTable(pushedChanges)) {
-    const { table, keyColumn } = rules;
-    const versionsJson = JSON.stringify(rows.map((row) => [getRowKey(rules, row), row.updatedAt]));
-    const isPushedVersion = sql`(${table.userId}, ${keyColumn}, ${table.updatedAt})
-      in (select ${userId}, value ->> 0, value ->> 1 from json_each(${versionsJson}))`;
-    await db.update(table).set({ isDirty: false }).where(isPushedVersion);
+    const isPushedVersion = matchVersions(rules, userId, rows);
+    await db.update(rules.table).set({ isDirty: false }).where(isPushedVersion);
   }
 }
 

@@ -37,12 +37,13 @@ export async function downloadFile(account: AccountContext, recordingId: string)
   if (status !== 200) throw createResponseError(status, null);
 }
 
-/** Succeeds if the server has no such file. */
+/** Also succeeds if the server has no such file, or keeps it for another device's later mark. */
 export async function deleteRemoteFile({ api }: AccountContext, id: string): Promise<void> {
   try {
     await unwrapResponse(api.DELETE('/recordings/{id}', { params: { path: { id } } }));
   } catch (error) {
-    if (getApiErrorCode(error) !== 'not_found') throw error;
+    const code = getApiErrorCode(error);
+    if (code !== 'not_found' && code !== 'recording_in_use') throw error;
   }
 }
 

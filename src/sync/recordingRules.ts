@@ -13,14 +13,6 @@ export const needsBackup = sql`(${isMarkedForBackup} and ${deletedAt} is null)`;
 /** Matches the recordings that the server is known to have. */
 export const hasBackup = sql`(${isNotNull(remoteKey)} or ${uploadState} = 'uploaded')`;
 
-/**
- * Matches a received backup whose audio this device has, and has not seen uploaded since it was
- * last marked. This device's deletion of the file may have arrived after the other's upload.
- */
-const isBackupUnconfirmed = sql`(excluded.isMarkedForBackup
-  and ${localUri} is not null and ${deletedAt} is null
-  and not (${isMarkedForBackup} and ${uploadState} = 'uploaded'))`;
-
 export function isBackupRow(row: Change['row']): boolean {
   return 'remoteKey' in row && row.remoteKey !== null && row.deletedAt === null;
 }
@@ -47,10 +39,9 @@ export const recordingRules = {
 
   conflictValues: {
     localUri: sql`${localUri}`,
-    // An echo of this device's own change must not cancel a pending upload or file deletion.
+    // Only another device's upload cancels this device's pending upload or file deletion.
     uploadState: sql`case
-      when ${isBackupUnconfirmed} then 'local'
-      when excluded.updatedAt = ${updatedAt} then ${uploadState}
-      else excluded.uploadState end`,
+      when excluded.isMarkedForBackup and excluded.updatedAt > ${updatedAt} then 'uploaded'
+      else ${uploadState} end`,
   },
 } satisfies Partial<TableRules>;

@@ -1,5 +1,5 @@
 import { applyChanges } from './applyChanges';
-import { requeueRemovals, requeueUploads } from './backupRows';
+import { clearMissingBackups, requeueRemovals, requeueUploads } from './backupRows';
 import { listDirtyChanges, markAllRowsDirty, markRowsClean } from './dirtyRows';
 import type { AccountContext, Change } from './types';
 import type { components } from '../api/schema';
@@ -9,6 +9,7 @@ import type { WriteScope } from '../db/scope';
 
 type SyncRequest = components['schemas']['SyncRequest'];
 type SyncResponse = components['schemas']['SyncResponse'];
+type PushOutcome = 'valid' | components['schemas']['RejectedChange']['code'];
 
 /** A commit of many entries rewrites most pages of their indexes, so a long pull makes few. */
 const MAX_EXCHANGES_PER_COMMIT = 20;
@@ -26,7 +27,7 @@ interface Exchange {
 
 /**
  * Pushes and pulls until the device and the server hold the same rows.
- * Returns the changes that the server rejected. They stay dirty, so the next sync offers them again.
+ * Returns the changes that the server found invalid. They stay dirty for the next sync.
  */
 export async function syncRows(account: AccountContext, options: SyncOptions): Promise<Change[]> {
   const rejectedChanges: Change[] = [];
@@ -43,7 +44,7 @@ export async function syncRows(account: AccountContext, options: SyncOptions): P
       const response = await unwrapResponse(account.api.POST('/sync', { body: request }));
       ({ epoch, cursor, hasMore } = response);
       uncommittedExchanges.push({ request, response });
-      rejectedChanges.push(...partitionPushedChanges({ request, response }).rejected);
+      rejectedChanges.push(...listPushedChanges({ request, response }, 'invalid_row'));
       options.onResponse(response);
 
       if (!hasMore || uncommittedExchanges.length === MAX_EXCHANGES_PER_COMMIT) {
@@ -64,22 +65,23 @@ function commitExchanges(account: AccountContext, exchanges: Exchange[]): Promis
   });
 }
 
-async function storeExchange(scope: WriteScope, { request, response }: Exchange): Promise<void> {
+async function storeExchange(scope: WriteScope, exchange: Exchange): Promise<void> {
+  const { request, response } = exchange;
   // A new epoch means that the server was restored from a backup, and may lack any row or file.
   if (request.epoch !== null && request.epoch !== response.epoch) {
     await markAllRowsDirty(scope);
     await requeueUploads(scope);
   }
-  await markRowsClean(scope, partitionPushedChanges({ request, response }).valid);
+  await markRowsClean(scope, listPushedChanges(exchange, 'valid'));
+  await clearMissingBackups(scope, listPushedChanges(exchange, 'recording_not_found'));
   await applyChanges(scope, response.changes, 'server');
   await requeueRemovals(scope, response.changes);
   await updateSyncState(scope, { epoch: response.epoch, cursor: response.cursor });
 }
 
-function partitionPushedChanges({ request: { changes }, response }: Exchange) {
-  const rejectedIndexes = new Set(response.rejectedChanges.map(({ index }) => index));
-  return {
-    valid: changes.filter((_change, index) => !rejectedIndexes.has(index)),
-    rejected: changes.filter((_change, index) => rejectedIndexes.has(index)),
-  };
+function listPushedChanges({ request, response }: Exchange, outcome: PushOutcome): Change[] {
+  const codesByIndex = new Map(response.rejectedChanges.map(({ index, code }) => [index, code]));
+  return request.changes.filter(
+    (_change, index) => (codesByIndex.get(index) ?? 'valid') === outcome,
+  );
 }

@@ -45,3 +45,11 @@ export function matchKeys(rules: TableRules, rows: Change['row'][]): SQL {
   const keysJson = JSON.stringify(rows.map((row) => getRowKey(rules, row)));
   return sql`(${rules.keyColumn} in (select value from json_each(${keysJson})))`;
 }
+
+/** Matches the user's stored rows that have the key and the `updatedAt` of one of `rows`. */
+export function matchVersions(rules: TableRules, userId: string, rows: Change['row'][]): SQL {
+  const { table, keyColumn } = rules;
+  const versionsJson = JSON.stringify(rows.map((row) => [getRowKey(rules, row), row.updatedAt]));
+  return sql`((${table.userId}, ${keyColumn}, ${table.updatedAt})
+    in (select ${userId}, value ->> 0, value ->> 1 from json_each(${versionsJson})))`;
+}

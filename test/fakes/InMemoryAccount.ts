@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import type { components } from '../../src/api/schema';
+import { isBackupRow } from '../../src/sync/recordingRules';
 import { getRowKey, RULES_BY_TABLE } from '../../src/sync/tableRules';
 import type { Change } from '../../src/sync/types';
 
@@ -38,7 +39,7 @@ export class InMemoryAccount {
   exchangeChanges(request: SyncRequest): SyncResponse {
     const cursor = request.epoch === this.epoch ? request.cursor : 0;
     const lastVersion = this.counter;
-    const validChanges = request.changes.filter((change) => !this.isInvalid(change));
+    const validChanges = request.changes.filter((change) => !this.getRejectionCode(change));
     const winners = validChanges.flatMap((change) => this.storeChange(change) ?? []);
 
     const unseen = [...this.storedChanges.values()]
@@ -52,10 +53,22 @@ export class InMemoryAccount {
       changes: [...pulled.map(({ change }) => change), ...winners],
       hasMore,
       remainingCount: unseen.length - pulled.length,
-      rejectedChanges: request.changes.flatMap((change, index) =>
-        this.isInvalid(change) ? [{ index, message: 'row: invalid' }] : [],
-      ),
+      rejectedChanges: request.changes.flatMap((change, index) => {
+        const code = this.getRejectionCode(change);
+        return code ? [{ index, code, message: code }] : [];
+      }),
     };
+  }
+
+  isBackupSynced(recordingId: string) {
+    const storedChange = this.storedChanges.get(`recordings/${recordingId}`)?.change;
+    return storedChange !== undefined && isBackupRow(storedChange.row);
+  }
+
+  private getRejectionCode(change: Change) {
+    if (this.isInvalid(change)) return 'invalid_row';
+    const isFileMissing = change.table === 'recordings' && !this.files.has(change.row.id);
+    return isFileMissing && isBackupRow(change.row) ? 'recording_not_found' : null;
   }
 
   /** Returns the stored change if it wins against `change`. */

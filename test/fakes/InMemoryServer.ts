@@ -84,14 +84,16 @@ export class InMemoryServer {
   }
 }
 
-async function handleRecordingRequest({ id: userId, files }: InMemoryAccount, request: Request) {
+async function handleRecordingRequest(account: InMemoryAccount, request: Request) {
+  const { files } = account;
   const id = request.url.split('/recordings/')[1] ?? '';
   if (request.method === 'PUT') {
     files.set(id, new Uint8Array(await request.arrayBuffer()));
-    return Response.json({ remoteKey: `${userId}/${id}` });
+    return Response.json({ remoteKey: `${account.id}/${id}` });
   }
   if (!files.has(id)) return createErrorResponse(404, 'not_found');
   if (request.method === 'GET') return new Response(files.get(id));
+  if (account.isBackupSynced(id)) return createErrorResponse(409, 'recording_in_use');
   files.delete(id);
   return createEmptyResponse();
 }

@@ -1,5 +1,6 @@
 import { syncDevices } from './devices';
 import {
+  deleteRecordingRow,
   listRecordings,
   saveRecording,
   updateBackupMark,
@@ -23,6 +24,10 @@ export async function addRecording({ store, services }: TestDevice) {
 
 export function setBackupMark({ store }: TestDevice, id: string, isMarked: boolean) {
   return store.dispatch(writeUserData((scope) => updateBackupMark(scope, id, isMarked)));
+}
+
+export function deleteRecording({ store }: TestDevice, id: string) {
+  return store.dispatch(writeUserData((scope) => deleteRecordingRow(scope, id)));
 }
 
 /** Adds a marked recording and turns backup on. */

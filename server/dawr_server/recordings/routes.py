@@ -68,6 +68,6 @@ def download_recording(path: RecordingPath) -> Response:
 @blueprint.delete("/recordings/<id>", responses={204: None})
 @user_rate_limit
 def delete_recording(path: RecordingPath) -> Response:
-    """Delete a recording's file. Its synced row is the device's to change."""
+    """Delete a recording's file. It is refused while the synced row is live with a remoteKey."""
     service.delete_recording(get_current_user_id(), path.id)
     return Response(status=204)

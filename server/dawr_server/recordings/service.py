@@ -8,6 +8,7 @@ from dawr_server.errors import ApiError
 from dawr_server.recordings.models import RecordingFile
 from dawr_server.recordings.storage import get_recording_path, move_file, write_temporary_file
 from dawr_server.settings import get_settings
+from dawr_server.sync.backups import is_backup_synced
 
 
 class RecordingNotFoundError(ApiError):
@@ -61,6 +62,8 @@ def get_recording(user_id: str, recording_id: str) -> RecordingFile:
 
 def delete_recording(user_id: str, recording_id: str) -> None:
     lock_user(user_id)
+    if is_backup_synced(user_id, recording_id):
+        raise ApiError(409, "recording_in_use", "id: the recording's synced row has a remoteKey")
     deleted_id = db.session.scalar(
         delete(RecordingFile)
         .where(RecordingFile.user_id == user_id, RecordingFile.id == recording_id)

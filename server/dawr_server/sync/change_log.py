@@ -51,9 +51,13 @@ class PushResult:
     winners: ChangeJsonByVersion
 
 
+def get_row_path(table: str, key: str | int) -> str:
+    return f"{table}/{key}"
+
+
 def encode_change(change: Change) -> EncodedChange:
     return {
-        "row_path": f"{change.table}/{getattr(change.row, change.row.key_field)}",
+        "row_path": get_row_path(change.table, getattr(change.row, change.row.key_field)),
         "updated_at": change.row.updated_at,
         "change_json": change.model_dump_json(),
     }

@@ -93,6 +93,10 @@ class RecordingRow(SyncedRow):
     created_at: EpochMs
     remote_key: str | None = Field(max_length=255)
 
+    @property
+    def has_backup(self) -> bool:
+        return self.remote_key is not None and self.deleted_at is None
+
 
 class CoachMessageRow(SyncedRow):
     id: Uuid

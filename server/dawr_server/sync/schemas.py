@@ -71,6 +71,7 @@ class SyncRequest(ApiModel):
 
 class RejectedChange(ApiModel):
     index: int = Field(description="The position in the request's changes.")
+    code: Literal["invalid_row", "recording_not_found"]
     message: str
 
 

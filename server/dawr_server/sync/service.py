@@ -6,6 +6,7 @@ from pydantic_core import from_json
 from dawr_server.auth.sessions import Identity, list_other_session_ids
 from dawr_server.database import db
 from dawr_server.errors import describe_validation_error
+from dawr_server.sync.backups import find_missing_backups
 from dawr_server.sync.change_log import EncodedChange, encode_change, pull_changes, push_changes
 from dawr_server.sync.events import emit_sync_required
 from dawr_server.sync.positions import reserve_versions, reset_epoch
@@ -21,22 +22,27 @@ change_adapter: TypeAdapter[Change] = TypeAdapter(Change)
 
 
 def validate_changes(
-    raw_changes: Sequence[object],
+    user_id: str, raw_changes: Sequence[object]
 ) -> tuple[list[EncodedChange], list[RejectedChange]]:
-    changes, rejected_changes = [], []
+    changes_by_index, rejections = {}, []
     for index, raw_change in enumerate(raw_changes):
         try:
-            changes.append(encode_change(change_adapter.validate_python(raw_change)))
+            changes_by_index[index] = change_adapter.validate_python(raw_change)
         except ValidationError as error:
             message = describe_validation_error(error)
-            rejected_changes.append(RejectedChange(index=index, message=message))
-    return changes, rejected_changes
+            rejections.append(RejectedChange(index=index, code="invalid_row", message=message))
+
+    for index in find_missing_backups(user_id, changes_by_index):
+        del changes_by_index[index]
+        message = "recordings.row.remoteKey: the account has no such recording"
+        rejections.append(RejectedChange(index=index, code="recording_not_found", message=message))
+    return [encode_change(change) for change in changes_by_index.values()], rejections
 
 
 def exchange_changes(identity: Identity, request: SyncRequest) -> SyncResponse:
     """Store the request's changes, and return the next batch that the device has not seen."""
     user_id = identity.user_id
-    changes, rejected_changes = validate_changes(request.changes)
+    changes, rejected_changes = validate_changes(user_id, request.changes)
 
     epoch, counter = reserve_versions(user_id, len(changes))
     if request.epoch == epoch and request.cursor > counter:
