@@ -14,9 +14,11 @@ const COPY_DATABASE_SCRIPT =
 export type RealServer = Awaited<ReturnType<typeof startRealServer>>;
 
 /** Starts the Flask dev server on a free port, with an empty data directory. */
-export async function startRealServer() {
+export async function startRealServer(settings: Record<string, string> = {}) {
   const dataDirectory = await mkdtemp(path.join(tmpdir(), 'dawr-server-'));
-  const options = { env: { ...process.env, DATA_DIRECTORY: dataDirectory } };
+  // An empty value keeps a developer's own database and Redis out of the tests.
+  const storage = { DATA_DIRECTORY: dataDirectory, DATABASE_URL: '', REDIS_URL: '' };
+  const options = { env: { ...process.env, ...storage, ...settings } };
   const runArguments = [...POETRY_ARGUMENTS, ...FLASK_ARGUMENTS, 'run', '--port', '0'];
   const server = spawn('poetry', runArguments, { ...options, stdio: ['ignore', 'ignore', 'pipe'] });
   const url = await readServerUrl(server.stderr);

@@ -88,7 +88,6 @@ def _parse_reply(body: bytes) -> str:
         content = _Completion.model_validate_json(body).choices[0].message.content or ""
     except ValidationError:
         raise CoachModelError("the response is not a chat completion with a choice") from None
-    # The app syncs the reply, and PostgreSQL cannot store U+0000.
     reply = _REASONING_PATTERN.sub("", content).replace("\0", "").strip()
     if not reply:
         raise CoachModelError("the reply is empty")

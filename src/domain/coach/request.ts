@@ -1,6 +1,5 @@
 import type { RevisionEntry } from '../entries';
 import type { MemorizedPage } from '../memorizedPages';
-import helpTopics from './helpTopics.json';
 import type { CoachMessage } from './messages';
 import { listWeakPages } from '../progress/strengths';
 
@@ -27,7 +26,7 @@ export interface CoachSummary {
 }
 
 /** Returns all that the coach is told about the user. `SharedDataList` must name each field. */
-export function buildCoachSummary(progress: CoachProgress): CoachSummary {
+export function buildCoachSummary(progress: CoachProgress, helpText: string): CoachSummary {
   return {
     memorizedPageCount: progress.memorizedPages.length,
     recentEntries: progress.recentEntries
@@ -35,18 +34,11 @@ export function buildCoachSummary(progress: CoachProgress): CoachSummary {
       .map(({ page, rating, durationSec }) => ({ page, rating, durationSec })),
     currentStreak: progress.currentStreak,
     weakPages: listWeakPages(progress.memorizedPages).map(({ page }) => page),
-    helpText: buildHelpText(),
+    helpText,
   };
 }
 
 /** Returns the end of `thread` (oldest first) as it is sent: without IDs or times. */
 export function listSentMessages(thread: CoachMessage[]): Pick<CoachMessage, 'role' | 'text'>[] {
   return thread.slice(-MAX_SENT_MESSAGE_COUNT).map(({ role, text }) => ({ role, text }));
-}
-
-/** The server cuts the last topics first when a long question leaves too little context. */
-export function buildHelpText(): string {
-  return Object.entries(helpTopics)
-    .map(([topic, sentences]) => `${topic}: ${sentences.join(' ')}`)
-    .join('\n');
 }

@@ -1,4 +1,5 @@
 import { draftChanged, selectDraft } from './draftSlice';
+import { buildHelpText } from './helpText';
 import { toReplyFailure } from './replyFailure';
 import { selectCoachAccess, selectReplyRequest } from './selectors';
 import { replyFailed, replyRequested } from './slice';
@@ -63,11 +64,12 @@ function fetchReply(question: CoachMessage): AppThunk<Promise<string>> {
     const summaryRange = getTrailingRange(selectTodayDate(state), SUMMARY_DAY_COUNT);
     return dispatch(
       callAccountApi(async ({ api, read }) => {
-        const summary = buildCoachSummary({
+        const progress = {
           memorizedPages: selectMemorizedPages(state),
           recentEntries: await read((scope) => listEntries(scope, summaryRange)),
           currentStreak: selectStreak(state).current,
-        });
+        };
+        const summary = buildCoachSummary(progress, buildHelpText());
         const earlierMessages = await read((scope) =>
           listCoachMessages(scope, { limit: MAX_SENT_MESSAGE_COUNT, before: question }),
         );

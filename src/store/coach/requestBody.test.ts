@@ -1,5 +1,6 @@
 // Pins everything that leaves the app for the coach.
 import { askCoach } from './askThunks';
+import { buildHelpText } from './helpText';
 import { clearThread } from './threadThunks';
 import { createCoachStore } from '../../../test/createCoachStore';
 import { createGuestStore } from '../../../test/createTestStore';
@@ -8,7 +9,6 @@ import { buildEntry } from '../../../test/factories/buildEntry';
 import { saveEntries } from '../../db/repositories/revisionEntries';
 import { coachMessages } from '../../db/schema';
 import { saveRows } from '../../db/syncedRows';
-import { buildHelpText } from '../../domain/coach/request';
 import { commitPlanChange } from '../plan/commit';
 import { changeSetting } from '../settings/thunks';
 import { writeUserData } from '../userData/thunks';
