@@ -30,7 +30,11 @@ describe.each(['version-0.1.0'])('%s', (directory) => {
       ...createConnectedServices(new InMemoryServer()),
       openSqlConnection: async () => connection,
     };
-    await writeStoredSession(services.secureStore, { userId: expected.userId, token: 'token' });
+    await writeStoredSession(services.secureStore, {
+      userId: expected.userId,
+      token: 'token',
+      revocationToken: '',
+    });
     const device = createTestStore(services);
     await device.store.dispatch(startApp());
     return device;
