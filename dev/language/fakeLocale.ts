@@ -1,10 +1,10 @@
-import { deviceLocale, type LocaleService } from '../../src/services/locale';
+import type { LocaleService } from '../../src/services/locale';
 
 const DIRECTION_KEY = 'layoutDirection';
 
 /** In a browser, `I18nManager` is a stub and expo-localization reports no clock format. */
 export const fakeLocale: LocaleService = {
-  getLanguageCodes: deviceLocale.getLanguageCodes,
+  getLanguageCodes: () => navigator.languages.map((tag) => new Intl.Locale(tag).language),
   uses24HourClock: () =>
     !new Intl.DateTimeFormat(navigator.language, { hour: 'numeric' }).resolvedOptions().hour12,
   isTimeZoneStale: () => false,

@@ -36,6 +36,8 @@ function DevApp() {
   );
 }
 
-void preventAutoHideAsync();
-registerRootComponent(DevApp);
-if (Platform.OS === 'android') registerAndroidWidgetTask();
+export function registerDevApp(): void {
+  void preventAutoHideAsync();
+  registerRootComponent(DevApp);
+  if (Platform.OS === 'android') registerAndroidWidgetTask();
+}
