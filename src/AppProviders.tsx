@@ -1,7 +1,6 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 import type { PropsWithChildren } from 'react';
 import { I18nextProvider } from 'react-i18next';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
 import { persistStore } from 'redux-persist';
@@ -30,15 +29,13 @@ export function AppProviders({ services, store, children }: AppProvidersProps) {
     <ServicesContext value={services}>
       <StoreProvider store={store}>
         <I18nextProvider i18n={i18n}>
-          <GestureHandlerRootView>
-            <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-              <ReduceMotionProvider>
-                <PersistGate persistor={getPersistor(store)}>
-                  <ThemeProvider>{children}</ThemeProvider>
-                </PersistGate>
-              </ReduceMotionProvider>
-            </SafeAreaProvider>
-          </GestureHandlerRootView>
+          <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+            <ReduceMotionProvider>
+              <PersistGate persistor={getPersistor(store)}>
+                <ThemeProvider>{children}</ThemeProvider>
+              </PersistGate>
+            </ReduceMotionProvider>
+          </SafeAreaProvider>
         </I18nextProvider>
       </StoreProvider>
     </ServicesContext>

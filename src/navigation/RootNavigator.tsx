@@ -54,31 +54,35 @@ export function RootNavigator() {
           animation: isReduceMotionEnabled ? 'none' : undefined,
         }}
       >
-        {baseRoute === 'Restore' && <Stack.Screen name="Restore" component={RestoreScreen} />}
-        {baseRoute === 'Welcome' && <Stack.Screen name="Welcome" component={WelcomeScreen} />}
-        {baseRoute === 'Setup' && <Stack.Screen name="Setup" component={SetupScreen} />}
+        {baseRoute === 'Restore' && (
+          <Stack.Screen name="Restore" getComponent={() => RestoreScreen} />
+        )}
+        {baseRoute === 'Welcome' && (
+          <Stack.Screen name="Welcome" getComponent={() => WelcomeScreen} />
+        )}
+        {baseRoute === 'Setup' && <Stack.Screen name="Setup" getComponent={() => SetupScreen} />}
         {baseRoute === 'Tabs' && (
           <>
-            <Stack.Screen name="Tabs" component={TabNavigator} />
+            <Stack.Screen name="Tabs" getComponent={() => TabNavigator} />
             {/* Today stays laid out under the reader, so it returns without measuring again. */}
             <Stack.Screen
               name="Reader"
-              component={ReaderScreen}
+              getComponent={() => ReaderScreen}
               options={{ detachPreviousScreen: false }}
             />
-            <Stack.Screen name="ExtraPage" component={ExtraPageScreen} />
-            <Stack.Screen name="LogPages" component={LogPagesScreen} />
-            <Stack.Screen name="EditPages" component={EditPagesScreen} />
-            <Stack.Screen name="Prayer" component={PrayerScreen} />
-            <Stack.Screen name="About" component={AboutScreen} />
-            <Stack.Screen name="Privacy" component={PrivacyScreen} />
-            <Stack.Screen name="Licenses" component={LicensesScreen} />
+            <Stack.Screen name="ExtraPage" getComponent={() => ExtraPageScreen} />
+            <Stack.Screen name="LogPages" getComponent={() => LogPagesScreen} />
+            <Stack.Screen name="EditPages" getComponent={() => EditPagesScreen} />
+            <Stack.Screen name="Prayer" getComponent={() => PrayerScreen} />
+            <Stack.Screen name="About" getComponent={() => AboutScreen} />
+            <Stack.Screen name="Privacy" getComponent={() => PrivacyScreen} />
+            <Stack.Screen name="Licenses" getComponent={() => LicensesScreen} />
           </>
         )}
         {!isSignedIn && baseRoute !== 'Restore' && (
           <>
-            <Stack.Screen name="SignIn" component={SignInScreen} />
-            <Stack.Screen name="Code" component={CodeScreen} />
+            <Stack.Screen name="SignIn" getComponent={() => SignInScreen} />
+            <Stack.Screen name="Code" getComponent={() => CodeScreen} />
           </>
         )}
       </Stack.Navigator>

@@ -18,11 +18,11 @@ export function TabNavigator() {
       tabBar={(props) => <TabBar {...props} />}
       screenOptions={{ headerShown: false, freezeOnBlur: true }}
     >
-      <Tab.Screen name="Today" component={TodayScreen} />
-      <Tab.Screen name="Memorized" component={MemorizedScreen} />
-      <Tab.Screen name="Progress" component={ProgressScreen} />
-      <Tab.Screen name="Coach" component={CoachScreen} />
-      <Tab.Screen name="Settings" component={SettingsScreen} />
+      <Tab.Screen name="Today" getComponent={() => TodayScreen} />
+      <Tab.Screen name="Memorized" getComponent={() => MemorizedScreen} />
+      <Tab.Screen name="Progress" getComponent={() => ProgressScreen} />
+      <Tab.Screen name="Coach" getComponent={() => CoachScreen} />
+      <Tab.Screen name="Settings" getComponent={() => SettingsScreen} />
     </Tab.Navigator>
   );
 }
