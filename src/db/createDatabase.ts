@@ -19,16 +19,23 @@ export interface Database {
   transaction<Result>(task: Task<Result>): Promise<Result>;
 }
 
-/** The first task opens and migrates the database. If that fails, the next task tries again. */
+/** Opens and migrates the database at once. A failure rejects one task, and the next tries again. */
 export function createDatabase(openConnection: OpenSqlConnection): Database {
-  let connection: SqlConnection | undefined;
-  let queueTail: Promise<unknown> = Promise.resolve();
+  let opening: Promise<SqlConnection> | undefined = openMigratedConnection(openConnection);
+  let queueTail: Promise<unknown> = opening.catch(() => undefined);
+
+  async function getConnection(): Promise<SqlConnection> {
+    opening ??= openMigratedConnection(openConnection);
+    try {
+      return await opening;
+    } catch (error) {
+      opening = undefined;
+      throw error;
+    }
+  }
 
   function enqueueTask<Result>(task: (connection: SqlConnection) => PromiseLike<Result>) {
-    const result = queueTail.then(async () => {
-      connection ??= await openMigratedConnection(openConnection);
-      return task(connection);
-    });
+    const result = queueTail.then(async () => task(await getConnection()));
     queueTail = result.catch(() => undefined);
     return result;
   }
@@ -45,10 +52,11 @@ export function createDatabase(openConnection: OpenSqlConnection): Database {
 async function openMigratedConnection(openConnection: OpenSqlConnection): Promise<SqlConnection> {
   const connection = await openConnection();
   try {
-    await connection.execute('pragma journal_mode = wal');
-    // In KiB. A bulk write of entries touches one index leaf per Mushaf page, and these
-    // do not fit in the default 2 MB.
-    await connection.execute('pragma cache_size = -16000; pragma temp_store = memory');
+    // `cache_size` is in KiB. A bulk write of entries touches one index leaf per Mushaf page, and
+    // these do not fit in the default 2 MB.
+    await connection.execute(
+      'pragma journal_mode = wal; pragma cache_size = -16000; pragma temp_store = memory',
+    );
     await applyMigrations(connection);
     // Enabled last, because a migration that rebuilds `users` would cascade to every row.
     await connection.execute('pragma foreign_keys = on');

@@ -19,14 +19,18 @@ export interface WorkingSet extends ReadPlanResult {
 }
 
 export async function readWorkingSet(scope: ReadScope, today: LocalDate): Promise<WorkingSet> {
-  const result = await readPlan(scope, today, today);
-  const entryDateRuns = await listEntryDateRuns(scope, today);
   const recentRange = getTrailingRange(addDays(today, -1), RECENT_DAY_COUNT);
+  const [result, entryDateRuns, watermark, recentAverageDurationSec] = await Promise.all([
+    readPlan(scope, today, today),
+    listEntryDateRuns(scope, today),
+    getEntryWatermark(scope, today),
+    getAverageDurationSec(scope, recentRange),
+  ]);
   return {
     ...result,
     userId: scope.userId,
-    watermark: await getEntryWatermark(scope, today),
+    watermark,
     streakBeforeToday: computeStreak(entryDateRuns, result.plan.rules.pauses, today),
-    recentAverageDurationSec: await getAverageDurationSec(scope, recentRange),
+    recentAverageDurationSec,
   };
 }
