@@ -3,6 +3,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { TabParams } from './routes';
 import { TabBar } from './TabBar';
 import { useOpenTodayRequests } from './useOpenTodayRequests';
+import { useTimeZoneRestart } from './useTimeZoneRestart';
 import { CoachScreen } from '../screens/coach/CoachScreen';
 import { MemorizedScreen } from '../screens/memorized/MemorizedScreen';
 import { ProgressScreen } from '../screens/progress/ProgressScreen';
@@ -13,6 +14,7 @@ const Tab = createBottomTabNavigator<TabParams>();
 
 export function TabNavigator() {
   useOpenTodayRequests();
+  useTimeZoneRestart();
   return (
     <Tab.Navigator
       tabBar={(props) => <TabBar {...props} />}
