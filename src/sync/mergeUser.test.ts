@@ -1,4 +1,5 @@
 import { createGuestStore } from '../../test/createTestStore';
+import { InMemoryServer } from '../../test/fakes/InMemoryServer';
 import { selectTodayDay } from '../../test/selectTodayDay';
 import {
   addPastEntries,
@@ -19,7 +20,7 @@ import {
 import { addRecording, listAllRecordings } from '../../test/sync/recordings';
 import { findGuestUser } from '../db/repositories/users';
 import { selectMemorizedPages, selectPauses } from '../store/plan/selectors';
-import { changeCycleDays, pausePlan } from '../store/plan/thunks';
+import { changeCycleDays, deleteEntry, lightenToday, pausePlan } from '../store/plan/thunks';
 import { selectSettings } from '../store/settings/selectors';
 import { changeSetting } from '../store/settings/thunks';
 
@@ -96,6 +97,18 @@ test("the account's schedule replaces the guest's", async () => {
 test("a new account takes the guest's schedule", async () => {
   const { account } = await createSignedInStore();
   expect(account.listRows('scheduleDays')).toMatchObject([{ assignedPages: [582, 583, 584, 585] }]);
+});
+
+test("an entry that the guest deleted yesterday does not replan today's pages", async () => {
+  const server = new InMemoryServer();
+  const guest = await createGuestStore({ services: createConnectedServices(server) });
+  await guest.store.dispatch(deleteEntry(await revisePage(guest)));
+  guest.services.clock.advanceDays(1);
+  await guest.store.dispatch(lightenToday());
+
+  await signIn(guest, server);
+
+  expect(selectState(guest, selectTodayDay)?.assignedPages).toEqual([582, 583, 584, 585]);
 });
 
 test.each([

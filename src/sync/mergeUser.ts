@@ -5,15 +5,18 @@ import { TABLE_RULES } from './tableRules';
 import { getOverwriteOptions } from '../db/insertRows';
 import { listPauses } from '../db/repositories/pauses';
 import { eraseUser } from '../db/repositories/users';
-import { memorizedPages, pauses, scheduleDays, type SyncedTable } from '../db/schema';
+import {
+  memorizedPages,
+  pauses,
+  revisionEntries,
+  scheduleDays,
+  type SyncedTable,
+} from '../db/schema';
 import type { WriteScope } from '../db/scope';
 import { deleteRows, matchLiveRows, saveRows, updateRows } from '../db/syncedRows';
 import { isPausedOn } from '../domain/schedule/pauses';
 
-/**
- * Moves the rows of `sourceUserId` to the scope's user, and erases the source user.
- * The source's tombstones are dropped, so a merge never deletes a row of the target.
- */
+/** Moves the rows of `sourceUserId` to the scope's user, and erases the source user. */
 export async function mergeUser(scope: WriteScope, sourceUserId: string): Promise<void> {
   for (const { table } of TABLE_RULES) {
     if (table === memorizedPages) await copyMissingPages(scope, sourceUserId);
@@ -71,10 +74,14 @@ async function copyNewerRows(
   sourceUserId: string,
   table: SyncedTable,
 ): Promise<void> {
+  // A tombstone could delete the target's own row. Entries are the exception: their IDs are
+  // random, and the watermark of a stored day counts the deleted ones.
+  const isCopied =
+    table === revisionEntries ? eq(table.userId, sourceUserId) : matchLiveRows(table, sourceUserId);
   const sourceRows = db
     .select({ ...getTableColumns<SQLiteTable>(table), userId: sql`${userId}`, isDirty: sql`true` })
     .from(table)
-    .where(matchLiveRows(table, sourceUserId))
+    .where(isCopied)
     // Entries that were logged together are listed in the order of their insertion.
     .orderBy(sql`rowid`);
   await db

@@ -1,5 +1,5 @@
 import { exportData, importData } from './thunks';
-import { createGuestStore, createTestStore, type TestDevice } from '../../../test/createTestStore';
+import { createGuestStore, createTestStore } from '../../../test/createTestStore';
 import { createTestServices } from '../../../test/fakes/createTestServices';
 import {
   addPastEntries,
@@ -11,21 +11,12 @@ import {
   selectState,
 } from '../../../test/sync/actions';
 import { createSignedInStore } from '../../../test/sync/devices';
+import { exportText, importText } from '../../../test/sync/exportFiles';
 import { fillDisk } from '../../../test/sync/faults';
 import { runAllJobs } from '../../../test/sync/jobs';
 import { selectRemainingPages } from '../plan/selectors';
 import { deleteEntry, rerateEntry } from '../plan/thunks';
 import { continueAsGuest } from '../session/thunks';
-
-async function exportText({ store, services }: TestDevice) {
-  await store.dispatch(exportData());
-  return services.fileStore.readUri(services.sharing.shareFile.mock.lastCall[0]);
-}
-
-function importText({ store, services }: TestDevice, text: string) {
-  services.fileStore.pickedFile = { sizeBytes: text.length, readText: async () => text };
-  return store.dispatch(importData());
-}
 
 /** An old phone with one entry and a removed page, its export, and a new phone at Setup. */
 async function createPhones() {
