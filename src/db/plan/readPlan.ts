@@ -1,6 +1,6 @@
 import type { LocalDate } from '../../domain/dates';
 import { computePlan } from '../../domain/schedule/computePlan';
-import { listAssignedPages, type Plan } from '../../domain/schedule/plan';
+import type { Plan } from '../../domain/schedule/plan';
 import type { Settings } from '../../domain/settings';
 import { listMemorizedPages } from '../repositories/memorizedPages';
 import { listPauses } from '../repositories/pauses';
@@ -16,7 +16,7 @@ import type { ReadScope } from '../scope';
 export interface ReadPlanResult {
   plan: Plan;
   settings: Settings;
-  /** True if the plan's day is stored, is not stale, and has lost no page since. */
+  /** True if the plan's day is stored, is not stale, and has no removed page. */
   isDayStored: boolean;
 }
 
@@ -43,7 +43,6 @@ export async function readPlan(
   ]);
 
   const plan = computePlan({ date, today, storedDay, staleDays, pages, entries, rules });
-  const isDayStored =
-    freshDay?.date === date && freshDay.assignedPages.length === listAssignedPages(plan).length;
+  const isDayStored = freshDay?.date === date && plan.latestDay === freshDay;
   return { plan, settings, isDayStored };
 }

@@ -2,10 +2,10 @@ import type { LocalDate } from '../dates';
 import type { RevisionEntry } from '../entries';
 import type { MemorizedPage } from '../memorizedPages';
 import { isPausedOn } from './pauses';
-import { getEntryPages, type Plan } from './plan';
+import { listRemainingPages, type Plan } from './plan';
 import { correctQueueStartDates, listQueuedPages } from './queue';
 import { planStateDate, replaySchedule, type ScheduleRules, type ScheduleState } from './replay';
-import { filterDay } from './scheduleDay';
+import { deferPages } from './scheduleDay';
 import type { ScheduleDay } from './types';
 
 export interface PlanHistory {
@@ -35,7 +35,7 @@ export function computePlan(history: PlanHistory): Plan {
   const plan = { ...state, rules, entries: entries.filter((entry) => entry.date === date) };
 
   if (date < today) return plan;
-  if (storedDay?.date === date) return { ...plan, latestDay: dropRemovedPages(storedDay, plan) };
+  if (storedDay?.date === date) return { ...plan, latestDay: deferRemovedPages(storedDay, plan) };
 
   const isFirstDay = !storedDay && !isPausedOn(rules.pauses, date);
   return isFirstDay ? { ...plan, latestDay: planFirstDay(plan) } : plan;
@@ -46,8 +46,9 @@ export function planFirstDay(plan: Plan): ScheduleDay {
   return planStateDate({ ...plan, latestDay: null, revisedPages: [] }, plan.rules);
 }
 
-/** A page that is no longer queued stays in today's stored day only if it was revised today. */
-function dropRemovedPages(day: ScheduleDay, plan: Plan): ScheduleDay {
-  const queuedPages = listQueuedPages(plan.pages, plan.date).map(({ page }) => page);
-  return filterDay(day, new Set([...queuedPages, ...getEntryPages(plan)]));
+/** The next day drops these pages, unless they are added again before it and so keep their turn. */
+function deferRemovedPages(day: ScheduleDay, plan: Plan): ScheduleDay {
+  const queuedPages = new Set(listQueuedPages(plan.pages, plan.date).map(({ page }) => page));
+  const removedPages = listRemainingPages(plan).filter((page) => !queuedPages.has(page));
+  return deferPages(day, removedPages);
 }

@@ -22,17 +22,23 @@ export interface ScheduleState {
   pages: MemorizedPage[];
 }
 
+/** Returns `continueFrom` if no day has been planned on or after its date. */
+export function getPendingContinueFrom(
+  { latestDay }: ScheduleState,
+  { continueFrom }: ScheduleRules,
+) {
+  const isApplied = continueFrom && latestDay && latestDay.date >= continueFrom.date;
+  return isApplied ? null : continueFrom;
+}
+
 /** Plans `state.date`, whose `latestDay` must still be an earlier day or `null`. */
 export function planStateDate(state: ScheduleState, rules: ScheduleRules): ScheduleDay {
   const { date, latestDay, revisedPages } = state;
-  const { cycleDays, continueFrom } = rules;
+  const { cycleDays } = rules;
   const input = { date, cycleDays, memorizedPages: listQueuedPages(state.pages, date) };
 
-  if (
-    continueFrom &&
-    continueFrom.date <= date &&
-    (!latestDay || latestDay.date < continueFrom.date)
-  ) {
+  const continueFrom = getPendingContinueFrom(state, rules);
+  if (continueFrom && continueFrom.date <= date) {
     const previousDay = createEmptyDay(addDays(date, -1), continueFrom.page - 1);
     return planNextDay({ ...input, previousDay, revisedPages: [] });
   }

@@ -12,15 +12,15 @@ export function createEmptyDay(date: LocalDate, cursorPage = 0): ScheduleDay {
   };
 }
 
-/** Removes every page that is not in `retainedPages` from each of the day's lists. */
-export function filterDay(day: ScheduleDay, retainedPages: Set<number>): ScheduleDay {
-  const isRetained = (page: number) => retainedPages.has(page);
+/** Moves the assigned `pages` to the front of `deferredPages`. */
+export function deferPages(day: ScheduleDay, pages: number[]): ScheduleDay {
+  if (pages.length === 0) return day;
+  const isRetained = (page: number) => !pages.includes(page);
   return {
     ...day,
     assignedPages: day.assignedPages.filter(isRetained),
     carriedPages: day.carriedPages.filter(isRetained),
-    deferredPages: day.deferredPages.filter(isRetained),
-    pagesToSkip: day.pagesToSkip.filter(isRetained),
+    deferredPages: [...pages, ...day.deferredPages],
   };
 }
 
@@ -33,16 +33,8 @@ export function trimDay(
   const excessCount = day.assignedPages.length - maxPageCount;
   if (excessCount <= 0) return day;
 
-  const excessPages = day.assignedPages
-    .filter((page) => !revisedPages.has(page))
-    .slice(-excessCount);
-  const isRetained = (page: number) => !excessPages.includes(page);
-  return {
-    ...day,
-    assignedPages: day.assignedPages.filter(isRetained),
-    carriedPages: day.carriedPages.filter(isRetained),
-    deferredPages: [...excessPages, ...day.deferredPages],
-  };
+  const unrevisedPages = day.assignedPages.filter((page) => !revisedPages.has(page));
+  return deferPages(day, unrevisedPages.slice(-excessCount));
 }
 
 /** Trims `day` until it has no more unrevised pages than `staleDay`, which it replaces. */

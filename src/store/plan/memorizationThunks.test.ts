@@ -51,6 +51,15 @@ describe('saveMemorizedPages', () => {
     expect(getAssignedPages()).toEqual([591, 592]);
   });
 
+  test('keeps the turn of a page that is removed and added again on one day', async () => {
+    const { dispatch, revisePages, advanceDays, getAssignedPages } = await createPlanDriver();
+    await dispatch(savePagesFrom(584));
+    await dispatch(savePagesFrom(582));
+    await revisePages([584, 585]);
+    await advanceDays(1);
+    expect(getAssignedPages()).toEqual([582, 583, 586, 587]);
+  });
+
   test("keeps a removed page's entries", async () => {
     const { dispatch, revisePage, advanceDays } = await createPlanDriver();
     await revisePage(582);

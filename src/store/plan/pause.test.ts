@@ -1,4 +1,8 @@
-import { selectCurrentPause, selectResumePages } from './routineSelectors';
+import {
+  selectCurrentPause,
+  selectPendingContinuePage,
+  selectResumePages,
+} from './routineSelectors';
 import { selectIsTodayPaused, selectStreak } from './selectors';
 import { changeCycleDays, continueFromPage, loadDayDetails, pausePlan, resumePlan } from './thunks';
 import { createPlanDriver } from '../../../test/createPlanDriver';
@@ -74,6 +78,13 @@ test('a page revised during a pause skips its turn', async () => {
   await advanceDays(2);
   await dispatch(resumePlan());
   expect(getAssignedPages()).toEqual([587, 588, 589, 590]);
+});
+
+test('a page to continue from stays pending during the pause', async () => {
+  const { dispatch, select, advanceDays } = await pauseForNineDays();
+  await dispatch(continueFromPage(600));
+  await advanceDays(5);
+  expect(select(selectPendingContinuePage)).toBe(600);
 });
 
 test('a page to continue from applies on resuming', async () => {

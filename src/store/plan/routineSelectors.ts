@@ -2,7 +2,7 @@ import { createSelector } from '@reduxjs/toolkit';
 
 import { selectPauses, selectPlan, selectTodayDate } from './selectors';
 import { getPlannedDay, lightenDay } from '../../domain/schedule/plan';
-import { planStateDate } from '../../domain/schedule/replay';
+import { getPendingContinueFrom, planStateDate } from '../../domain/schedule/replay';
 import type { RootState } from '../types';
 
 /** The pause that covers today or is about to start. */
@@ -24,8 +24,8 @@ export const selectDeferrablePageCount = createSelector([selectPlan], (plan) => 
   return day.assignedPages.length - lightenDay(day, plan).assignedPages.length;
 });
 
-/** The page at which the rotation restarts after today, or `null`. */
+/** The page at which the rotation restarts, until the first day from that page is planned. */
 export function selectPendingContinuePage(state: RootState): number | null {
-  const { continueFrom } = selectPlan(state).rules;
-  return continueFrom && continueFrom.date > selectTodayDate(state) ? continueFrom.page : null;
+  const plan = selectPlan(state);
+  return getPendingContinueFrom(plan, plan.rules)?.page ?? null;
 }
