@@ -32,7 +32,7 @@ export function TestLoginSection({ onSignedIn }: { onSignedIn: () => void }) {
         <ListRow
           key={email}
           label={email}
-          isDisabled={signInAction.isPending}
+          isLoading={signInAction.isPending}
           onPress={() => signInAction.run(email)}
         />
       ))}

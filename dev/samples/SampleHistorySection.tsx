@@ -20,7 +20,7 @@ export function SampleHistorySection({ onLoaded }: { onLoaded: () => void }) {
             key={name}
             label={label}
             description={description}
-            isDisabled={loadAction.isPending}
+            isLoading={loadAction.isPending}
             onPress={() => loadAction.run(name as SampleName)}
           />
         ))}

@@ -6,7 +6,7 @@ import { useColors } from '../theme/ThemeContext';
 import type { ColorName } from '../theme/themes';
 import { arabicTypography, type TextVariant, typography } from '../theme/tokens';
 
-const MAX_FONT_SCALE = 1.6;
+export const MAX_FONT_SCALE = 1.6;
 
 export interface AppTextProps extends TextProps {
   variant?: TextVariant;

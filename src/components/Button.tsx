@@ -1,7 +1,8 @@
-import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
+import { Spinner } from './Spinner';
 import { Touchable } from './Touchable';
 import { useColors } from '../theme/ThemeContext';
 import { radii, sizes, spacing } from '../theme/tokens';
@@ -39,11 +40,11 @@ export function Button({
     <Touchable
       aria-label={label}
       aria-busy={isLoading}
-      disabled={isDisabled || isLoading}
-      onPress={() => onPress()}
+      disabled={isDisabled}
+      onPress={isLoading ? undefined : () => onPress()}
       style={[styles.button, { backgroundColor: colors[background] }, style]}
     >
-      {isLoading && <ActivityIndicator aria-hidden color={colors[foreground]} />}
+      {isLoading && <Spinner color={foreground} />}
       {startIcon && !isLoading && <Icon name={startIcon} size={18} color={foreground} />}
       <AppText variant="bodyBold" color={foreground} isCentered style={styles.label}>
         {label}

@@ -11,6 +11,7 @@ interface ConfirmSheetProps {
   confirmLabel: string;
   cancelLabel?: string;
   isDestructive?: boolean;
+  /** The action has started and cannot be cancelled, so the sheet stays to show its result. */
   isLoading?: boolean;
   errorMessage?: string;
   onConfirm: () => void;
@@ -31,7 +32,7 @@ export function ConfirmSheet({
 }: ConfirmSheetProps) {
   const { t } = useTranslation();
   return (
-    <BottomSheet {...sheetProps} subtitle={message} onClose={onCancel}>
+    <BottomSheet {...sheetProps} subtitle={message} onClose={() => !isLoading && onCancel()}>
       {errorMessage !== undefined && <Notice variant="error" message={errorMessage} />}
       <Button
         label={confirmLabel}
@@ -39,7 +40,12 @@ export function ConfirmSheet({
         isLoading={isLoading}
         onPress={onConfirm}
       />
-      <Button label={cancelLabel ?? t('common.cancel')} variant="secondary" onPress={onCancel} />
+      <Button
+        label={cancelLabel ?? t('common.cancel')}
+        variant="secondary"
+        isDisabled={isLoading}
+        onPress={onCancel}
+      />
     </BottomSheet>
   );
 }

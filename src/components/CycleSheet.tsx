@@ -15,6 +15,9 @@ import { MAX_CYCLE_DAYS, MIN_CYCLE_DAYS } from '../domain/settings';
 import { joinDetails } from '../i18n/format';
 import { spacing } from '../theme/tokens';
 
+/** Larger text would not fit between the stepper's buttons. */
+const MAX_FONT_SCALE = 1.15;
+
 interface CycleFormProps {
   initialCycleDays: number;
   pageCount: number;
@@ -60,8 +63,14 @@ function CycleForm({ initialCycleDays, pageCount, errorMessage, onConfirm }: Cyc
           increaseLabel={t('cycle.increase')}
           onChange={setCycleDays}
         >
-          <AppText variant="figure">{cycleText}</AppText>
-          {quotaText !== null && <AppText color="textMuted">{quotaText}</AppText>}
+          <AppText variant="figure" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+            {cycleText}
+          </AppText>
+          {quotaText !== null && (
+            <AppText color="textMuted" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+              {quotaText}
+            </AppText>
+          )}
         </Stepper>
         <AppSlider
           accessibilityLabel={t('cycle.title')}

@@ -7,10 +7,10 @@ import { Icon, type IconName } from './Icon';
 import { buildStarPath } from './starGeometry';
 import { useColors } from '../theme/ThemeContext';
 import { spacing } from '../theme/tokens';
+import { useIsCompact } from '../theme/useIsCompact';
 
 const EMBLEM_SIZE = 104;
-const OUTER_STAR_PATH = buildStarPath(EMBLEM_SIZE / 2, EMBLEM_SIZE / 2 - 1);
-const INNER_STAR_PATH = buildStarPath(EMBLEM_SIZE / 2, EMBLEM_SIZE / 2 - 8);
+const COMPACT_EMBLEM_SIZE = 76;
 
 interface EmptyStateProps {
   icon?: IconName;
@@ -22,22 +22,14 @@ interface EmptyStateProps {
 
 /** Fills its parent with an empty, error, offline or permission state. */
 export function EmptyState({ icon, title, message, children }: EmptyStateProps) {
-  const colors = useColors();
+  const isCompact = useIsCompact();
   return (
     <ScrollView
       alwaysBounceVertical={false}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
+      contentContainerStyle={[styles.content, isCompact && styles.compactContent]}
     >
-      {icon && (
-        <View style={styles.emblem}>
-          <Svg width={EMBLEM_SIZE} height={EMBLEM_SIZE} style={StyleSheet.absoluteFill}>
-            <Path d={OUTER_STAR_PATH} fill="none" stroke={colors.accent} strokeOpacity={0.55} />
-            <Path d={INNER_STAR_PATH} fill={colors.lightOverlay} />
-          </Svg>
-          <Icon name={icon} size={34} color="accent" />
-        </View>
-      )}
+      {icon && <Emblem icon={icon} size={isCompact ? COMPACT_EMBLEM_SIZE : EMBLEM_SIZE} />}
       <AppText role="heading" variant="heading" isCentered>
         {title}
       </AppText>
@@ -49,6 +41,25 @@ export function EmptyState({ icon, title, message, children }: EmptyStateProps) 
   );
 }
 
+function Emblem({ icon, size }: { icon: IconName; size: number }) {
+  const colors = useColors();
+  const center = size / 2;
+  return (
+    <View style={[styles.emblem, { width: size, height: size }]}>
+      <Svg width={size} height={size} style={StyleSheet.absoluteFill}>
+        <Path
+          d={buildStarPath(center, center - 1)}
+          fill="none"
+          stroke={colors.accent}
+          strokeOpacity={0.55}
+        />
+        <Path d={buildStarPath(center, center - 8)} fill={colors.lightOverlay} />
+      </Svg>
+      <Icon name={icon} size={Math.floor(size / 3)} color="accent" />
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   content: {
     flexGrow: 1,
@@ -57,13 +68,8 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     padding: spacing.xl,
   },
-  emblem: {
-    width: EMBLEM_SIZE,
-    height: EMBLEM_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    marginBottom: spacing.sm,
-  },
+  compactContent: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.md },
+  emblem: { alignItems: 'center', justifyContent: 'center', marginBottom: spacing.sm },
   message: { maxWidth: 320 },
   actions: { minWidth: 200, maxWidth: '100%', gap: spacing.md, marginTop: spacing.md },
 });

@@ -11,6 +11,8 @@ const VARIANTS = {
   success: { icon: 'checkmark-circle', color: 'strong' },
   error: { icon: 'alert-circle', color: 'weak' },
 } as const;
+/** If the icon and the message would get less width than this, the action moves below them. */
+const MIN_CONTENT_WIDTH = 160;
 
 export interface NoticeProps {
   message: string;
@@ -29,29 +31,37 @@ export function Notice({
   const styles = useStyles();
   return (
     <View role={variant === 'error' ? 'alert' : 'status'} style={styles.notice}>
-      <Icon name={icon} color={VARIANTS[variant].color} />
-      <LiveText variant="caption" style={styles.message}>
-        {message}
-      </LiveText>
-      {action && (
-        <TextButton label={action.label} onPress={() => action.onPress()} style={styles.action} />
-      )}
+      <View style={styles.content}>
+        <Icon name={icon} color={VARIANTS[variant].color} />
+        <LiveText variant="caption" style={styles.message}>
+          {message}
+        </LiveText>
+      </View>
+      {action && <TextButton label={action.label} onPress={() => action.onPress()} />}
     </View>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
   notice: {
-    minHeight: sizes.button,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing.sm,
+    justifyContent: 'flex-end',
+    columnGap: spacing.md,
     paddingHorizontal: spacing.md,
     borderRadius: radii.input,
     borderWidth: 1,
     borderColor: colors.divider,
     backgroundColor: colors.controlBackground,
   },
-  message: { flex: 1, paddingVertical: spacing.sm },
-  action: { maxWidth: '40%' },
+  content: {
+    flexGrow: 1,
+    width: MIN_CONTENT_WIDTH,
+    minHeight: sizes.button - 2,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
+  message: { flex: 1, minWidth: 0, paddingVertical: spacing.sm },
 }));

@@ -39,6 +39,7 @@ const useStyles = createThemedStyles((colors) => ({
     minWidth: sizes.touchTarget,
     minHeight: sizes.touchTarget,
     justifyContent: 'center',
+    paddingVertical: 3,
   },
   pill: {
     flexDirection: 'row',

@@ -7,6 +7,7 @@ import { Touchable } from './Touchable';
 import type { Rating } from '../domain/entries';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { radii, spacing } from '../theme/tokens';
+import { useIsCompact } from '../theme/useIsCompact';
 
 const OPTIONS = [
   { rating: 'weak', icon: 'alert-circle' },
@@ -23,6 +24,7 @@ interface RatingPickerProps {
 export function RatingPicker({ currentRating, onSelect }: RatingPickerProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const hintVariant = useIsCompact() ? 'label' : 'caption';
   return (
     <View style={styles.options}>
       {OPTIONS.map(({ rating, icon }) => (
@@ -37,7 +39,7 @@ export function RatingPicker({ currentRating, onSelect }: RatingPickerProps) {
         >
           <Icon name={icon} size={30} color={rating} />
           <AppText variant="bodyBold">{t(`common.strength.${rating}`)}</AppText>
-          <AppText variant="caption" color="textMuted" isCentered>
+          <AppText variant={hintVariant} color="textMuted" isCentered>
             {t(`common.ratingHint.${rating}`)}
           </AppText>
         </Touchable>
@@ -52,6 +54,7 @@ const useStyles = createThemedStyles((colors) => ({
     flex: 1,
     alignItems: 'center',
     gap: spacing.xxs,
+    paddingHorizontal: spacing.xxs,
     paddingVertical: spacing.md,
     borderRadius: radii.card,
     borderWidth: 2,

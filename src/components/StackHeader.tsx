@@ -22,7 +22,13 @@ export function StackHeader({ title, subtitle, onBack, action }: StackHeaderProp
     <View style={styles.header}>
       <IconButton icon="chevron-back" label={t('common.back')} onPress={() => onBack()} />
       <View style={styles.titles}>
-        <AppText role="heading" variant="bodyBold" isCentered numberOfLines={1}>
+        <AppText
+          role="heading"
+          variant="bodyBold"
+          isCentered
+          numberOfLines={1}
+          adjustsFontSizeToFit
+        >
           {title}
         </AppText>
         {subtitle !== undefined && (

@@ -1,7 +1,7 @@
 import { type ComponentPropsWithRef, type ReactNode, useState } from 'react';
-import { TextInput, View } from 'react-native';
+import { Platform, TextInput, View } from 'react-native';
 
-import { AppText } from './AppText';
+import { AppText, MAX_FONT_SCALE } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { LiveText } from './LiveText';
 import { isRtl } from '../i18n/i18n';
@@ -11,6 +11,10 @@ import { radii, sizes, spacing, typography } from '../theme/tokens';
 
 // Android reads `direction`, and iOS `writingDirection`.
 const LEFT_TO_RIGHT_STYLE = { direction: 'ltr', writingDirection: 'ltr' } as const;
+// iOS makes the highlight translucent by itself. On Android, an opaque one hides the text.
+const SELECTION_ALPHA = Platform.OS === 'android' ? '59' : 'ff';
+// Tells a placeholder from typed text, and keeps a contrast of 4.5:1 in every theme.
+const PLACEHOLDER_ALPHA = 'b3';
 
 interface TextFieldProps extends ComponentPropsWithRef<typeof TextInput> {
   label: string;
@@ -54,8 +58,11 @@ export function TextField({
         <TextInput
           aria-label={label}
           keyboardAppearance="dark"
-          placeholderTextColor={colors.textMuted}
-          selectionColor={colors.accent}
+          placeholderTextColor={colors.textMuted + PLACEHOLDER_ALPHA}
+          cursorColor={colors.accent}
+          selectionColor={colors.accent + SELECTION_ALPHA}
+          selectionHandleColor={colors.accent}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           {...inputProps}
           onFocus={(event) => {
             setIsFocused(true);

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 
@@ -6,12 +6,14 @@ import { Notice, type NoticeProps } from './Notice';
 import { i18n } from '../i18n/i18n';
 import { spacing } from '../theme/tokens';
 
-const VISIBILITY_MS = 5000;
+const VISIBILITY_DURATION_MS = 5000;
 /** Clears the tab bar and the reader's dock. */
 const BOTTOM_OFFSET = 84;
 
 /** A toast is drawn below an open `BottomSheet`, so a sheet shows its errors in a `Notice`. */
 export function showToast(notice: NoticeProps): void {
+  // On Android, the library would draw the toast behind the keyboard.
+  Keyboard.dismiss();
   Toast.show({ type: 'notice', props: notice });
 }
 
@@ -27,7 +29,7 @@ export function ToastHost() {
         config={{ notice: renderNotice }}
         position="bottom"
         bottomOffset={insets.bottom + BOTTOM_OFFSET}
-        visibilityTime={VISIBILITY_MS}
+        visibilityTime={VISIBILITY_DURATION_MS}
       />
     </View>
   );

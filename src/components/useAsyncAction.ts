@@ -25,5 +25,10 @@ export function useAsyncAction<Args extends unknown[]>(
     }
   }
 
-  return { run, isPending: status === 'pending', hasFailed: status === 'failed' };
+  /** Clears a failure, so that a sheet does not show it when it opens again. */
+  function reset(): void {
+    if (!isPendingRef.current) setStatus('idle');
+  }
+
+  return { run, reset, isPending: status === 'pending', hasFailed: status === 'failed' };
 }

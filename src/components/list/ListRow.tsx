@@ -4,29 +4,24 @@ import { formatList } from '../../i18n/format';
 import { useIsCompact } from '../../theme/useIsCompact';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
+import { Spinner } from '../Spinner';
 import { Touchable } from '../Touchable';
 import { ListRowContent, type ListRowContentProps } from './ListRowContent';
 
 interface ListRowProps extends ListRowContentProps {
   /** The current value. A compact screen shows it below `label`, if there is no `description`. */
   value?: string;
-  isDisabled?: boolean;
+  isLoading?: boolean;
   onPress: () => void;
 }
 
-export function ListRow({
-  value,
-  description,
-  isDisabled,
-  onPress,
-  ...contentProps
-}: ListRowProps) {
+export function ListRow({ value, description, isLoading, onPress, ...contentProps }: ListRowProps) {
   const isValueBelowLabel = useIsCompact() && description === undefined;
   return (
     <Touchable
       aria-label={formatList([contentProps.label].concat(value ?? [], description ?? []))}
-      disabled={isDisabled}
-      onPress={() => onPress()}
+      aria-busy={isLoading}
+      onPress={isLoading ? undefined : () => onPress()}
     >
       <ListRowContent {...contentProps} description={isValueBelowLabel ? value : description}>
         {value !== undefined && !isValueBelowLabel && (
@@ -34,7 +29,7 @@ export function ListRow({
             {value}
           </AppText>
         )}
-        <Icon name="chevron-forward" size={16} color="textMuted" />
+        {isLoading ? <Spinner /> : <Icon name="chevron-forward" size={16} color="textMuted" />}
       </ListRowContent>
     </Touchable>
   );

@@ -4,18 +4,16 @@ import { ListRowContent, type ListRowContentProps } from './ListRowContent';
 
 interface SwitchRowProps extends ListRowContentProps {
   isOn: boolean;
-  isDisabled?: boolean;
   onChange: (isOn: boolean) => void;
 }
 
-export function SwitchRow({ isOn, isDisabled, onChange, ...contentProps }: SwitchRowProps) {
+export function SwitchRow({ isOn, onChange, ...contentProps }: SwitchRowProps) {
   return (
     <Touchable
       role="switch"
       aria-label={contentProps.label}
       aria-checked={isOn}
       accessibilityHint={contentProps.description}
-      disabled={isDisabled}
       onPress={() => onChange(!isOn)}
     >
       <ListRowContent {...contentProps}>

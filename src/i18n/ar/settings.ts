@@ -1,1 +1,1 @@
-export const settings = { revision: 'المراجعة' };
+export const settings = { revision: 'المراجعة', storageUnreadable: 'تعذّر حساب المساحة المستخدمة.' };

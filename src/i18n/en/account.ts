@@ -6,8 +6,10 @@ export const account = {
     emailLabel: 'E-mail address',
     emailPlaceholder: 'name@example.com',
     sendCode: 'Send code',
-    noPassword: 'No password. We e-mail you a code, and create your account if you are new.',
-    guestData: 'The pages and history on this phone join your account.',
+    noPassword:
+      'No password needed. We’ll e-mail you a code, and create your account if you’re new.',
+    privacy: 'Your e-mail address is used only to sign you in.',
+    guestData: 'The pages and history on this phone will be added to your account.',
   },
   code: {
     title: 'Check your e-mail',
@@ -31,7 +33,7 @@ export const account = {
   },
   restore: {
     title: 'Loading your account',
-    message: 'Any pages, revisions and settings in it are on their way to this phone.',
+    message: 'Bringing your pages, revisions and settings to this phone.',
     percent: '{{percent, number}}%',
     failedTitle: 'Loading paused',
     failedMessage: 'Nothing is lost. It will carry on from where it stopped.',
@@ -40,7 +42,7 @@ export const account = {
   sessionExpired: 'You were signed out. Sign in as {{email}} to carry on. Nothing was deleted.',
   deletedElsewhere: {
     notice: 'Your account was deleted. Its history is still on this phone.',
-    review: 'Choose',
+    options: 'Options',
     title: 'Account deleted',
     message: 'The pages, history and recordings of {{email}} are still on this phone.',
     erase: 'Erase from this phone',
@@ -67,7 +69,7 @@ export const account = {
   },
   backup: {
     label: 'Back up recordings',
-    description: 'Uploads the ones you mark',
+    description: 'Only the ones you choose',
     needsAccount: 'Sign in to back up',
     quotaExceeded: 'Your backup space is full. Remove a backup to make room.',
     tooLarge: 'A recording is too large to back up. It stays on this phone.',

@@ -8,7 +8,7 @@ export const coach = {
   },
   off: {
     title: 'The coach is off',
-    message: 'It is an AI that sums up your week and suggests what to revise first.',
+    message: 'It uses AI to sum up your week and suggest what to revise first.',
     turnOn: 'Turn on the coach',
   },
   sharedData: {
@@ -51,13 +51,14 @@ export const coach = {
   status: {
     needsConnection: 'The coach needs a connection',
     unanswered: 'Your question is saved, but has no answer yet.',
-    rateLimited: 'You have reached the limit on questions. Try again at {{time}}.',
+    rateLimited: 'You’ve reached the question limit. You can ask again at {{time}}.',
     notConfigured: 'The coach is not set up on this server. The rest of Dawr works as usual.',
     questionTooLong: 'That question is too long for the coach. Tap Edit to shorten it.',
   },
   clear: {
     action: 'Clear chat',
     title: 'Clear this chat?',
-    message: 'Its messages are deleted from all your devices. Your revision history stays.',
+    message: 'Its messages will be deleted from all your devices. Your revision history stays.',
+    failed: 'The chat could not be cleared. Check that your phone has free space.',
   },
 } as const;

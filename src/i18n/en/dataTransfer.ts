@@ -4,7 +4,7 @@ export const dataTransfer = {
     label: 'Export to a file',
     description: 'Everything but recordings',
     pending: 'Preparing your file…',
-    failed: 'The file could not be made. Check that your phone has free space, then try again.',
+    failed: 'The file could not be created. Check that your phone has free space, then try again.',
   },
   import: {
     label: 'Import from a file',
@@ -16,7 +16,7 @@ export const dataTransfer = {
   problems: {
     foreign: 'That file is not a Dawr export. Nothing was changed.',
     newerVersion: 'That file is from a newer version of Dawr. Update the app, then import it.',
-    incomplete: 'That file is damaged or cut short. Export it again. Nothing was changed.',
+    incomplete: 'That file is damaged or incomplete. Export it again. Nothing was changed.',
     invalidValue: 'That file is damaged at {{path}}. Export it again. Nothing was changed.',
     tooLarge: 'That file is over the limit of {{maxMegabytes, number}} MB. Nothing was changed.',
     unreadable: 'That file could not be read as text. Choose the file that Dawr exported.',

@@ -1,6 +1,6 @@
 export const reminders = {
   title: 'Daily reminder',
-  description: 'It names the day’s pages, and stays quiet once you have finished them',
+  description: 'Lists the day’s pages, unless you have already finished them',
   enable: 'Remind me',
   blocked: { label: 'Notifications are off', description: 'Allow them in your phone’s settings' },
   notification: {

@@ -1,1 +1,4 @@
-export const settings = { revision: 'Revision' } as const;
+export const settings = {
+  revision: 'Revision',
+  storageUnreadable: 'The space in use could not be checked.',
+} as const;

@@ -1,20 +1,17 @@
-import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BackupRow } from './BackupRow';
+import { GuestRows } from './GuestRows';
 import { SyncStatusRow } from './SyncStatusRow';
-import { ListRow } from '../../components/list/ListRow';
 import { ListRowContent } from '../../components/list/ListRowContent';
 import { ListSection } from '../../components/list/ListSection';
 import { formatLatinText } from '../../i18n/format';
-import { useRootNavigation } from '../../navigation/routes';
 import { useAppSelector } from '../../store/hooks';
 import { selectUser } from '../../store/session/selectors';
+import { CoachSettingsRow } from '../coach/CoachSettingsRow';
 
-/** `children` are the rows of other features that need an account. */
-export function AccountSection({ children }: PropsWithChildren) {
+export function AccountSection() {
   const { t } = useTranslation();
-  const navigation = useRootNavigation();
   const email = useAppSelector(selectUser)?.email;
   return (
     <ListSection title={t('account.section')}>
@@ -26,17 +23,12 @@ export function AccountSection({ children }: PropsWithChildren) {
             description={formatLatinText(email)}
           />
           <SyncStatusRow />
+          <CoachSettingsRow />
+          <BackupRow />
         </>
       ) : (
-        <ListRow
-          icon="person-circle-outline"
-          label={t('account.signIn.action')}
-          description={t('account.guestHint')}
-          onPress={() => navigation.navigate('SignIn')}
-        />
+        <GuestRows />
       )}
-      {children}
-      <BackupRow />
     </ListSection>
   );
 }

@@ -22,12 +22,12 @@ export function ConfirmedActionRow({
   onConfirm,
   ...sheetProps
 }: ConfirmedActionRowProps) {
-  const [isOpen, setIsOpen] = useState(false);
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
   const action = useAccountAction(onConfirm);
 
   function openSheet() {
     action.setErrorMessage(undefined);
-    setIsOpen(true);
+    setIsSheetVisible(true);
   }
 
   return (
@@ -40,12 +40,11 @@ export function ConfirmedActionRow({
       />
       <ConfirmSheet
         {...sheetProps}
-        isVisible={isOpen}
+        isVisible={isSheetVisible}
         isLoading={action.isPending}
         errorMessage={action.errorMessage}
         onConfirm={action.run}
-        // A request that was sent cannot be cancelled, so the sheet stays to show its result.
-        onCancel={() => setIsOpen(action.isPending)}
+        onCancel={() => setIsSheetVisible(false)}
       />
     </>
   );

@@ -24,37 +24,39 @@ export function SessionEndedNotice() {
 function DeletedAccountOffer({ userId, email }: { userId: string; email: string }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const [isOpen, setIsOpen] = useState(true);
+  const [isSheetVisible, setIsSheetVisible] = useState(true);
   const eraseAction = useAsyncAction(() => dispatch(eraseDeviceData(userId)));
   const keepAction = useAsyncAction(() => dispatch(keepDataAsGuest(userId)));
   return (
     <>
       <Notice
         message={t('account.deletedElsewhere.notice')}
-        action={{ label: t('account.deletedElsewhere.review'), onPress: () => setIsOpen(true) }}
+        action={{
+          label: t('account.deletedElsewhere.options'),
+          onPress: () => setIsSheetVisible(true),
+        }}
       />
       <BottomSheet
-        isVisible={isOpen}
+        isVisible={isSheetVisible}
         title={t('account.deletedElsewhere.title')}
         subtitle={t('account.deletedElsewhere.message', { email })}
-        onClose={() => setIsOpen(false)}
+        onClose={() => setIsSheetVisible(false)}
       >
         {(eraseAction.hasFailed || keepAction.hasFailed) && (
           <Notice variant="error" message={t('common.saveFailed')} />
         )}
+        <Button
+          label={t('account.deletedElsewhere.keep')}
+          isDisabled={eraseAction.isPending}
+          isLoading={keepAction.isPending}
+          onPress={keepAction.run}
+        />
         <Button
           label={t('account.deletedElsewhere.erase')}
           variant="destructive"
           isDisabled={keepAction.isPending}
           isLoading={eraseAction.isPending}
           onPress={eraseAction.run}
-        />
-        <Button
-          label={t('account.deletedElsewhere.keep')}
-          variant="secondary"
-          isDisabled={eraseAction.isPending}
-          isLoading={keepAction.isPending}
-          onPress={keepAction.run}
         />
       </BottomSheet>
     </>

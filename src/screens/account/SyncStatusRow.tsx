@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
 
 import { describeSyncStatus } from './describeSyncStatus';
 import { Icon } from '../../components/Icon';
 import { ListRowContent } from '../../components/list/ListRowContent';
 import { RowNotice } from '../../components/list/RowNotice';
+import { Spinner } from '../../components/Spinner';
 import { Touchable } from '../../components/Touchable';
 import { formatList } from '../../i18n/format';
 import { selectIsOnline } from '../../store/connectivity/slice';
@@ -12,12 +12,10 @@ import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectTodayDate } from '../../store/plan/selectors';
 import { syncRequested } from '../../store/sync/events';
 import { selectSyncStatus } from '../../store/sync/slice';
-import { useColors } from '../../theme/ThemeContext';
 
 export function SyncStatusRow() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const colors = useColors();
   const status = useAppSelector(selectSyncStatus);
   const isOnline = useAppSelector(selectIsOnline);
   const today = useAppSelector(selectTodayDate);
@@ -29,11 +27,7 @@ export function SyncStatusRow() {
         onPress={() => dispatch(syncRequested())}
       >
         <ListRowContent icon={icon} label={label} description={lastSyncedText}>
-          {status.isSyncing ? (
-            <ActivityIndicator aria-hidden color={colors.accent} />
-          ) : (
-            isOnline && <Icon name="refresh" color="accent" />
-          )}
+          {status.isSyncing ? <Spinner /> : isOnline && <Icon name="refresh" color="accent" />}
         </ListRowContent>
       </Touchable>
       {problem && <RowNotice message={problem} />}

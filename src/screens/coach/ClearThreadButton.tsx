@@ -12,11 +12,16 @@ export function ClearThreadButton() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { data: thread } = useGetCoachThreadInfiniteQuery();
-  const [isConfirming, setIsConfirming] = useState(false);
-  const clearing = useAsyncAction(async () => {
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const clearAction = useAsyncAction(async () => {
     await dispatch(clearThread());
-    setIsConfirming(false);
+    setIsSheetVisible(false);
   });
+
+  function openSheet() {
+    clearAction.reset();
+    setIsSheetVisible(true);
+  }
 
   const hasMessages = thread?.pages.some((batch) => batch.length > 0);
   return (
@@ -27,19 +32,19 @@ export function ClearThreadButton() {
           iconSize={21}
           color="textMuted"
           label={t('coach.clear.action')}
-          onPress={() => setIsConfirming(true)}
+          onPress={openSheet}
         />
       )}
       <ConfirmSheet
-        isVisible={isConfirming}
+        isVisible={isSheetVisible}
         isDestructive
-        isLoading={clearing.isPending}
+        isLoading={clearAction.isPending}
         title={t('coach.clear.title')}
         message={t('coach.clear.message')}
         confirmLabel={t('common.clear')}
-        errorMessage={clearing.hasFailed ? t('common.saveFailed') : undefined}
-        onConfirm={clearing.run}
-        onCancel={() => setIsConfirming(false)}
+        errorMessage={clearAction.hasFailed ? t('coach.clear.failed') : undefined}
+        onConfirm={clearAction.run}
+        onCancel={() => setIsSheetVisible(false)}
       />
     </>
   );

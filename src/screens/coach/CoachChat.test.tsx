@@ -1,4 +1,3 @@
-// The states that a browser cannot produce.
 import { NavigationContainer } from '@react-navigation/native';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Keyboard } from 'react-native';

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Composer } from './Composer';
+import { FadedEdges } from './FadedEdges';
 import { MessageList } from './MessageList';
 import { PrivacyButton } from './PrivacyButton';
 import { StatusNotice } from './StatusNotice';
@@ -32,7 +33,6 @@ export function CoachChat() {
   }
 
   function renderThread() {
-    if (thread.hasLoadFailed) return <ErrorState onRetry={thread.reloadMessages} />;
     if (!messages) return <LoadingState />;
     if (messages.length === 0) {
       return (
@@ -54,11 +54,12 @@ export function CoachChat() {
     );
   }
 
+  if (thread.hasLoadFailed) return <ErrorState onRetry={thread.reloadMessages} />;
   return (
     <>
       {!isKeyboardVisible && <PrivacyButton />}
-      {renderThread()}
-      <View style={styles.dock}>
+      <FadedEdges>{renderThread()}</FadedEdges>
+      <View style={styles.footer}>
         <StatusNotice status={status} onRetry={thread.retryLastQuestion} />
         <Composer canSend={canSend} onSend={thread.askQuestion} />
       </View>
@@ -67,5 +68,5 @@ export function CoachChat() {
 }
 
 const styles = StyleSheet.create({
-  dock: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+  footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
 });

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { IconButton } from '../../components/IconButton';
 import { Notice } from '../../components/Notice';
@@ -9,10 +9,13 @@ import { detectTextDirection } from '../../domain/coach/textDirection';
 import { draftChanged, selectDraft } from '../../store/coach/draftSlice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { createThemedStyles } from '../../theme/createThemedStyles';
-import { sizes, spacing, typography } from '../../theme/tokens';
+import { arabicTypography, sizes, spacing } from '../../theme/tokens';
 
+const MAX_FONT_SCALE = 1.3;
 const MAX_VISIBLE_LINE_COUNT = 4;
-const { lineHeight } = typography.body;
+// A question may be in Arabic in either interface, and a phone clips Arabic in a shorter line.
+const { lineHeight } = arabicTypography.body;
+const VERTICAL_PADDING = 10;
 
 interface ComposerProps {
   canSend: boolean;
@@ -26,6 +29,9 @@ export function Composer({ canSend, onSend }: ComposerProps) {
   const draft = useAppSelector(selectDraft);
   const direction = detectTextDirection(draft);
   const excessCount = countExcessCharacters(draft);
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  // A multiline input can keep its height after its value is cleared in code.
+  const emptyHeight = lineHeight * fontScale + 2 * VERTICAL_PADDING;
   const isSendEnabled = canSend && isValidQuestion(draft);
   return (
     <>
@@ -39,12 +45,12 @@ export function Composer({ canSend, onSend }: ComposerProps) {
             isLabelHidden
             label={t('coach.composer.label')}
             placeholder={t('coach.composer.label')}
-            maxFontSizeMultiplier={1.3}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
             value={draft}
             onChangeText={(text) => dispatch(draftChanged(text))}
             style={[
               styles.input,
-              draft === '' && styles.emptyInput,
+              draft === '' && [styles.emptyInput, { height: emptyHeight }],
               direction && styles[direction],
             ]}
           />
@@ -67,11 +73,10 @@ const useStyles = createThemedStyles((colors) => ({
   field: { flex: 1 },
   input: {
     lineHeight,
-    maxHeight: MAX_VISIBLE_LINE_COUNT * lineHeight + 2 * spacing.md,
-    paddingVertical: spacing.md,
+    maxHeight: MAX_VISIBLE_LINE_COUNT * lineHeight + 2 * VERTICAL_PADDING,
+    paddingVertical: VERTICAL_PADDING,
   },
-  // A multiline input can keep its height after its value is cleared in code.
-  emptyInput: { height: lineHeight + 2 * spacing.md, paddingBottom: 0, textAlignVertical: 'top' },
+  emptyInput: { paddingBottom: 0, textAlignVertical: 'top' },
   ltr: { textAlign: 'left' },
   rtl: { textAlign: 'right' },
   sendButton: {

@@ -1,16 +1,17 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { FadedEdges } from './FadedEdges';
 import { SharedDataList } from './SharedDataList';
-import { useCoachToggle } from './useCoachToggle';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
+import { Notice } from '../../components/Notice';
 import { spacing } from '../../theme/tokens';
+import { useSettingAction } from '../settings/useSettingAction';
 
 export function EnablePrompt() {
   const { t } = useTranslation();
-  const setCoachEnabled = useCoachToggle();
+  const saveAction = useSettingAction('coachEnabled');
   return (
     <>
       <FadedEdges>
@@ -24,11 +25,10 @@ export function EnablePrompt() {
           <SharedDataList />
         </ScrollView>
       </FadedEdges>
-      <Button
-        label={t('coach.off.turnOn')}
-        onPress={() => setCoachEnabled(true)}
-        style={styles.button}
-      />
+      <View style={styles.footer}>
+        {saveAction.hasFailed && <Notice variant="error" message={t('common.saveFailed')} />}
+        <Button label={t('coach.off.turnOn')} onPress={() => void saveAction.run(true)} />
+      </View>
     </>
   );
 }
@@ -36,5 +36,10 @@ export function EnablePrompt() {
 const styles = StyleSheet.create({
   content: { flexGrow: 1, justifyContent: 'center', gap: spacing.sm, padding: spacing.gutter },
   message: { marginBottom: spacing.md },
-  button: { marginHorizontal: spacing.gutter, marginTop: spacing.xs, marginBottom: spacing.md },
+  footer: {
+    gap: spacing.sm,
+    marginHorizontal: spacing.gutter,
+    marginTop: spacing.xs,
+    marginBottom: spacing.md,
+  },
 });

@@ -2,7 +2,6 @@ import { type ReactElement, useEffect, useRef } from 'react';
 import { FlatList, type ListRenderItemInfo, StyleSheet, View } from 'react-native';
 
 import { DateHeading } from './DateHeading';
-import { FadedEdges } from './FadedEdges';
 import { MessageBubble } from './MessageBubble';
 import { useIsReduceMotionEnabled } from '../../components/ReduceMotionProvider';
 import type { CoachMessage } from '../../domain/coach/messages';
@@ -54,22 +53,20 @@ export function MessageList({ messages, footer, onOldestReached }: MessageListPr
   }
 
   return (
-    <FadedEdges>
-      <FlatList
-        ref={listRef}
-        inverted
-        data={messages}
-        renderItem={renderMessage}
-        ListHeaderComponent={footer}
-        onEndReached={onOldestReached}
-        windowSize={7}
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
-        // On Android, clipping makes the text unselectable.
-        removeClippedSubviews={false}
-        contentContainerStyle={styles.content}
-      />
-    </FadedEdges>
+    <FlatList
+      ref={listRef}
+      inverted
+      data={messages}
+      renderItem={renderMessage}
+      ListHeaderComponent={footer}
+      onEndReached={onOldestReached}
+      windowSize={7}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      // On Android, clipping makes the text unselectable.
+      removeClippedSubviews={false}
+      contentContainerStyle={styles.content}
+    />
   );
 }
 

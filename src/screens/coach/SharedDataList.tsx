@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Divider } from '../../components/Divider';
-import { Icon, type IconName } from '../../components/Icon';
+import type { IconName } from '../../components/Icon';
+import { IconText } from '../../components/IconText';
 import {
   type CoachSummary,
   MAX_SENT_MESSAGE_COUNT,
@@ -37,26 +38,16 @@ export function SharedDataList() {
         {t('coach.sharedData.heading')}
       </AppText>
       {FIELDS.map((field) => (
-        <View key={field} style={styles.row}>
-          <Icon name={ICONS_BY_FIELD[field]} color="accent" />
-          <AppText variant={variant} style={styles.label}>
-            {t(`coach.sharedData.${field}`, LIMITS)}
-          </AppText>
-        </View>
+        <IconText key={field} icon={ICONS_BY_FIELD[field]} variant={variant}>
+          {t(`coach.sharedData.${field}`, LIMITS)}
+        </IconText>
       ))}
       <Divider />
-      <View style={styles.row}>
-        <Icon name="lock-closed" color="strong" />
-        <AppText variant={variant} color="strong" style={styles.label}>
-          {t('coach.sharedData.never')}
-        </AppText>
-      </View>
+      <IconText icon="lock-closed" iconColor="strong" variant={variant} color="strong">
+        {t('coach.sharedData.never')}
+      </IconText>
     </Card>
   );
 }
 
-const styles = StyleSheet.create({
-  card: { gap: spacing.md },
-  row: { flexDirection: 'row', gap: spacing.md },
-  label: { flex: 1 },
-});
+const styles = StyleSheet.create({ card: { gap: spacing.md } });

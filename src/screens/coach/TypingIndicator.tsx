@@ -1,18 +1,17 @@
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useBubbleStyles } from './useBubbleStyles';
 import { LiveText } from '../../components/LiveText';
-import { useColors } from '../../theme/ThemeContext';
+import { Spinner } from '../../components/Spinner';
 import { spacing } from '../../theme/tokens';
 
 export function TypingIndicator() {
   const { t } = useTranslation();
-  const colors = useColors();
   const bubbleStyles = useBubbleStyles();
   return (
     <View style={[bubbleStyles.bubble, bubbleStyles.assistant, styles.row]}>
-      <ActivityIndicator aria-hidden color={colors.accent} />
+      <Spinner />
       <LiveText color="textMuted" style={styles.label}>
         {t('coach.thread.waiting')}
       </LiveText>

@@ -20,7 +20,7 @@ export function useCoachThread() {
   const messages = useMemo(() => query.data?.pages.flat(), [query.data]);
   const lastMessage = messages?.[0];
 
-  const editing = useAsyncAction(async () => {
+  const editAction = useAsyncAction(async () => {
     if (lastMessage) await dispatch(editQuestion(lastMessage)).catch(showSaveFailure);
   });
 
@@ -38,7 +38,7 @@ export function useCoachThread() {
     retryLastQuestion: () => {
       if (lastMessage) void dispatch(requestReply(lastMessage)).then(announceReply);
     },
-    editLastQuestion: () => void editing.run(),
+    editLastQuestion: () => void editAction.run(),
   };
 }
 

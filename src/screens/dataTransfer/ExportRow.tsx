@@ -18,7 +18,7 @@ export function ExportRow() {
         description={t(
           isPending ? 'dataTransfer.export.pending' : 'dataTransfer.export.description',
         )}
-        isDisabled={isPending}
+        isLoading={isPending}
         onPress={run}
       />
       {hasFailed && <RowNotice variant="error" message={t('dataTransfer.export.failed')} />}

@@ -15,7 +15,7 @@ export function ImportRow() {
         description={t(
           isPending ? 'dataTransfer.import.pending' : 'dataTransfer.import.description',
         )}
-        isDisabled={isPending}
+        isLoading={isPending}
         onPress={run}
       />
       {errorMessage && <RowNotice variant="error" message={errorMessage} />}

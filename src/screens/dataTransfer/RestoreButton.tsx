@@ -19,13 +19,13 @@ export function RestoreButton() {
   const dispatch = useAppDispatch();
   const navigation = useRootNavigation();
   const email = useAppSelector(selectUser)?.email;
-  const [isOpen, setIsOpen] = useState(false);
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
   const isSignInChosenRef = useRef(false);
   const signOutAction = useAccountAction(() => dispatch(signOut()));
 
   function closeSheet(isSignInChosen: boolean) {
     isSignInChosenRef.current = isSignInChosen;
-    setIsOpen(false);
+    setIsSheetVisible(false);
   }
 
   return (
@@ -33,10 +33,10 @@ export function RestoreButton() {
       <TextButton
         icon="cloud-download-outline"
         label={t('dataTransfer.restore.action')}
-        onPress={() => setIsOpen(true)}
+        onPress={() => setIsSheetVisible(true)}
       />
       <BottomSheet
-        isVisible={isOpen}
+        isVisible={isSheetVisible}
         title={t('dataTransfer.restore.title')}
         subtitle={
           email

@@ -23,6 +23,11 @@ export function CycleRow() {
     setIsSheetVisible(false);
   });
 
+  function openSheet() {
+    saveAction.reset();
+    setIsSheetVisible(true);
+  }
+
   return (
     <>
       <ListRow
@@ -32,7 +37,7 @@ export function CycleRow() {
           t('common.dayCount', { count: cycleDays }),
           t('memorized.shortQuota', { quota: getQuota(pageCount, cycleDays) }),
         )}
-        onPress={() => setIsSheetVisible(true)}
+        onPress={openSheet}
       />
       <CycleSheet
         isVisible={isSheetVisible}

@@ -24,13 +24,18 @@ export function ReminderRow() {
     setIsSheetVisible(false);
   });
 
+  function openSheet() {
+    saveAction.reset();
+    setIsSheetVisible(true);
+  }
+
   return (
     <>
       <ListRow
         icon={reminderTime && !isBlocked ? 'notifications-outline' : 'notifications-off-outline'}
         label={t('reminders.title')}
         value={reminderTime ? formatTimeOfDay(reminderTime) : t('common.off')}
-        onPress={() => setIsSheetVisible(true)}
+        onPress={openSheet}
       />
       {isBlocked && (
         <ListRow

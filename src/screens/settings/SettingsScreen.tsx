@@ -12,9 +12,9 @@ import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { Sheet } from '../../components/Sheet';
 import { spacing } from '../../theme/tokens';
+import { useIsCompact } from '../../theme/useIsCompact';
 import { AccountActionsSection } from '../account/AccountActionsSection';
 import { AccountSection } from '../account/AccountSection';
-import { CoachSettingsRow } from '../coach/CoachSettingsRow';
 import { ExportRow } from '../dataTransfer/ExportRow';
 import { ImportRow } from '../dataTransfer/ImportRow';
 import { PrayerSettingsSection } from '../prayer/settings/PrayerSettingsSection';
@@ -22,11 +22,15 @@ import { ContinueFromRow } from '../routines/continueFrom/ContinueFromRow';
 
 export function SettingsScreen() {
   const { t } = useTranslation();
+  const isCompact = useIsCompact();
   return (
     <Screen>
       <ScreenHeader title={t('common.tabs.settings')} />
       <Sheet>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.content, isCompact && styles.compactContent]}
+        >
           <ListSection title={t('settings.revision')}>
             <CycleRow />
             <ReminderRow />
@@ -38,9 +42,7 @@ export function SettingsScreen() {
             <ThemeSwatches />
             <LanguageRow />
           </ListSection>
-          <AccountSection>
-            <CoachSettingsRow />
-          </AccountSection>
+          <AccountSection />
           <ListSection title={t('dataTransfer.section')}>
             <ExportRow />
             <ImportRow />
@@ -55,4 +57,7 @@ export function SettingsScreen() {
   );
 }
 
-const styles = StyleSheet.create({ content: { gap: spacing.lg, padding: spacing.gutter } });
+const styles = StyleSheet.create({
+  content: { gap: spacing.lg, padding: spacing.gutter },
+  compactContent: { paddingHorizontal: spacing.md },
+});

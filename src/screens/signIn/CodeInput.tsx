@@ -69,7 +69,7 @@ const useStyles = createThemedStyles((colors) => ({
     justifyContent: 'center',
     borderRadius: radii.cell,
     borderWidth: 1,
-    borderColor: colors.track,
+    borderColor: colors.outline,
     backgroundColor: colors.controlBackground,
   },
   activeCell: { borderColor: colors.accent },

@@ -29,7 +29,6 @@ export function RestoreScreen() {
   const status = useAppSelector(selectSyncStatus);
   const failure = useAppSelector(selectIsOnline) ? status.failure : 'offline';
   const cancelAction = useAccountAction(() => dispatch(cancelSignIn()));
-  const errorMessage = cancelAction.errorMessage ?? (failure && t(`account.sync.${failure}`));
 
   useEffect(() => wakeLock.acquire(), [wakeLock]);
 
@@ -56,7 +55,10 @@ export function RestoreScreen() {
             {t(failure ? 'account.restore.failedMessage' : 'account.restore.message')}
           </AppText>
         </View>
-        {errorMessage && <Notice variant="error" message={errorMessage} />}
+        {failure && <Notice icon="cloud-offline-outline" message={t(`account.sync.${failure}`)} />}
+        {cancelAction.errorMessage && (
+          <Notice variant="error" message={cancelAction.errorMessage} />
+        )}
         {failure && failure !== 'offline' && (
           <Button
             label={t('common.retry')}

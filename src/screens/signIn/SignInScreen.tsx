@@ -3,9 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SignInLayout } from './SignInLayout';
-import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
-import { Icon, type IconName } from '../../components/Icon';
+import { IconText } from '../../components/IconText';
 import { TextField } from '../../components/TextField';
 import { parseEmail } from '../../domain/signInInput';
 import type { RootScreenProps } from '../../navigation/routes';
@@ -68,28 +67,20 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>) {
         onPress={submitEmail}
       />
       <View style={styles.hints}>
-        <Hint icon="key-outline" text={t('account.signIn.noPassword')} />
+        <IconText icon="key-outline" variant="caption" color="textMuted">
+          {t('account.signIn.noPassword')}
+        </IconText>
+        <IconText icon="lock-closed-outline" variant="caption" color="textMuted">
+          {t('account.signIn.privacy')}
+        </IconText>
         {hasGuestData && (
-          <Hint icon="phone-portrait-outline" text={t('account.signIn.guestData')} />
+          <IconText icon="phone-portrait-outline" variant="caption" color="textMuted">
+            {t('account.signIn.guestData')}
+          </IconText>
         )}
       </View>
     </SignInLayout>
   );
 }
 
-function Hint({ icon, text }: { icon: IconName; text: string }) {
-  return (
-    <View style={styles.hint}>
-      <Icon name={icon} color="accent" />
-      <AppText variant="caption" color="textMuted" style={styles.hintText}>
-        {text}
-      </AppText>
-    </View>
-  );
-}
-
-const styles = StyleSheet.create({
-  hints: { gap: spacing.lg, padding: spacing.sm },
-  hint: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  hintText: { flex: 1 },
-});
+const styles = StyleSheet.create({ hints: { gap: spacing.lg, padding: spacing.sm } });

@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { LanguageButton } from './LanguageButton';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
-import { Icon } from '../../components/Icon';
+import { IconText } from '../../components/IconText';
 import { Logo } from '../../components/Logo';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
@@ -16,6 +17,7 @@ import type { RootScreenProps } from '../../navigation/routes';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectRejectedAccount } from '../../store/session/selectors';
 import { continueAsGuest } from '../../store/session/thunks';
+import { createThemedStyles } from '../../theme/createThemedStyles';
 import { spacing } from '../../theme/tokens';
 import { SessionEndedNotice } from '../account/SessionEndedNotice';
 
@@ -29,6 +31,7 @@ const SHORT_SCREEN_HEIGHT = 700;
 
 export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const dispatch = useAppDispatch();
   const insets = useSafeAreaInsets();
   const isShortScreen = useWindowDimensions().height < SHORT_SCREEN_HEIGHT;
@@ -42,41 +45,40 @@ export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>) {
         <View style={styles.hero}>
           <Logo size={isShortScreen ? 112 : 186} />
           <WelcomeHeading />
+          <LanguageButton />
         </View>
-        <Sheet style={[styles.sheet, { paddingBottom: insets.bottom + spacing.lg }]}>
+        <Sheet style={styles.sheet}>
           {rejectedAccount ? (
             <SessionEndedNotice />
           ) : (
             BENEFITS.map(({ icon, textKey }) => (
-              <View key={textKey} style={styles.benefit}>
-                <Icon name={icon} size={22} color="accent" />
-                <AppText variant={isShortScreen ? 'caption' : 'body'} style={styles.benefitText}>
-                  {t(textKey)}
-                </AppText>
-              </View>
+              <IconText key={textKey} icon={icon} variant={isShortScreen ? 'caption' : 'body'}>
+                {t(textKey)}
+              </IconText>
             ))
           )}
-          <View style={styles.actions}>
-            {guestAction.hasFailed && <Notice variant="error" message={t('common.saveFailed')} />}
-            <Button
-              label={t('welcome.continueAsGuest')}
-              variant={isSessionExpired ? 'secondary' : 'primary'}
-              onPress={guestAction.run}
-            />
-            <Button
-              label={t('account.signIn.action')}
-              variant={isSessionExpired ? 'primary' : 'secondary'}
-              onPress={() => navigation.navigate('SignIn')}
-            />
-          </View>
         </Sheet>
       </ScrollView>
+      <View style={[styles.actions, { paddingBottom: insets.bottom + spacing.lg }]}>
+        {guestAction.hasFailed && <Notice variant="error" message={t('common.saveFailed')} />}
+        <Button
+          label={t('welcome.continueAsGuest')}
+          variant={isSessionExpired ? 'secondary' : 'primary'}
+          onPress={guestAction.run}
+        />
+        <Button
+          label={t('account.signIn.action')}
+          variant={isSessionExpired ? 'primary' : 'secondary'}
+          onPress={() => navigation.navigate('SignIn')}
+        />
+      </View>
     </Screen>
   );
 }
 
 function WelcomeHeading() {
   const { t } = useTranslation();
+  const styles = useStyles();
   // The logo is already the Arabic name.
   if (isArabic()) {
     return (
@@ -87,7 +89,7 @@ function WelcomeHeading() {
   }
   return (
     <>
-      <AppText role="heading" variant="display">
+      <AppText role="heading" variant="display" allowFontScaling={false}>
         {t('common.appName')}
       </AppText>
       <AppText color="textMuted" isCentered>
@@ -97,7 +99,7 @@ function WelcomeHeading() {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
   content: { flexGrow: 1 },
   hero: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: spacing.lg },
   arabicHeading: { marginTop: spacing.md },
@@ -107,8 +109,12 @@ const styles = StyleSheet.create({
     gap: spacing.lg,
     paddingHorizontal: spacing.xl,
     paddingTop: spacing.xxl,
+    paddingBottom: spacing.md,
   },
-  benefit: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  benefitText: { flex: 1 },
-  actions: { gap: 10, marginTop: spacing.sm },
-});
+  actions: {
+    gap: 10,
+    paddingHorizontal: spacing.xl,
+    paddingTop: spacing.md,
+    backgroundColor: colors.sheetBackground,
+  },
+}));

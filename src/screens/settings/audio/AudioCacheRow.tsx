@@ -17,12 +17,17 @@ interface AudioCacheRowProps {
 export function AudioCacheRow({ cacheBytes, onCleared }: AudioCacheRowProps) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const { item: bytesToClear, open: openSheet, sheetProps } = useSheetItem<number>();
+  const { item: bytesToClear, open, sheetProps } = useSheetItem<number>();
   const clearAction = useAsyncAction(async () => {
     await dispatch(clearAudioCache());
     onCleared();
     sheetProps.onClose();
   });
+
+  function openSheet() {
+    clearAction.reset();
+    open(cacheBytes);
+  }
 
   return (
     <>
@@ -35,7 +40,7 @@ export function AudioCacheRow({ cacheBytes, onCleared }: AudioCacheRowProps) {
           <TextButton
             label={t('common.clear')}
             aria-label={t('reciter.storage.clearCache')}
-            onPress={() => openSheet(cacheBytes)}
+            onPress={openSheet}
           />
         )}
       </ListRowContent>
@@ -48,7 +53,7 @@ export function AudioCacheRow({ cacheBytes, onCleared }: AudioCacheRowProps) {
           isDestructive
           isLoading={clearAction.isPending}
           errorMessage={clearAction.hasFailed ? t('reciter.storage.clearFailed') : undefined}
-          onConfirm={() => void clearAction.run()}
+          onConfirm={clearAction.run}
           onCancel={sheetProps.onClose}
           onHidden={sheetProps.onHidden}
         />

@@ -7,6 +7,7 @@ import { DownloadAudioRow } from './DownloadAudioRow';
 import { ReciterRow } from './ReciterRow';
 import { ListRowContent } from '../../../components/list/ListRowContent';
 import { ListSection } from '../../../components/list/ListSection';
+import { RowNotice } from '../../../components/list/RowNotice';
 import { formatByteSize } from '../../../i18n/formatByteSize';
 import { useAppSelector } from '../../../store/hooks';
 import { selectTodayCards } from '../../../store/plan/selectors';
@@ -17,7 +18,7 @@ export function AudioSection() {
   const { t } = useTranslation();
   const reciterId = useAppSelector(selectReciter)?.id ?? null;
   const pages = useAppSelector(selectTodayCards).map(({ page }) => page);
-  const { data: storage, refetch } = useGetAudioStorageQuery({ reciterId, pages });
+  const { data: storage, isError, refetch } = useGetAudioStorageQuery({ reciterId, pages });
   const refreshStorage = useCallback(() => void refetch(), [refetch]);
   // Listening and recording on other screens change the sizes.
   useFocusEffect(refreshStorage);
@@ -30,12 +31,23 @@ export function AudioSection() {
         cachedPageCount={storage?.cachedPageCount ?? 0}
         onSettled={refetch}
       />
-      <AudioCacheRow cacheBytes={storage?.cacheBytes ?? 0} onCleared={refreshStorage} />
-      <ListRowContent
-        icon="mic-outline"
-        label={t('reciter.storage.recordings')}
-        description={formatByteSize(storage?.recordingBytes ?? 0)}
-      />
+      {storage && (
+        <>
+          <AudioCacheRow cacheBytes={storage.cacheBytes} onCleared={refreshStorage} />
+          <ListRowContent
+            icon="mic-outline"
+            label={t('reciter.storage.recordings')}
+            description={formatByteSize(storage.recordingBytes)}
+          />
+        </>
+      )}
+      {isError && (
+        <RowNotice
+          variant="error"
+          message={t('settings.storageUnreadable')}
+          action={{ label: t('common.retry'), onPress: refreshStorage }}
+        />
+      )}
     </ListSection>
   );
 }

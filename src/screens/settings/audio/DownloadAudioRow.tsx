@@ -1,15 +1,14 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DownloadProgressBar } from './DownloadProgressBar';
+import { useAudioDownload } from './useAudioDownload';
 import { Icon } from '../../../components/Icon';
 import { ListRowContent } from '../../../components/list/ListRowContent';
+import { RowNotice } from '../../../components/list/RowNotice';
 import { TextButton } from '../../../components/TextButton';
-import { showToast } from '../../../components/toast';
 import { Touchable } from '../../../components/Touchable';
+import type { AudioFailure } from '../../../domain/reciter/AudioError';
 import { formatList } from '../../../i18n/format';
-import { useAppDispatch } from '../../../store/hooks';
-import { downloadPages } from '../../../store/reciter/audioThunks';
 
 interface DownloadAudioRowProps {
   pages: number[];
@@ -20,35 +19,17 @@ interface DownloadAudioRowProps {
 
 export function DownloadAudioRow({ pages, cachedPageCount, onSettled }: DownloadAudioRowProps) {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
-  const [abortController, setAbortController] = useState<AbortController | null>(null);
-  const [doneCount, setDoneCount] = useState(0);
+  const { download, startDownload } = useAudioDownload(pages, onSettled);
   const count = pages.length;
   const rowProps = {
     icon: 'cloud-download-outline',
     label: t('reciter.storage.download'),
   } as const;
 
-  async function startDownload() {
-    const controller = new AbortController();
-    const { signal } = controller;
-    setAbortController(controller);
-    setDoneCount(0);
-    const failure = await dispatch(downloadPages(pages, { signal, onProgress: setDoneCount }));
-    await onSettled();
-    if (signal.aborted) return;
-    setAbortController(null);
-    if (failure === null) return;
-    const message =
-      failure === 'pageMissing'
-        ? t('reciter.storage.pagesMissing')
-        : t(`reciter.failure.${failure}.title`);
-    showToast({ variant: 'error', message });
-  }
-
-  function cancelDownload() {
-    abortController?.abort();
-    setAbortController(null);
+  function describeFailure(failure: AudioFailure) {
+    if (failure === 'pageMissing') return t('reciter.storage.pagesMissing');
+    const { title, hint } = t(`reciter.failure.${failure}`, { returnObjects: true });
+    return `${title}. ${hint}`;
   }
 
   function describeCachedPages() {
@@ -58,7 +39,8 @@ export function DownloadAudioRow({ pages, cachedPageCount, onSettled }: Download
     return t('reciter.storage.progress', { doneCount: cachedPageCount, count });
   }
 
-  if (abortController) {
+  if (download.status === 'downloading') {
+    const { doneCount, cancel } = download;
     return (
       <>
         <ListRowContent
@@ -68,7 +50,7 @@ export function DownloadAudioRow({ pages, cachedPageCount, onSettled }: Download
           <TextButton
             label={t('common.cancel')}
             aria-label={t('reciter.storage.cancelDownload')}
-            onPress={cancelDownload}
+            onPress={cancel}
           />
         </ListRowContent>
         <DownloadProgressBar label={rowProps.label} value={doneCount} max={count} />
@@ -85,13 +67,18 @@ export function DownloadAudioRow({ pages, cachedPageCount, onSettled }: Download
     );
   }
   return (
-    <Touchable
-      aria-label={formatList([rowProps.label, description])}
-      onPress={() => void startDownload()}
-    >
-      <ListRowContent {...rowProps} description={description}>
-        <Icon name="arrow-down-circle" size={22} color="accent" />
-      </ListRowContent>
-    </Touchable>
+    <>
+      <Touchable
+        aria-label={formatList([rowProps.label, description])}
+        onPress={() => void startDownload()}
+      >
+        <ListRowContent {...rowProps} description={description}>
+          <Icon name="arrow-down-circle" size={22} color="accent" />
+        </ListRowContent>
+      </Touchable>
+      {download.failure && (
+        <RowNotice variant="error" message={describeFailure(download.failure)} />
+      )}
+    </>
   );
 }

@@ -10,16 +10,16 @@ import { ReciterSheet } from '../../reader/reciter/ReciterSheet';
 export function ReciterRow() {
   const { t } = useTranslation();
   const reciter = useAppSelector(selectReciter);
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
   return (
     <>
       <ListRow
         icon="headset-outline"
         label={t('reciter.title')}
         value={reciter?.name}
-        onPress={() => setIsSheetOpen(true)}
+        onPress={() => setIsSheetVisible(true)}
       />
-      <ReciterSheet isVisible={isSheetOpen} onClose={() => setIsSheetOpen(false)} />
+      <ReciterSheet isVisible={isSheetVisible} onClose={() => setIsSheetVisible(false)} />
     </>
   );
 }

@@ -25,7 +25,7 @@ export function LanguageForm({ initialPreference, onSaved }: LanguageFormProps) 
   const dispatch = useAppDispatch();
   const systemLanguageCodes = useServices().locale.getLanguageCodes();
   const [preference, setPreference] = useState(initialPreference);
-  const saving = useAsyncAction(async () => {
+  const saveAction = useAsyncAction(async () => {
     await dispatch(chooseLanguage(preference));
     onSaved();
   });
@@ -46,11 +46,11 @@ export function LanguageForm({ initialPreference, onSaved }: LanguageFormProps) 
         ))}
       </ListSection>
       {needsRestart && <Notice message={t('language.restartMessage')} />}
-      {saving.hasFailed && <Notice variant="error" message={t('common.saveFailed')} />}
+      {saveAction.hasFailed && <Notice variant="error" message={t('common.saveFailed')} />}
       <Button
         label={t(needsRestart ? 'language.restart' : 'common.done')}
-        isLoading={saving.isPending}
-        onPress={saving.run}
+        isLoading={saveAction.isPending}
+        onPress={saveAction.run}
       />
     </>
   );
