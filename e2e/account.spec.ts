@@ -1,12 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import {
-  expectWelcome,
-  getSheetButton,
-  openSecondDevice,
-  setUpAccount,
-  signIn,
-} from './support/account';
+import { expectWelcome, getSheetButton, setUpAccount, signIn } from './support/account';
 import { getButton, openApp, openTab } from './support/app';
 import { queueRecording } from './support/backup';
 import { revisePage } from './support/reader';
@@ -39,29 +33,35 @@ test('acceptance 12: deleting the account removes its rows and its files', async
   expect(account.listRecordingFiles()).toEqual([]);
 });
 
-test('a second device downloads a backed-up recording to play it', async ({ page, browser }) => {
+test('a second device downloads a backed-up recording to play it', async ({ page, secondPage }) => {
   const email = await setUpAccount(page);
   await backUpRecording(page);
-  const secondPage = await openSecondDevice(browser);
   await signIn(secondPage, email);
 
   await openRecordings(secondPage);
   await getRecordingRow(secondPage, 600).click();
 
   await expect(getButton(secondPage, 'Pause')).toBeVisible();
-  await secondPage.close();
 });
 
-test("a guest's history joins the account, and returns after a sign-out", async ({ page }) => {
+test("a guest's history joins the account", async ({ page }) => {
   await setUpJuz30(page);
   await revisePage(page, 582, 'Okay');
   await openTab(page, 'Settings');
-  const email = await signIn(page);
 
+  const account = await openServerAccount(await signIn(page));
+
+  await expect.poll(() => account.listRows('revisionEntries')).toMatchObject([{ page: 582 }]);
+});
+
+test('the history returns at the sign-in after a sign-out', async ({ page }) => {
+  const email = await setUpAccount(page);
+  await revisePage(page, 582, 'Okay');
   await openTab(page, 'Settings');
   await getButton(page, 'Sign out').click();
   await getSheetButton(page, 'Sign out').click();
   await expectWelcome(page);
+
   await signIn(page, email);
 
   await expect(getPageRow(page, 582)).toContainText('Okay');
@@ -76,4 +76,13 @@ test("a guest erases the phone's data", async ({ page }) => {
   await getButton(page, 'Continue as guest').click();
 
   await expect(page.getByText('Mark at least one page')).toBeVisible();
+});
+
+test("a guest's backup row leads to Sign-in", async ({ page }) => {
+  await setUpJuz30(page);
+  await openTab(page, 'Settings');
+
+  await getButton(page, /^Back up recordings,/).click();
+
+  await expect(page.getByRole('textbox', { name: 'E-mail address' })).toBeVisible();
 });

@@ -1,11 +1,11 @@
-import { getButton, openApp, openTab, updateDevSettings } from './support/app';
+import { getButton, openApp, openTab, updateDevSettings, waitForSheetToClose } from './support/app';
 import {
   COACH_URL,
   getComposer,
   getMessages,
-  mockCoachResponse,
   openCoach,
   sendQuestion,
+  stubCoachReply,
 } from './support/coach';
 import { expectReaderPage } from './support/reader';
 import { expect, test } from './support/test';
@@ -15,7 +15,7 @@ test.beforeEach(({ page }) => openApp(page));
 
 test('only the memorized page of a reply opens the reader', async ({ page }) => {
   await openCoach(page);
-  await mockCoachResponse(page, 200, { text: 'Compare page 590 with page 12.' });
+  await stubCoachReply(page, 'Compare page 590 with page 12.');
   await sendQuestion(page, 'What next?');
   await expect(getButton(page, /^Open page/)).toHaveCount(1);
 
@@ -27,7 +27,7 @@ test('only the memorized page of a reply opens the reader', async ({ page }) => 
 test('markup in a reply stays text', async ({ page }) => {
   const text = '<b>Bold</b> {{page}} [link](https://example.com)';
   await openCoach(page);
-  await mockCoachResponse(page, 200, { text });
+  await stubCoachReply(page, text);
 
   await sendQuestion(page, 'Hello');
 
@@ -45,7 +45,7 @@ test('each message has the direction of its own script', async ({ page }) => {
 
 test('a reply that is taller than the screen is shown from its start', async ({ page }) => {
   await openCoach(page);
-  await mockCoachResponse(page, 200, { text: 'Recite slowly. '.repeat(500) });
+  await stubCoachReply(page, 'Recite slowly. '.repeat(500));
 
   await sendQuestion(page, 'Tell me everything');
 
@@ -54,9 +54,7 @@ test('a reply that is taller than the screen is shown from its start', async ({ 
   await expect.poll(getReplyTop).toBeGreaterThan(privacyLine.y + privacyLine.height);
 });
 
-test('a long thread loads its oldest message on scroll, and renders only a part', async ({
-  page,
-}) => {
+test('a long thread loads its oldest message on scroll', async ({ page }) => {
   await openCoach(page, buildCoachThread(200));
   await page.getByText('Message 200').hover();
 
@@ -64,8 +62,13 @@ test('a long thread loads its oldest message on scroll, and renders only a part'
     await page.mouse.wheel(0, -1500);
     await expect(page.getByText('Message 1', { exact: true })).toBeInViewport({ timeout: 100 });
   }).toPass({ intervals: [100], timeout: 30_000 });
+});
 
-  await expect(page.getByText('Message 150')).toHaveCount(0);
+test('a long thread opens with only its newest messages rendered', async ({ page }) => {
+  await openCoach(page, buildCoachThread(200));
+  await page.getByText('Message 200').waitFor();
+
+  await expect(page.getByText('Message 100')).toHaveCount(0);
 });
 
 test('the newest message stays in view when a keyboard takes half the screen', async ({ page }) => {
@@ -124,12 +127,21 @@ test('a question that the server finds too long returns to the composer', async 
   await expect(getComposer(page)).toHaveValue(question);
 });
 
-test('clearing asks first, then empties the thread', async ({ page }) => {
+test('a confirmed clear empties the thread', async ({ page }) => {
   await openCoach(page, buildCoachThread(4));
   await getButton(page, 'Clear chat').click();
-  await expect(getMessages(page, 'user')).toHaveCount(2);
 
   await getButton(page, 'Clear').click();
 
   await expect(page.getByText('How can I help?')).toBeVisible();
+});
+
+test('a cancelled clear keeps the thread', async ({ page }) => {
+  await openCoach(page, buildCoachThread(4));
+  await getButton(page, 'Clear chat').click();
+
+  await getButton(page, 'Cancel').click();
+  await waitForSheetToClose(page);
+
+  await expect(getMessages(page, 'user')).toHaveCount(2);
 });

@@ -1,4 +1,3 @@
-import { openSecondDevice } from './support/account';
 import { getButton, openApp, openTab } from './support/app';
 import { exportFile, importFile, openRestoreSheet } from './support/dataTransfer';
 import { revisePage } from './support/reader';
@@ -8,7 +7,7 @@ import { getPageRow } from './support/today';
 
 test('a guest moves to a new phone with a file, before marking any page', async ({
   page,
-  browser,
+  secondPage,
 }) => {
   await openApp(page);
   await setUpJuz30(page);
@@ -16,11 +15,9 @@ test('a guest moves to a new phone with a file, before marking any page', async 
   await openTab(page, 'Settings');
   const path = await exportFile(page);
 
-  const newPage = await openSecondDevice(browser);
-  await getButton(newPage, 'Continue as guest').click();
-  await openRestoreSheet(newPage);
-  await importFile(newPage, { path });
+  await getButton(secondPage, 'Continue as guest').click();
+  await openRestoreSheet(secondPage);
+  await importFile(secondPage, { path });
 
-  await expect(getPageRow(newPage, 582)).toContainText('Okay');
-  await newPage.close();
+  await expect(getPageRow(secondPage, 582)).toContainText('Okay');
 });

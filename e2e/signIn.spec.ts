@@ -16,15 +16,20 @@ async function openCodeScreen(page: Page) {
 
 const expectSetup = (page: Page) => expect(page.getByText('Mark at least one page')).toBeVisible();
 
-test('an address in capitals and a code in Arabic digits sign in', async ({ page }) => {
+test('an address with capitals and surrounding spaces signs in', async ({ page }) => {
   const email = createEmail();
   await requestCode(page, ` ${email.toUpperCase()} `);
-  const digits = toArabicIndicDigits(await readLastCode(email));
+  await getCodeField(page).fill(await readLastCode(email));
+  await expectSetup(page);
+});
+
+test('a code in two groups of Arabic digits signs in', async ({ page }) => {
+  const digits = toArabicIndicDigits((await openCodeScreen(page)).code);
   await getCodeField(page).fill(`${digits.slice(0, 3)} ${digits.slice(3)}`);
   await expectSetup(page);
 });
 
-test('a wrong code is named and cleared', async ({ page }) => {
+test('a wrong code is refused', async ({ page }) => {
   const { wrongCode } = await openCodeScreen(page);
   await getCodeField(page).fill(wrongCode);
   await expect(page.getByRole('alert')).toContainText('That code isn’t right');

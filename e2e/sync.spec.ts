@@ -1,4 +1,4 @@
-import { getSyncRow, openSecondDevice, setUpAccount, signIn } from './support/account';
+import { getSyncRow, setUpAccount, signIn } from './support/account';
 import { getButton, openApp, openTab, updateDevSettings } from './support/app';
 import { SERVER_URL } from './support/ports';
 import { finishPage, getWord, openReader, revisePage } from './support/reader';
@@ -30,17 +30,15 @@ test('acceptance 4: a page is revised offline, and its entry syncs afterwards', 
   await expect(getSyncRow(page)).toContainText('Up to date');
 });
 
-test('an entry appears on a second device without a reload', async ({ page, browser }) => {
+test('an entry appears on a second device without a reload', async ({ page, secondPage }) => {
   await openApp(page);
   const email = await setUpAccount(page);
-  const secondPage = await openSecondDevice(browser);
   await signIn(secondPage, email);
   await expect(getPageRow(secondPage, 582)).toContainText('Due');
 
   await revisePage(page, 582, 'Okay');
 
   await expect(getPageRow(secondPage, 582)).toContainText('Okay');
-  await secondPage.close();
 });
 
 test('a guest who uses no reciter control sends no request', async ({ page, baseURL }) => {

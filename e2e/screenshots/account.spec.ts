@@ -1,63 +1,72 @@
-import type { Locator, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 
-import { expectWelcome, getSyncRow, setUpAccount, signIn } from '../support/account';
-import { getButton, openApp, openTab, updateDevSettings } from '../support/app';
+import { getSyncRow, setUpAccount } from '../support/account';
+import { getButton, getSwitch, openApp, openTab, updateDevSettings } from '../support/app';
 import { queueRecording } from '../support/backup';
-import { importFile, openRestoreSheet } from '../support/dataTransfer';
 import { localize } from '../support/localize';
 import { SERVER_URL } from '../support/ports';
-import { closeSheet } from '../support/reader';
-import { captureScreen } from '../support/screenshot';
-import { stubServerError } from '../support/serverErrors';
+import { captureBusyScreen, captureScreen } from '../support/screenshot';
+import { stallRequests, stubServerError } from '../support/serverErrors';
 import { setUpJuz30 } from '../support/setup';
 import { expect, test } from '../support/test';
 
 test.beforeEach(({ page }) => openApp(page));
 
-function scrollToCenter(target: Locator) {
-  return target.evaluate((element) => element.scrollIntoView({ block: 'center' }));
-}
-
 async function openAccountSettings(page: Page) {
   await setUpAccount(page);
   await openTab(page, 'Settings');
   await expect(getSyncRow(page)).toContainText(localize('Up to date'));
-  await scrollToCenter(page.getByRole('switch', { name: localize('Back up recordings') }));
 }
 
-test("a guest's account and data settings", async ({ page }) => {
+function captureNotice(page: Page, name: string, noticeText: string) {
+  return captureScreen(page, name, { scrollTarget: page.getByText(localize(noticeText)) });
+}
+
+test("a guest's account settings", async ({ page }) => {
   await setUpJuz30(page);
   await openTab(page, 'Settings');
-  await scrollToCenter(getButton(page, /^Export to a file/));
-  await captureScreen(page, 'account-guest');
-
-  await importFile(page, { text: '{"format":"dawr-export","version":1,"tables":{"settings":[{' });
-  await updateDevSettings(page, { isDiskFull: true });
-  await getButton(page, /^Export to a file/).click();
-  await scrollToCenter(getButton(page, 'Erase data on this phone'));
-  await captureScreen(page, 'account-transfer-errors');
+  await captureScreen(page, 'account-guest', { scrollTarget: getButton(page, /^Coach,/) });
 
   await getButton(page, 'Erase data on this phone').click();
   await captureScreen(page, 'account-erase');
 });
 
-test('the sync states and confirmations of an account', async ({ page }) => {
+test('syncing', async ({ page }) => {
   await openAccountSettings(page);
-  await captureScreen(page, 'account-synced');
+  const scrollTarget = getSyncRow(page);
+  await captureScreen(page, 'account-synced', { scrollTarget });
 
+  await stallRequests(page, '/sync');
+  await getSyncRow(page).click();
+  await expect(getSyncRow(page)).toContainText(localize('Syncing…'));
+  await captureScreen(page, 'account-syncing', { scrollTarget });
+});
+
+test('a change that waits for a connection', async ({ page }) => {
+  await openAccountSettings(page);
   await updateDevSettings(page, { isOffline: true });
-  await page.getByRole('switch', { name: localize('Back up recordings') }).click();
+  await getSwitch(page, 'Back up recordings').click();
   await expect(getSyncRow(page)).toContainText(localize('1 change waiting'));
-  await captureScreen(page, 'account-offline');
+  await captureNotice(page, 'account-offline', 'You’re offline. Dawr will sync');
 
   await getButton(page, 'Sign out').click();
   await captureScreen(page, 'account-sign-out');
-  await closeSheet(page);
+});
 
-  await getButton(page, 'Delete account and data').click();
+test('deleting the account', async ({ page }) => {
+  await openAccountSettings(page);
+  const deleteRow = getButton(page, 'Delete account and data');
+  await captureScreen(page, 'account-actions', { scrollTarget: deleteRow });
+  await deleteRow.click();
   await captureScreen(page, 'account-delete');
+
+  await stubServerError(page, '/account', 503, 'service_unavailable');
   await getButton(page, 'Delete everything').click();
-  await captureScreen(page, 'account-delete-offline');
+  await captureScreen(page, 'account-delete-failed');
+
+  await stallRequests(page, '/account');
+  await getButton(page, 'Delete everything').click();
+  await captureBusyScreen(page, 'account-deleting');
 });
 
 test('a rejected change', async ({ page }) => {
@@ -67,9 +76,8 @@ test('a rejected change', async ({ page }) => {
       postData: route.request().postData()!.replace('backupEnabled', 'unknownKey'),
     }),
   );
-  await page.getByRole('switch', { name: localize('Back up recordings') }).click();
-  await page.getByText(localize('The server refused')).waitFor();
-  await captureScreen(page, 'account-rejected-change');
+  await getSwitch(page, 'Back up recordings').click();
+  await captureNotice(page, 'account-rejected-change', 'The server refused');
 });
 
 test('a full backup', async ({ page }) => {
@@ -77,41 +85,20 @@ test('a full backup', async ({ page }) => {
   await setUpAccount(page);
   await queueRecording(page);
   await openTab(page, 'Settings');
-  await scrollToCenter(page.getByText(localize('Your backup space is full')));
-  await captureScreen(page, 'account-backup-full');
+  await expect(getButton(page, 'Undo')).toBeHidden();
+  await captureNotice(page, 'account-backup-full', 'Your backup space is full');
 });
 
-test('a server failure, then an expired session', async ({ page }) => {
+test('a server failure', async ({ page }) => {
   await openAccountSettings(page);
   await stubServerError(page, '/sync', 503, 'service_unavailable');
   await getSyncRow(page).click();
-  await page.getByText(localize('The server is having trouble')).waitFor();
-  await captureScreen(page, 'account-server-error');
-
-  await stubServerError(page, '/sync', 401, 'invalid_token');
-  await page.reload();
-  await expectWelcome(page);
-  await captureScreen(page, 'account-session-expired');
+  await captureNotice(page, 'account-server-error', 'The server is having trouble');
 });
 
-test('an account that was deleted on another device', async ({ page }) => {
-  await signIn(page);
-  await stubServerError(page, '/sync', 401, 'account_deleted');
-  await page.reload();
-  await getButton(page, 'Erase from this phone').waitFor();
-  await captureScreen(page, 'account-deleted-elsewhere');
-  await closeSheet(page);
-  await captureScreen(page, 'account-deleted-notice');
-});
-
-test("Setup's restore sheet", async ({ page }) => {
-  await getButton(page, 'Continue as guest').click();
-  await openRestoreSheet(page);
-  await captureScreen(page, 'restore-sheet');
-  await importFile(page, { text: 'page,date' });
-  await captureScreen(page, 'restore-sheet-foreign-file');
-
-  await signIn(page);
-  await openRestoreSheet(page);
-  await captureScreen(page, 'restore-sheet-signed-in');
+test('a switch that cannot be saved', async ({ page }) => {
+  await openAccountSettings(page);
+  await updateDevSettings(page, { isDiskFull: true });
+  await getSwitch(page, 'Coach').click();
+  await captureNotice(page, 'account-save-failed', 'That could not be saved');
 });

@@ -1,16 +1,19 @@
 import { buildCoachThread } from '../../test/factories/buildCoachThread';
-import { getButton, openApp, openTab, updateDevSettings } from '../support/app';
+import { signIn } from '../support/account';
+import { getButton, getSwitch, openApp, openTab, updateDevSettings } from '../support/app';
 import {
   COACH_URL,
+  createCoachAccount,
   getComposer,
   getMessages,
-  mockCoachResponse,
   openCoach,
   sendQuestion,
+  stubCoachReply,
 } from '../support/coach';
 import { localize } from '../support/localize';
 import { finishPage } from '../support/reader';
 import { captureScreen } from '../support/screenshot';
+import { stubServerError } from '../support/serverErrors';
 import { setUpJuz30 } from '../support/setup';
 import { expect, test } from '../support/test';
 import { openExtraPage } from '../support/today';
@@ -42,12 +45,23 @@ test('Coach for a guest', async ({ page }) => {
 test('Coach switched off', async ({ page }) => {
   await openCoach(page);
   await openTab(page, 'Settings');
-  const coachSwitch = page.getByRole('switch', { name: localize('Coach') });
-  await coachSwitch.evaluate((element) => element.scrollIntoView({ block: 'center' }));
-  await captureScreen(page, 'coach-setting');
-  await coachSwitch.click();
+  await getSwitch(page, 'Coach').click();
   await openTab(page, 'Coach');
   await captureScreen(page, 'coach-off');
+  await updateDevSettings(page, { isDiskFull: true });
+  await getButton(page, 'Turn on the coach').click();
+  await page.getByRole('alert').waitFor();
+  await captureScreen(page, 'coach-off-save-failed');
+});
+
+test('Coach with a thread that cannot be read', async ({ page }) => {
+  await signIn(page, await createCoachAccount());
+  await updateDevSettings(page, { isReadStalled: true });
+  await openTab(page, 'Coach');
+  await captureScreen(page, 'coach-loading');
+  await updateDevSettings(page, { isReadStalled: false, isReadFailing: true });
+  await getButton(page, 'Try again').waitFor();
+  await captureScreen(page, 'coach-read-failed');
 });
 
 test('Coach with an empty thread', async ({ page }) => {
@@ -74,11 +88,14 @@ test('Coach with answers', async ({ page }) => {
   await captureScreen(page, 'coach-arabic');
   await getButton(page, 'Clear chat').click();
   await captureScreen(page, 'coach-clear');
+  await updateDevSettings(page, { isDiskFull: true });
+  await getButton(page, 'Clear').click();
+  await captureScreen(page, 'coach-clear-failed');
 });
 
 test('Coach with long texts', async ({ page }) => {
   await openCoach(page);
-  await mockCoachResponse(page, 200, { text: LONG_REPLY });
+  await stubCoachReply(page, LONG_REPLY);
   await getButton(page, 'How did my week go?').click();
   await getMessages(page, 'assistant').waitFor();
   await captureScreen(page, 'coach-long-reply');
@@ -114,7 +131,7 @@ test('Coach without an answer', async ({ page }) => {
 for (const [name, { status, code }] of Object.entries(REFUSALS)) {
   test(`Coach ${name}`, async ({ page }) => {
     await openCoach(page);
-    await mockCoachResponse(page, status, { code, message: code });
+    await stubServerError(page, '/coach', status, code);
     await getButton(page, 'How did my week go?').click();
     await getButton(page, 'Edit').waitFor();
     await captureScreen(page, `coach-${name}`);

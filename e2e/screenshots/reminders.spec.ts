@@ -1,5 +1,11 @@
-import { getButton, openApp, openTab, waitForSheetToClose } from '../support/app';
-import { localize } from '../support/localize';
+import {
+  getButton,
+  getSwitch,
+  openApp,
+  openTab,
+  updateDevSettings,
+  waitForSheetToClose,
+} from '../support/app';
 import { captureScreen } from '../support/screenshot';
 import { setUpJuz30 } from '../support/setup';
 import { test } from '../support/test';
@@ -13,7 +19,13 @@ test('the reminder setting', async ({ page }) => {
   await getButton(page, /^Daily reminder,/).click();
   await captureScreen(page, 'reminders-sheet');
 
-  await page.getByRole('switch', { name: localize('Remind me') }).click();
+  await updateDevSettings(page, { isDiskFull: true });
+  await getSwitch(page, 'Remind me').click();
+  await getButton(page, 'Done').click();
+  await page.getByRole('alert').waitFor();
+  await captureScreen(page, 'reminders-save-failed');
+
+  await updateDevSettings(page, { isDiskFull: false });
   await getButton(page, 'Done').click();
   await waitForSheetToClose(page);
   await captureScreen(page, 'reminders-off');

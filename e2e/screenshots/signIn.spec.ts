@@ -1,11 +1,11 @@
 import { SAMPLE_PROFILES } from '../../dev/samples/sampleProfiles';
-import { getCodeField, readLastCode, requestCode } from '../support/account';
-import { getButton, openApp, openTab, updateDevSettings } from '../support/app';
+import { createEmail, getCodeField, readLastCode, requestCode } from '../support/account';
+import { advanceSeconds, getButton, openApp, openTab, updateDevSettings } from '../support/app';
 import { localize } from '../support/localize';
 import { SERVER_URL } from '../support/ports';
-import { captureScreen } from '../support/screenshot';
+import { captureBusyScreen, captureScreen } from '../support/screenshot';
 import { buildHistoryRows, openServerAccount } from '../support/serverAccount';
-import { stubServerError } from '../support/serverErrors';
+import { stallRequests, stubServerError } from '../support/serverErrors';
 import { setUpJuz30 } from '../support/setup';
 import { test } from '../support/test';
 
@@ -25,12 +25,21 @@ test('Sign-in', async ({ page }) => {
   await page.getByRole('textbox').fill('maryam@example.com');
   await getButton(page, 'Send code').click();
   await captureScreen(page, 'sign-in-rate-limited');
+
+  await stallRequests(page, '/auth/code');
+  await getButton(page, 'Send code').click();
+  await captureBusyScreen(page, 'sign-in-sending');
 });
 
 test('Code', async ({ page }) => {
-  await requestCode(page, 'maryam@example.com');
+  await requestCode(page, createEmail());
   await getCodeField(page).fill('204');
   await captureScreen(page, 'code');
+
+  await advanceSeconds(page, 30);
+  await getButton(page, 'Send a new code').waitFor();
+  await getButton(page, 'Sign in').click();
+  await captureScreen(page, 'code-incomplete');
 
   for (const [status, code] of [
     [400, 'code_incorrect'],
@@ -43,6 +52,11 @@ test('Code', async ({ page }) => {
     await captureScreen(page, `code-${code.split('_').at(-1)}`);
   }
 
+  await stubServerError(page, '/auth/code', 429, 'too_many_requests');
+  await getButton(page, 'Send a new code').click();
+  await captureScreen(page, 'code-resend-failed');
+
+  await page.unrouteAll();
   await getButton(page, 'Send a new code').click();
   await page.getByText(localize('A new code is on its way.')).waitFor();
   await captureScreen(page, 'code-resent');
@@ -50,6 +64,11 @@ test('Code', async ({ page }) => {
   await updateDevSettings(page, { isOffline: true });
   await getCodeField(page).fill('204817');
   await captureScreen(page, 'code-offline');
+
+  await updateDevSettings(page, { isOffline: false });
+  await stallRequests(page, '/auth/verify');
+  await getButton(page, 'Sign in').click();
+  await captureBusyScreen(page, 'code-verifying');
 });
 
 test('Restore', async ({ page }) => {

@@ -1,7 +1,7 @@
-import { type Browser, expect, type Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
 
-import { getButton, openApp } from './app';
+import { getButton } from './app';
 import { localize } from './localize';
 import { SERVER_URL } from './ports';
 import { markJuz30, saveSetup } from './setup';
@@ -43,13 +43,6 @@ export async function setUpAccount(page: Page): Promise<string> {
   await markJuz30(page);
   await saveSetup(page);
   return email;
-}
-
-/** Opens a fresh install with its own storage. The caller closes it. */
-export async function openSecondDevice(browser: Browser): Promise<Page> {
-  const page = await browser.newPage();
-  await openApp(page);
-  return page;
 }
 
 export function getSyncRow(page: Page) {

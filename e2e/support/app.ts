@@ -51,6 +51,10 @@ export function getCheckbox(scope: Page | Locator, name: string): Locator {
   return scope.getByRole('checkbox', { name: localizeExact(name), exact: true });
 }
 
+export function getSwitch(scope: Page | Locator, name: string): Locator {
+  return scope.getByRole('switch', { name: localizeExact(name), exact: true });
+}
+
 export async function openTab(page: Page, name: string) {
   await page.getByRole('tab', { name: localizeExact(name), exact: true }).click();
 }

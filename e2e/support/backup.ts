@@ -1,7 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { openTab } from './app';
-import { localize, localizeExact } from './localize';
+import { getSwitch, openTab } from './app';
 import { closeSheet } from './reader';
 import { getRecordingRow, openRecordings, recordPage } from './recordings';
 
@@ -9,9 +8,9 @@ import { getRecordingRow, openRecordings, recordPage } from './recordings';
 export async function queueRecording(page: Page) {
   await recordPage(page, 600, 3);
   await openTab(page, 'Settings');
-  await page.getByRole('switch', { name: localize('Back up recordings') }).click();
+  await getSwitch(page, 'Back up recordings').click();
   await openRecordings(page);
   await getRecordingRow(page, 600).click();
-  await page.getByRole('switch', { name: localizeExact('Back up'), exact: true }).click();
+  await getSwitch(page, 'Back up').click();
   await closeSheet(page);
 }

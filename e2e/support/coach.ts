@@ -26,8 +26,8 @@ export async function sendQuestion(page: Page, question: string) {
 }
 
 /** Answers the next request in place of the server. */
-export async function mockCoachResponse(page: Page, status: number, json: object) {
-  await page.route(COACH_URL, (route) => route.fulfill({ status, json }), { times: 1 });
+export async function stubCoachReply(page: Page, text: string) {
+  await page.route(COACH_URL, (route) => route.fulfill({ json: { text } }), { times: 1 });
 }
 
 /** Creates an account on the server with juz 30, the coach on and `thread`. Returns its address. */

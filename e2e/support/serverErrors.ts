@@ -13,3 +13,11 @@ export async function stubServerError(page: Page, path: string, status: number, 
     route.fulfill({ status, headers, json: { code, message: code } }),
   );
 }
+
+/** Leaves each later request for the glob `path` unanswered, and disables the app's timeouts. */
+export async function stallRequests(page: Page, path: string) {
+  await page.evaluate(() => {
+    AbortSignal.timeout = () => new AbortController().signal;
+  });
+  await page.route(SERVER_URL + path, () => {});
+}

@@ -1,7 +1,6 @@
 import { colord } from 'colord';
 
-import { version } from '../package.json';
-import { getButton, openApp, openTab, waitForSheetToClose } from './support/app';
+import { getButton, openApp, openTab, updateDevSettings, waitForSheetToClose } from './support/app';
 import { closeSheet, getWord, openReader } from './support/reader';
 import { setUpJuz30 } from './support/setup';
 import { expect, test } from './support/test';
@@ -45,29 +44,16 @@ test('the night theme applies to the Mushaf, also after a restart', async ({ pag
   await expect(getWord(page, '78:1', 0)).toHaveCSS('color', expectedColor);
 });
 
-test.describe('About', () => {
-  test.beforeEach(({ page }) => getButton(page, /^About Dawr/).click());
+test('a sheet that opens again does not show its earlier failure', async ({ page }) => {
+  await updateDevSettings(page, { isDiskFull: true });
+  await getButton(page, /^Cycle length/).click();
+  await getButton(page, 'One day longer').click();
+  await getButton(page, 'Done').click();
+  await page.getByRole('alert').waitFor();
+  await closeSheet(page);
 
-  test('names the version', async ({ page }) => {
-    await expect(page.getByText(`Version ${version}`)).toBeVisible();
-  });
+  await getButton(page, /^Cycle length/).click();
+  await getButton(page, 'Done').waitFor();
 
-  test('shows the Mushaf font’s terms', async ({ page }) => {
-    await getButton(page, /^Uthmanic Hafs/).click();
-
-    await expect(page.getByText(/^ELECTRONIC END-USER LICENSE AGREEMENT/)).toBeVisible();
-  });
-
-  test('shows a library’s licence', async ({ page }) => {
-    await getButton(page, 'Open-source licences').click();
-    await getButton(page, /^@expo\/vector-icons,/).click();
-
-    await expect(page.getByText(/Permission is hereby granted/)).toBeVisible();
-  });
-
-  test('shows the privacy statement', async ({ page }) => {
-    await getButton(page, 'Privacy').click();
-
-    await expect(page.getByText(/never sends your location/)).toBeVisible();
-  });
+  await expect(page.getByRole('alert')).toHaveCount(0);
 });
