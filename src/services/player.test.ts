@@ -1,15 +1,20 @@
 import { createAudioPlayer } from 'expo-audio';
 import { EventEmitter } from 'node:events';
+import { setImmediate } from 'node:timers/promises';
 
 import { DevicePlayer } from './player';
 
+const mockAudioOutput = new EventEmitter();
+
+jest.mock('expo', () => ({ requireNativeModule: () => mockAudioOutput }));
 jest.mock('expo-audio', () => ({
   createAudioPlayer: jest.fn(),
   setAudioModeAsync: async () => {},
   setIsAudioActiveAsync: async () => {},
 }));
+jest.mock('react-native', () => ({ Platform: { OS: 'android' } }));
 
-const waitForEventLoop = () => new Promise((resolve) => setImmediate(resolve));
+afterEach(() => mockAudioOutput.removeAllListeners());
 
 /** Requests playback from 3 s of a file that has not loaded yet. */
 async function requestPlayback() {
@@ -32,7 +37,7 @@ async function requestPlayback() {
 
   async function emitStatus(status: object) {
     events.emit('playbackStatusUpdate', status);
-    await waitForEventLoop();
+    await setImmediate();
   }
   async function finishLoading() {
     native.isLoaded = true;
@@ -43,7 +48,7 @@ async function requestPlayback() {
   const onStatus = jest.fn();
   const metadata = { title: 'Page 1', artist: 'Reciter' };
   player.play({ uri: 'file:///1.mp3', startMs: 3000, speed: 1, metadata, onStatus });
-  await waitForEventLoop();
+  await setImmediate();
   return { player, native, onStatus, emitStatus, finishLoading };
 }
 
@@ -109,6 +114,27 @@ test('a stopped player that the system resumes is paused again', async () => {
   native.pause.mockClear();
 
   await emitStatus({ currentTime: 4, playing: true, timeControlStatus: 'playing' });
+
+  expect(native.pause).toHaveBeenCalledTimes(1);
+});
+
+test('the speed is restored when the system resumes playback at normal speed', async () => {
+  const { player, native, emitStatus, finishLoading } = await requestPlayback();
+  await finishLoading();
+  player.setSpeed(1.5);
+  native.setPlaybackRate.mockClear();
+
+  await emitStatus({ currentTime: 4, playing: true, playbackRate: 1 });
+
+  expect(native.setPlaybackRate.mock.calls).toEqual([[1.5, 'high']]);
+});
+
+test('playback pauses when headphones are disconnected', async () => {
+  const { native, finishLoading } = await requestPlayback();
+  await finishLoading();
+  native.pause.mockClear();
+
+  mockAudioOutput.emit('onHeadphonesDisconnected');
 
   expect(native.pause).toHaveBeenCalledTimes(1);
 });

@@ -1,5 +1,6 @@
 import { type AudioPlayer, type AudioStatus, createAudioPlayer } from 'expo-audio';
 
+import { pauseOnHeadphonesDisconnected } from './audioOutput';
 import { activateAudioSession, deactivateAudioSession } from './audioSession';
 import { STATUS_INTERVAL_MS } from '../domain/reciter/statusInterval';
 
@@ -117,6 +118,7 @@ export class DevicePlayer implements Player {
     const options = { updateInterval: STATUS_INTERVAL_MS, keepAudioSessionActive: true };
     const native = createAudioPlayer(null, options);
     native.addListener('playbackStatusUpdate', (status) => this.reportStatus(status));
+    pauseOnHeadphonesDisconnected(native);
     return native;
   }
 
@@ -127,6 +129,8 @@ export class DevicePlayer implements Player {
     const state = getPlayerState(status);
     if (this.isPausePending && state === 'playing') return;
     this.isPausePending = false;
+    // After a phone call, iOS resumes at normal speed.
+    if (status.playing && status.playbackRate !== this.speed) this.setSpeed(this.speed);
     const positionMs = Math.round(status.currentTime * 1000);
     // The native player reports a pause while it fills its buffer after a seek.
     const isBuffering = state === 'paused' && Math.abs(positionMs - this.request.startMs) <= 1;
