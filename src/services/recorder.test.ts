@@ -32,7 +32,7 @@ class FakeNativeRecorder {
     return { remove: () => (this.onFinish = () => {}) };
   }
 
-  stop() {
+  async stop() {
     this.isRecording = false;
     this.status = { canRecord: false, durationMillis: 0 };
     this.onFinish();
@@ -75,6 +75,15 @@ test('stop reads the duration before the native recorder resets it', async () =>
   expect(await recorder.stop()).toEqual({ uri: native.uri, durationMs: 10_200 });
 });
 
+test('stop returns the file even if Android has destroyed the activity', async () => {
+  jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+  const { native, recorder } = await startRecorder();
+  native.status.durationMillis = 10_200;
+  native.stop = () => Promise.reject(new Error('The current activity is no longer available'));
+
+  expect(await recorder.stop()).toEqual({ uri: native.uri, durationMs: 10_200 });
+});
+
 test('a pause by the system ends the capture', async () => {
   const { native, onEnd } = await startRecorder();
   jest.advanceTimersByTime(1000);
@@ -89,7 +98,7 @@ test('a capture that reaches the limit while no timer runs has the full duration
   const { native, recorder } = await startRecorder();
   jest.setSystemTime(Date.now() + 1_799_990);
 
-  native.stop();
+  await native.stop();
 
   expect((await recorder.stop()).durationMs).toBe(1_800_000);
 });

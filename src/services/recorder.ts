@@ -84,7 +84,8 @@ export function createDeviceRecorder(createAudioRecorder = createNativeRecorder)
       capture = null;
       const durationMs = stopMonitoring();
       try {
-        if (recorder.getStatus().canRecord) await recorder.stop();
+        // Android rejects once the app is swiped away. Releasing the recorder also completes the file.
+        if (recorder.getStatus().canRecord) await recorder.stop().catch(console.warn);
         if (!recorder.uri) throw new Error('The recorder stopped without an output file');
         return { uri: recorder.uri, durationMs };
       } finally {
