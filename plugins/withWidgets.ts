@@ -3,6 +3,7 @@ import {
   withDangerousMod,
   withFinalizedMod,
   withPlugins,
+  withStringsXml,
 } from 'expo/config-plugins';
 import { cp, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
@@ -21,7 +22,7 @@ const androidWidgetParams: WithAndroidWidgetsParams = {
   widgets: [
     {
       name: widgetName,
-      label: 'Dawr',
+      label: '@string/app_name',
       description: 'Today’s revision, the next prayer and the Qibla.',
       previewImage: './assets/images/widget-preview.png',
       minWidth: '110dp',
@@ -73,11 +74,25 @@ const withKeyguardCategory: ConfigPlugin = (config) =>
     },
   ]);
 
+/**
+ * Lets src/i18n/ar/native.json translate the description, which the library marks untranslatable.
+ * List it before the library, because mods run in reverse order.
+ */
+const withTranslatableDescription: ConfigPlugin = (config) =>
+  withStringsXml(config, (modConfig) => {
+    const name = `widget_${widgetName.toLowerCase()}_description`;
+    const description = modConfig.modResults.resources.string?.find(({ $ }) => $.name === name);
+    if (!description) throw new Error(`strings.xml has no string named ${name}`);
+    delete description.$.translatable;
+    return modConfig;
+  });
+
 const withWidgets: ConfigPlugin = (config) =>
   withPlugins(config, [
     withAppGroup,
     withIosWidgetFonts,
     '@bacons/apple-targets',
+    withTranslatableDescription,
     ['react-native-android-widget', androidWidgetParams],
     withKeyguardCategory,
   ]);

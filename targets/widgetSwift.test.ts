@@ -94,6 +94,16 @@ test.each(Object.entries(identifiers))('Swift declares %s as %s', (name, value) 
   expect(parseSwiftFile('TodayWidget.swift').text()).toContain(`static let ${name} = "${value}"`);
 });
 
+test('each text that the Swift shows by itself has an Arabic translation', () => {
+  const source = SWIFT_FILE_NAMES.map((fileName) => parseSwiftFile(fileName).text()).join();
+  const texts = source.match(/(?<=(Text|configurationDisplayName|description)\(")[^"]+/g)!;
+  const translation = { localizations: { ar: expect.anything() } };
+
+  expect(JSON.parse(readFileSync('targets/widget/Localizable.xcstrings', 'utf8')).strings).toEqual(
+    Object.fromEntries(texts.map((text) => [text, translation])),
+  );
+});
+
 test('the widget supports two Home Screen and three Lock Screen families', () => {
   const [families] = findNodes(parseSwiftFile('TodayWidget.swift'), 'array_literal');
   expect(families!.text().match(/\w+/g)).toEqual([
