@@ -1,4 +1,3 @@
-import { randomUUID } from 'expo-crypto';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 
 export interface WakeLock {
@@ -6,10 +5,17 @@ export interface WakeLock {
   acquire(): () => void;
 }
 
+let lockCount = 0;
+
 export const deviceWakeLock: WakeLock = {
   acquire() {
-    const tag = randomUUID();
-    activateKeepAwakeAsync(tag).catch(console.warn);
-    return () => void deactivateKeepAwake(tag).catch(console.warn);
+    lockCount += 1;
+    // A release fails once Android has destroyed the activity, and blocks each later activation.
+    deactivateKeepAwake().catch(console.warn);
+    activateKeepAwakeAsync().catch(console.warn);
+    return () => {
+      lockCount -= 1;
+      if (lockCount === 0) deactivateKeepAwake().catch(console.warn);
+    };
   },
 };
