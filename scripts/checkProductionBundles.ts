@@ -1,22 +1,9 @@
 // Exports the iOS and Android bundles, and fails if either holds development or test code.
 import { execFileSync } from 'node:child_process';
-import { readdirSync, readFileSync } from 'node:fs';
-import path from 'node:path';
 
-const PLATFORMS = ['ios', 'android'];
+import { listBundledModules, PLATFORMS } from './listBundledModules';
+
 const DEVELOPMENT_MODULE_PATTERN = /^\/(dev|test|e2e|bench)\//;
-
-function listBundledModules(platform: string): string[] {
-  const directory = path.join('dist/_expo/static/js', platform);
-  return readdirSync(directory)
-    .filter((fileName) => fileName.endsWith('.map'))
-    .flatMap((fileName) => {
-      const sourceMap: { sources: string[] } = JSON.parse(
-        readFileSync(path.join(directory, fileName), 'utf8'),
-      );
-      return sourceMap.sources;
-    });
-}
 
 // The Hermes compiler does not run on Arm Linux, and this check needs only the module list.
 execFileSync('expo', ['export', '--source-maps', '--no-bytecode'], {

@@ -1,11 +1,13 @@
 // Writes the licence texts that the About screen shows. It reads the source maps of the
 // production export, because most of the dependency tree is build tools that do not ship.
-import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { NATIVE_LIBRARIES, type NativeLibrary } from './licenses/nativeLibraries';
+import { listBundledModules, PLATFORMS } from './listBundledModules';
 import { dependencies } from '../package.json';
 
-const BUNDLE_DIRECTORY = 'dist/_expo/static/js';
+const STANDARD_TEXT_DIRECTORY = 'scripts/licenses/texts';
 const MUSHAF_FONT_TERMS_PATH = 'assets/fonts/UthmanicHafs-LICENSE.txt';
 const OUTPUT_PATH = 'src/screens/about/generated/licenses.json';
 const PACKAGE_DIRECTORY_PATTERN = /(?:node_modules\/(?:@[^/]+\/)?[^/]+\/)+/;
@@ -15,19 +17,20 @@ const LICENSE_FILE_PATTERN = /^(licen[cs]e|notice)/i;
 const paragraphs: string[] = [];
 
 function listBundledDirectories(): string[] {
-  return readdirSync(BUNDLE_DIRECTORY, { recursive: true, encoding: 'utf8' })
-    .filter((fileName) => fileName.endsWith('.map'))
-    .flatMap((fileName) => readJson<{ sources: string[] }>(BUNDLE_DIRECTORY, fileName).sources)
-    .flatMap((source) => PACKAGE_DIRECTORY_PATTERN.exec(source)?.[0] ?? []);
+  return PLATFORMS.flatMap(listBundledModules).flatMap(
+    (source) => PACKAGE_DIRECTORY_PATTERN.exec(source)?.[0] ?? [],
+  );
 }
 
-function readJson<Content>(directory: string, fileName: string): Content {
-  return JSON.parse(readFileSync(path.join(directory, fileName), 'utf8'));
+/** Returns an empty string for a licence that has no file in `STANDARD_TEXT_DIRECTORY`. */
+function readStandardText(license: string): string {
+  const filePath = path.join(STANDARD_TEXT_DIRECTORY, `${license}.txt`);
+  return existsSync(filePath) ? readFileSync(filePath, 'utf8') : '';
 }
 
-/** Adds the file's unwrapped paragraphs to `paragraphs`, and returns their indexes. */
-function indexParagraphs(filePath: string): number[] {
-  return readFileSync(filePath, 'utf8')
+/** Adds the unwrapped paragraphs of `text` to `paragraphs`, and returns their indexes. */
+function indexParagraphs(text: string): number[] {
+  return text
     .split(/\n\s*\n/)
     .map((paragraph) => paragraph.replace(/\s+/g, ' ').trim())
     .filter(Boolean)
@@ -37,24 +40,37 @@ function indexParagraphs(filePath: string): number[] {
     });
 }
 
-function readLibrary(directory: string) {
-  const { name, license } = readJson<{ name: string; license?: string }>(directory, 'package.json');
-  const paragraphIndexes = readdirSync(directory)
+function readPackageLicense(directory: string) {
+  const readPackageFile = (fileName: string) =>
+    readFileSync(path.join(directory, fileName), 'utf8');
+  const { name, license }: { name: string; license?: string } = JSON.parse(
+    readPackageFile('package.json'),
+  );
+  const text = readdirSync(directory)
     .filter((fileName) => LICENSE_FILE_PATTERN.test(fileName))
     .sort()
-    .flatMap((fileName) => indexParagraphs(path.join(directory, fileName)));
-  if (!license && paragraphIndexes.length === 0) {
-    throw new Error(`${directory} has neither a "license" field nor a licence file`);
-  }
-  return { name, license, paragraphIndexes };
+    .map(readPackageFile)
+    .join('\n\n');
+  if (text !== '') return { name, license, paragraphIndexes: indexParagraphs(text) };
+  if (!license) throw new Error(`${directory} has neither a "license" field nor a licence file`);
+  return { name, license, paragraphIndexes: indexParagraphs(readStandardText(license)) };
+}
+
+function readNativeLicense({ name, license, copyright }: NativeLibrary) {
+  const notice = copyright ? `Copyright (c) ${copyright}\n\n` : '';
+  return { name, license, paragraphIndexes: indexParagraphs(notice + readStandardText(license)) };
 }
 
 // A direct dependency can ship native code without any JavaScript.
 const dependencyDirectories = Object.keys(dependencies).map((name) => `node_modules/${name}/`);
 const directories = [...new Set([...dependencyDirectories, ...listBundledDirectories()])].sort();
-const librariesByName = new Map(directories.map(readLibrary).map((entry) => [entry.name, entry]));
-const libraries = [...librariesByName.values()].sort((a, b) => a.name.localeCompare(b.name, 'en'));
-const mushafFontParagraphIndexes = indexParagraphs(MUSHAF_FONT_TERMS_PATH);
+const packagesByName = new Map(
+  directories.map(readPackageLicense).map((entry) => [entry.name, entry]),
+);
+const libraries = [...packagesByName.values(), ...NATIVE_LIBRARIES.map(readNativeLicense)].sort(
+  (a, b) => a.name.localeCompare(b.name, 'en'),
+);
+const mushafFontParagraphIndexes = indexParagraphs(readFileSync(MUSHAF_FONT_TERMS_PATH, 'utf8'));
 
 const output = { libraries, mushafFontParagraphIndexes, paragraphs };
 writeFileSync(OUTPUT_PATH, `${JSON.stringify(output)}\n`);

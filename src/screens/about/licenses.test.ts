@@ -14,6 +14,16 @@ test('lists a bundled dependency of a dependency', () => {
   expect(findLibraryLicense('immer')).toMatchObject({ license: 'MIT' });
 });
 
+test('gives a native library its copyright notice and its licence text', () => {
+  expect(getLicenseText(findLibraryLicense('Hermes')!)).toMatch(
+    /^Copyright \(c\) Meta Platforms.*\n\nPermission is hereby granted/,
+  );
+});
+
+test('gives a package without a licence file the standard text', () => {
+  expect(getLicenseText(findLibraryLicense('drizzle-orm')!)).toMatch(/^Apache License Version 2.0/);
+});
+
 test('omits a build tool', () => {
   expect(findLibraryLicense('@babel/core')).toBeUndefined();
 });

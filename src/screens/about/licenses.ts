@@ -2,7 +2,7 @@ import licenses from './generated/licenses.json';
 
 export interface License {
   name: string;
-  /** An SPDX expression. */
+  /** An SPDX expression, or the name of a licence that has none. */
   license?: string;
   paragraphIndexes: number[];
 }
@@ -14,11 +14,11 @@ export const mushafFontLicense: License = {
   paragraphIndexes: licenses.mushafFontParagraphIndexes,
 };
 
-export function findLibraryLicense(packageName: string): License | undefined {
-  return libraryLicenses.find(({ name }) => name === packageName);
+export function findLibraryLicense(libraryName: string): License | undefined {
+  return libraryLicenses.find(({ name }) => name === libraryName);
 }
 
-/** Returns an empty string for a package that has no licence file. */
+/** Returns an empty string for a library whose licence text is not included. */
 export function getLicenseText({ paragraphIndexes }: License): string {
   return paragraphIndexes.map((index) => licenses.paragraphs[index]).join('\n\n');
 }
