@@ -8,7 +8,7 @@ export const about = {
     text: {
       name: 'Qur’an text',
       description:
-        'Madinah Mushaf, Hafs, 1441H, from the King Fahd Glorious Qur’an Printing Complex. Prepared by quran-ws as quran-text, under CC BY 4.0 (creativecommons.org/licenses/by/4.0). Dawr corrects two line breaks and the spelling of one surah name, and changes no word.',
+        'Madinah Mushaf, Hafs, 1441H, from the King Fahd Glorious Qur’an Printing Complex. Prepared by quran-ws as quran-text. Dawr corrects two line breaks and the spelling of one surah name, and changes no word. Licence: CC BY 4.0.\ncreativecommons.org/licenses/by/4.0',
     },
     mushafFont: {
       name: 'Uthmanic Hafs',

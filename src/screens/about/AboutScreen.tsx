@@ -22,7 +22,7 @@ export function AboutScreen() {
         <Logo size={104} />
         {/* The logo is the Arabic name. */}
         {!isArabic() && <Title>{t('common.appName')}</Title>}
-        <AppText variant="caption" color="accent" selectable>
+        <AppText variant="caption" color="textMuted" selectable>
           {t('about.version', { version: Constants.expoConfig?.version ?? '' })}
         </AppText>
         <AppText variant="caption" color="textMuted" isCentered style={styles.description}>

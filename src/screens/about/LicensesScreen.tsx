@@ -1,5 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { libraryLicenses, type License } from './licenses';
@@ -36,6 +37,7 @@ export function LicensesScreen() {
               onPress={() => sheet.open({ ...item, name: formatLatinText(item.name) })}
             />
           )}
+          style={styles.list}
           contentContainerStyle={{
             paddingHorizontal: spacing.gutter,
             paddingBottom: insets.bottom,
@@ -46,3 +48,6 @@ export function LicensesScreen() {
     </Screen>
   );
 }
+
+// Each row draws a divider above itself; the sheet clips that of the first row.
+const styles = StyleSheet.create({ list: { marginTop: -1 } });
