@@ -1,15 +1,13 @@
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 
-import { addMicrophoneDenial } from './audio/addMicrophoneDenial';
 import { offsetClock } from './clock';
 import { createBrowserFakes } from './createBrowserFakes';
 import { getDevSettings } from './devSettings';
-import { addDiskFullMode } from './diskFullMode';
-import { addFileFaults } from './files/addFileFaults';
-import { addOfflineMode } from './offlineMode';
-import { addLocationDenial } from './prayer/locationDenial';
-import { addReadFaults } from './readFaults';
+import { addDatabaseFaults } from './faults/addDatabaseFaults';
+import { addFileFaults } from './faults/addFileFaults';
+import { addNetworkFaults } from './faults/addNetworkFaults';
+import { addPermissionDenials } from './faults/addPermissionDenials';
 import { createDeviceServices } from '../src/services/createDeviceServices';
 import type { Services } from '../src/services/services';
 
@@ -23,13 +21,11 @@ export function createDevServices(): Services {
   };
   return {
     ...services,
-    ...addOfflineMode(services),
+    ...addNetworkFaults(services),
+    ...addPermissionDenials(services),
     clock: offsetClock,
-    location: addLocationDenial(services.location),
     fileStore: addFileFaults(services.fileStore),
-    recorder: addMicrophoneDenial(services.recorder),
-    openSqlConnection: async () =>
-      addReadFaults(addDiskFullMode(await services.openSqlConnection())),
+    openSqlConnection: async () => addDatabaseFaults(await services.openSqlConnection()),
   };
 }
 

@@ -1,10 +1,10 @@
-import { getDevSettings, subscribeToDevSettings } from './devSettings';
-import type { Services } from '../src/services/services';
+import type { Services } from '../../src/services/services';
+import { getDevSettings, subscribeToDevSettings } from '../devSettings';
 
 type NetworkServices = Pick<Services, 'connectivity' | 'fetch'>;
 
-/** Returns network services that obey the dev menu's offline switch. */
-export function addOfflineMode({ connectivity, fetch }: NetworkServices): NetworkServices {
+/** Returns network services that obey the dev menu's "Offline" switch. */
+export function addNetworkFaults({ connectivity, fetch }: NetworkServices): NetworkServices {
   return {
     fetch: async (input, init) => {
       if (getDevSettings().isOffline) throw new TypeError('Network request failed');

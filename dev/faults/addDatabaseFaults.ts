@@ -1,10 +1,16 @@
-import { getDevSettings, subscribeToDevSettings } from './devSettings';
-import type { SqlConnection } from '../src/services/sqlConnection';
+import type { SqlConnection } from '../../src/services/sqlConnection';
+import { getDevSettings, subscribeToDevSettings } from '../devSettings';
 
-/** Returns a connection that obeys the dev menu's "Stall reads" and "Fail reads" switches. */
-export function addReadFaults(connection: SqlConnection): SqlConnection {
+/** Returns a connection that obeys the switches "Disk full", "Stall reads" and "Fail reads". */
+export function addDatabaseFaults(connection: SqlConnection): SqlConnection {
   return {
     ...connection,
+    async execute(script) {
+      if (script === 'commit' && getDevSettings().isDiskFull) {
+        throw new Error('database or disk is full');
+      }
+      return connection.execute(script);
+    },
     async query(statement, parameters) {
       if (statement.startsWith('select')) {
         while (getDevSettings().isReadStalled) await waitForSettingsChange();
