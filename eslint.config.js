@@ -85,6 +85,10 @@ module.exports = defineConfig([
           selector: 'Property[key.name=/^(margin|padding|border(Top|Bottom)?)(Left|Right)/]',
           message: 'Use the Start or End variant, which follows the layout direction.',
         },
+        {
+          selector: 'JSXAttribute[name.name=/^(aria-live|accessibilityLiveRegion)$/]',
+          message: 'Use LiveRegion or LiveText: a phone ignores aria-live.',
+        },
       ],
     },
   },

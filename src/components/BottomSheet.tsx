@@ -64,7 +64,8 @@ function SheetModal({ isVisible, title, subtitle, onClose, onHidden, children }:
       animationInTiming={ANIMATION_DURATION_MS}
       animationOutTiming={ANIMATION_DURATION_MS}
       backdropTransitionInTiming={ANIMATION_DURATION_MS}
-      backdropTransitionOutTiming={ANIMATION_DURATION_MS}
+      // A backdrop that fades out flickers on a phone, and 0 selects the default duration.
+      backdropTransitionOutTiming={1}
       backdropOpacity={0.55}
       deviceWidth={frame.width}
       deviceHeight={frame.height}

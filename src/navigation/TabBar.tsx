@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import type { TabParams } from './routes';
 import { AppText } from '../components/AppText';
@@ -21,11 +21,10 @@ const TABS = {
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  // The inset of iOS's home indicator has room to spare. Android's button bar fills its own.
+  const paddingBottom = Math.max(0, insets.bottom - (Platform.OS === 'ios' ? spacing.sm : 0));
   return (
-    <View
-      role="tablist"
-      style={[styles.tabBar, { paddingBottom: Math.max(0, insets.bottom - spacing.sm) }]}
-    >
+    <View role="tablist" style={[styles.tabBar, { paddingBottom }]}>
       {state.routes.map((route, index) => {
         const { labelKey, icon } = TABS[route.name as keyof TabParams];
         const isSelected = index === state.index;
