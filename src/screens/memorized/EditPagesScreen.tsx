@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useDiscardGuard } from './useDiscardGuard';
 import { AppText } from '../../components/AppText';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { PageSelector } from '../../components/pageGrid/PageSelector';
@@ -14,6 +13,7 @@ import { diffSelections } from '../../domain/progress/selectionChanges';
 import { getQuota } from '../../domain/schedule/quota';
 import { joinDetails } from '../../i18n/format';
 import type { RootScreenProps } from '../../navigation/routes';
+import { useLeaveGuard } from '../../navigation/useLeaveGuard';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectCycleDays, selectMemorizedSelection } from '../../store/progress/selectors';
 import { savePageChanges } from '../../store/progress/thunks';
@@ -29,7 +29,7 @@ export function EditPagesScreen({ navigation, route }: RootScreenProps<'EditPage
 
   const changes = diffSelections(initialSelection, selection);
   const changeKinds = CHANGE_KINDS.filter((kind) => changes[kind].length > 0);
-  const guard = useDiscardGuard(changeKinds.length > 0);
+  const guard = useLeaveGuard(changeKinds.length > 0);
   const saveAction = useAsyncAction(async () => {
     await dispatch(savePageChanges(changes));
     showToast({ variant: 'success', message: t('memorized.editor.saved') });

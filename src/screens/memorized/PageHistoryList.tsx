@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { Chip } from '../../components/Chip';
 import { Divider } from '../../components/Divider';
+import { HistoryErrorNotice } from '../../components/HistoryErrorNotice';
 import { ListRowContent } from '../../components/list/ListRowContent';
 import { ListSection } from '../../components/list/ListSection';
 import { getStrengthChip } from '../../components/strengthChips';
@@ -11,7 +12,6 @@ import { TextButton } from '../../components/TextButton';
 import { formatDate } from '../../i18n/format';
 import { useGetPageHistoryQuery } from '../../store/progress/queries';
 import { formatEntryDetails } from '../progress/formatEntry';
-import { HistoryErrorNotice } from '../progress/HistoryErrorNotice';
 
 const INITIAL_ENTRY_COUNT = 5;
 const ENTRY_COUNT_STEP = 20;

@@ -1,4 +1,5 @@
 import { StackActions } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Dock } from './dock/Dock';
@@ -7,20 +8,21 @@ import { PageView } from './page/PageView';
 import { ReaderHeader } from './ReaderHeader';
 import { useReciter } from './reciter/useReciter';
 import { useRecording } from './recording/useRecording';
-import { LeaveSheet } from './sheets/LeaveSheet';
 import { RatingSheet, type UnratedRevision } from './sheets/RatingSheet';
 import { type Tool, ToolSheet } from './sheets/ToolSheet';
-import { useLeaveGuard } from './useLeaveGuard';
 import { usePageLayout } from './usePageLayout';
 import { useRevisionTimer } from './useRevisionTimer';
 import { useSelfTest } from './useSelfTest';
+import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { useAsyncAction } from '../../components/useAsyncAction';
 import { useSheetItem } from '../../components/useSheetItem';
+import { useLeaveGuard } from '../../navigation/useLeaveGuard';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { radii } from '../../theme/tokens';
 
 /** One revision of `page`, from opening it to its rating. */
 export function PageRevision({ page }: { page: number }) {
+  const { t } = useTranslation();
   const styles = useStyles();
   const { layout, surahNumbers } = usePageLayout(page);
   const timer = useRevisionTimer();
@@ -33,7 +35,7 @@ export function PageRevision({ page }: { page: number }) {
     playVerse: reciter.seekToVerse,
   });
   const { mistakes } = selfTest;
-  const { leaveSheetProps, leaveScreen } = useLeaveGuard(timer.isRunning || mistakes.length > 0);
+  const guard = useLeaveGuard(timer.isRunning || mistakes.length > 0);
 
   const finish = useAsyncAction(async () => {
     const { startedAt, isRunning: wasTimerRunning } = timer;
@@ -52,8 +54,8 @@ export function PageRevision({ page }: { page: number }) {
 
   function leaveRatedPage(nextPage: number | null) {
     ratingSheet.sheetProps.onClose();
-    if (nextPage === null) leaveScreen(StackActions.pop());
-    else leaveScreen(StackActions.replace('Reader', { page: nextPage }));
+    if (nextPage === null) guard.leaveScreen(StackActions.pop());
+    else guard.leaveScreen(StackActions.replace('Reader', { page: nextPage }));
   }
 
   return (
@@ -95,7 +97,14 @@ export function PageRevision({ page }: { page: number }) {
           onClose={cancelRating}
         />
       )}
-      {leaveSheetProps && <LeaveSheet {...leaveSheetProps} isTimerRunning={timer.isRunning} />}
+      <ConfirmSheet
+        {...guard.sheetProps}
+        title={t('reader.leave.title')}
+        message={t(timer.isRunning ? 'reader.leave.timerMessage' : 'reader.leave.marksMessage')}
+        confirmLabel={t('reader.leave.confirm')}
+        cancelLabel={t('reader.leave.cancel')}
+        isDestructive
+      />
     </>
   );
 }

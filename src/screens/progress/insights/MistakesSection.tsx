@@ -4,13 +4,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { Divider } from '../../../components/Divider';
+import { HistoryErrorNotice } from '../../../components/HistoryErrorNotice';
 import { PageRow } from '../../../components/PageRow';
 import { parseVerseKey } from '../../../domain/mushaf/verseKey';
 import { useRootNavigation } from '../../../navigation/routes';
 import { useGetFrequentMistakesQuery } from '../../../store/progress/queries';
 import { MISTAKE_DAY_COUNT } from '../../../store/progress/thunks';
 import { spacing } from '../../../theme/tokens';
-import { HistoryErrorNotice } from '../HistoryErrorNotice';
 import { SectionHeading } from '../SectionHeading';
 
 /** It has its own query, which reads entries, so that the totals above it need not wait. */

@@ -5,13 +5,13 @@ import { formatReportSections, joinReportSections } from './formatWeeklyReport';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
+import { HistoryErrorNotice } from '../../../components/HistoryErrorNotice';
 import { LoadingState } from '../../../components/LoadingState';
 import { Notice } from '../../../components/Notice';
 import { useAsyncAction } from '../../../components/useAsyncAction';
 import { useServices } from '../../../services/ServicesContext';
 import { useGetWeeklyReportQuery } from '../../../store/progress/queries';
 import { spacing } from '../../../theme/tokens';
-import { HistoryErrorNotice } from '../HistoryErrorNotice';
 
 /** The share of the window's height above which the text scrolls, to keep the button in view. */
 const MAX_HEIGHT_RATIO = 0.58;

@@ -8,6 +8,7 @@ import type { LogDraft } from './useLogDraft';
 import { AppText } from '../../../components/AppText';
 import { ARIA_CHECKED, CheckIndicator } from '../../../components/CheckIndicator';
 import { Divider } from '../../../components/Divider';
+import { HistoryErrorNotice } from '../../../components/HistoryErrorNotice';
 import { JuzGrid } from '../../../components/pageGrid/JuzGrid';
 import { PillButton } from '../../../components/PillButton';
 import { Touchable } from '../../../components/Touchable';
@@ -15,7 +16,6 @@ import { getGroupState } from '../../../domain/pageLog';
 import { useAppSelector } from '../../../store/hooks';
 import { selectMemorizedPages } from '../../../store/plan/selectors';
 import { sizes, spacing } from '../../../theme/tokens';
-import { HistoryErrorNotice } from '../../progress/HistoryErrorNotice';
 
 /** The date's due pages, followed by every memorized page by juz. */
 export function LogPageGrid({ draft }: { draft: LogDraft }) {

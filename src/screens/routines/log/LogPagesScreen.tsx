@@ -13,10 +13,10 @@ import { StackHeader } from '../../../components/StackHeader';
 import { showSaveFailure, showToast } from '../../../components/toast';
 import type { PageRating } from '../../../domain/entries';
 import type { RootScreenProps } from '../../../navigation/routes';
+import { useLeaveGuard } from '../../../navigation/useLeaveGuard';
 import { useServices } from '../../../services/ServicesContext';
 import { useAppDispatch } from '../../../store/hooks';
 import { logRevisions, undoLoggedRevisions } from '../../../store/plan/thunks';
-import { useDiscardGuard } from '../../memorized/useDiscardGuard';
 
 /** Logs pages that were revised without the reader. */
 export function LogPagesScreen({ navigation }: RootScreenProps<'LogPages'>) {
@@ -24,7 +24,7 @@ export function LogPagesScreen({ navigation }: RootScreenProps<'LogPages'>) {
   const dispatch = useAppDispatch();
   const { haptics } = useServices();
   const draft = useLogDraft();
-  const guard = useDiscardGuard(draft.hasEditedSelection);
+  const guard = useLeaveGuard(draft.hasEditedSelection);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
 
   async function saveRatings(ratings: PageRating[]) {

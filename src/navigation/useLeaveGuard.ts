@@ -1,33 +1,33 @@
-import { type NavigationAction, usePreventRemove } from '@react-navigation/native';
-import { useRef } from 'react';
+import { CommonActions, type NavigationAction, usePreventRemove } from '@react-navigation/native';
+import { useRef, useState } from 'react';
 
-import { useSheetItem } from '../../components/useSheetItem';
-import { useRootNavigation } from '../../navigation/routes';
+import { useRootNavigation } from './routes';
 
 /** Blocks the header's button, Android back and the iOS swipe until the user confirms. */
 export function useLeaveGuard(hasUnsavedWork: boolean) {
   const navigation = useRootNavigation();
-  const { item: blockedAction, open: openSheet, sheetProps } = useSheetItem<NavigationAction>();
+  const [blockedAction, setBlockedAction] = useState<NavigationAction>();
   const isLeavingRef = useRef(false);
 
   usePreventRemove(hasUnsavedWork, ({ data: { action } }) => {
     if (isLeavingRef.current) navigation.dispatch(action);
-    else openSheet(action);
+    else setBlockedAction(action);
   });
 
   /** Dispatches `action` without asking, at most once. */
-  function leaveScreen(action: NavigationAction) {
+  function leaveScreen(action: NavigationAction = CommonActions.goBack()) {
     if (isLeavingRef.current) return;
     isLeavingRef.current = true;
-    sheetProps.onClose();
+    setBlockedAction(undefined);
     navigation.dispatch(action);
   }
 
   return {
     leaveScreen,
-    /** Null unless an action is blocked. */
-    leaveSheetProps: blockedAction && {
-      ...sheetProps,
+    /** For the `ConfirmSheet` that asks. */
+    sheetProps: {
+      isVisible: blockedAction !== undefined,
+      onCancel: () => setBlockedAction(undefined),
       onConfirm: () => leaveScreen(blockedAction),
     },
   };

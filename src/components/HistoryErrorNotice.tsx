@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Notice } from '../../components/Notice';
+import { Notice } from './Notice';
 
 export function HistoryErrorNotice({ onRetry }: { onRetry: () => void }) {
   const { t } = useTranslation();
