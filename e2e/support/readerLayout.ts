@@ -11,7 +11,10 @@ export async function inspectPages(pages: number[]) {
   const waitForFrame = () => new Promise(requestAnimationFrame);
 
   async function openPage(page: number) {
-    const findPageElement = () => document.querySelector('[data-testid="mushaf-page"]');
+    const findPageElement = () =>
+      [...document.querySelectorAll('[data-testid="mushaf-page"]')].find((element) =>
+        element.checkVisibility(),
+      );
     const previousElement = findPageElement();
     devControls.openReader(page);
     while (findPageElement() === previousElement) await waitForFrame();
@@ -24,11 +27,11 @@ export async function inspectPages(pages: number[]) {
   }
 
   function inspectLine(line: Element, pageBox: DOMRect) {
-    // A token's box includes a space on each side, which its negative margins offset.
     const scale = new DOMMatrix(getComputedStyle(line).transform).a;
-    const spaceWidth = -scale * parseFloat(getComputedStyle(line.children[0]!).marginLeft);
     let rightLimit = pageBox.right;
     for (const token of line.children) {
+      // A token's box includes spaces on each side, which its negative margins offset.
+      const spaceWidth = -scale * parseFloat(getComputedStyle(token).marginLeft);
       const { x, y, width, height } = token.getBoundingClientRect();
       const left = x + spaceWidth;
       const right = x + width - spaceWidth;

@@ -2,10 +2,12 @@ import { memo } from 'react';
 import { Text } from 'react-native';
 
 import { MushafText } from './MushafText';
-import type { PageStyles } from './pageStyles';
+import { OVERLINE_SPACE_COUNT, type PageStyles } from './pageStyles';
 import { parseVerseKey } from '../../../domain/mushaf/verseKey';
 import type { Token } from '../../../domain/reader/tokens';
 import { i18n } from '../../../i18n/i18n';
+
+const SAJDAH_OVERLINE = '\u06e4';
 
 export type Mark = 'mistake' | 'pastMistake';
 
@@ -28,11 +30,11 @@ export const TokenText = memo(function TokenText({
   registerElement,
 }: TokenTextProps) {
   const isMarker = token.kind === 'marker';
+  const isOverlined = token.text.includes(SAJDAH_OVERLINE);
   const placeholderStyle = isPlaying ? styles.playingPlaceholder : styles.placeholder;
-  const style = isHidden
-    ? [styles.word, styles.hidden]
+  const stateStyle = isHidden
+    ? styles.hidden
     : [
-        styles.word,
         isMarker && styles.ornament,
         isPlaying && styles.playing,
         mark && styles[mark],
@@ -48,7 +50,8 @@ export const TokenText = memo(function TokenText({
       aria-hidden={isHidden}
       aria-disabled={!token.isMemorized}
       accessible={!isHidden}
-      style={style}
+      spaceCount={isOverlined ? OVERLINE_SPACE_COUNT : 1}
+      style={[styles.word, isOverlined && styles.overlinedWord, stateStyle]}
     >
       {isHidden ? <Text style={placeholderStyle}>{token.text}</Text> : token.text}
     </MushafText>

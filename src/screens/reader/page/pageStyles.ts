@@ -18,6 +18,9 @@ export const RTL_LAYOUT = { direction: 'rtl' } as const;
 /** The advance of the space that `MushafText` adds on each side. */
 const SPACE_WIDTH_EM = 0.22;
 
+/** The line above a sajdah word extends up to 0.93 em beyond the word. */
+export const OVERLINE_SPACE_COUNT = 5;
+
 const MAX_ROW_HEIGHT_EM = 2.6;
 const PLACEHOLDER_THICKNESS = 2;
 
@@ -42,7 +45,12 @@ function createPageStyles(colors: ThemeColors, fontSize: number) {
       columnGap: MIN_WORD_GAP_EM * fontSize,
     },
     reflowedHeading: { height: lineHeight },
-    paragraph: { flexWrap: 'wrap', columnGap: 0.3 * fontSize },
+    paragraph: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      justifyContent: 'center',
+      columnGap: 0.3 * fontSize,
+    },
     word: {
       fontFamily: fontFamilies.mushaf,
       fontSize,
@@ -54,6 +62,7 @@ function createPageStyles(colors: ThemeColors, fontSize: number) {
       writingDirection: 'rtl',
       userSelect: 'none',
     },
+    overlinedWord: { marginHorizontal: -OVERLINE_SPACE_COUNT * SPACE_WIDTH_EM * fontSize },
     ornament: { color: colors.pageOrnament },
     dimmed: { opacity: opacities.disabled },
     playing: { color: colors.pageHighlight },
