@@ -2,6 +2,7 @@ import {
   INITIAL_SELF_TEST,
   isMarked,
   isTokenHidden,
+  narrowSelfTest,
   revealOnTap,
   type SelfTest,
   toggleMistake,
@@ -116,5 +117,22 @@ describe('a mistake', () => {
 
   test('remains when the text is hidden', () => {
     expect(toggleText(toggleMistake(INITIAL_SELF_TEST, lastWordOfAyah)).mistakes).toHaveLength(1);
+  });
+});
+
+describe('a test narrowed to one ayah', () => {
+  const ayahWords = words.filter((word) => word.verseKey === '113:2');
+  const selfTests = words.map((_word, revealedCount) => ({ ...HIDDEN_TEST, revealedCount }));
+  const narrowedTests = selfTests.map((selfTest) => narrowSelfTest(selfTest, ayahWords));
+
+  test('hides the same words of it', () => {
+    const listHiddenWords = (selfTest: SelfTest) =>
+      ayahWords.filter((word) => isTokenHidden(selfTest, word, NO_CUES));
+
+    expect(narrowedTests.map(listHiddenWords)).toEqual(selfTests.map(listHiddenWords));
+  });
+
+  test('changes only for its four words', () => {
+    expect(new Set(narrowedTests.map(({ revealedCount }) => revealedCount)).size).toBe(1 + 4);
   });
 });

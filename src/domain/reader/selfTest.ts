@@ -23,6 +23,14 @@ export function isTokenHidden(selfTest: SelfTest, token: Token, options: CueOpti
   return token.pageWordIndex >= selfTest.revealedCount;
 }
 
+/** Returns a test that hides the same `tokens`, and whose values change only if one is revealed. */
+export function narrowSelfTest(test: SelfTest, tokens: readonly Token[]): SelfTest {
+  const lastRevealedToken = tokens
+    .filter((token) => token.pageWordIndex < test.revealedCount)
+    .at(-1);
+  return { ...test, revealedCount: lastRevealedToken ? lastRevealedToken.pageWordIndex + 1 : 0 };
+}
+
 export function toggleText(selfTest: SelfTest): SelfTest {
   return { ...selfTest, isTextHidden: !selfTest.isTextHidden, revealedCount: 0 };
 }

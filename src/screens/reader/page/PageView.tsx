@@ -1,12 +1,11 @@
 import { Pressable, StyleSheet } from 'react-native';
 
 import { FollowingScrollView } from './FollowingScrollView';
-import type { PageStyles } from './pageStyles';
-import { PrintedText } from './PrintedText';
+import { PrintedText, type TokenRowLayout } from './PrintedText';
 import { ReflowedText } from './ReflowedText';
-import { type Mark, TokenText } from './TokenText';
+import { TokenRow } from './TokenRow';
 import { useTokenElements } from './useTokenElements';
-import { isMarked, isTokenHidden, type SelfTest } from '../../../domain/reader/selfTest';
+import { narrowSelfTest, type SelfTest } from '../../../domain/reader/selfTest';
 import type { Token } from '../../../domain/reader/tokens';
 import type { PageLayout } from '../../../mushaf/pageLayout';
 import { useAppSelector } from '../../../store/hooks';
@@ -35,32 +34,27 @@ export function PageView({
 }: PageViewProps) {
   const options = useAppSelector(selectReaderOptions);
   const { registerElement, measureToken, findTouchedToken } = useTokenElements();
-  const { pastMistakes = [] } = usePastMistakesQuery(page, {
+  const { pastMistakes } = usePastMistakesQuery(page, {
     // A page without past mistakes need not render again when the query resolves.
     selectFromResult: ({ data }) => ({ pastMistakes: data?.length ? data : undefined }),
   });
 
-  function getMark(token: Token): Mark | undefined {
-    if (isMarked(selfTest.mistakes, token)) return 'mistake';
-    return isMarked(pastMistakes, token) ? 'pastMistake' : undefined;
-  }
-
-  function renderToken(token: Token, pageStyles: PageStyles) {
-    const isHidden = isTokenHidden(selfTest, token, options);
+  function renderTokens({ tokens, ...rowProps }: TokenRowLayout, index: number) {
     return (
-      <TokenText
-        key={token.id}
-        token={token}
-        styles={pageStyles}
-        isHidden={isHidden}
-        isPlaying={token.verseKey === playingVerseKey}
-        mark={isHidden ? undefined : getMark(token)}
+      <TokenRow
+        key={index}
+        {...rowProps}
+        {...narrowSelfTest(selfTest, tokens)}
+        tokens={tokens}
+        showsFirstWords={options.showsFirstWords}
+        pastMistakes={pastMistakes}
+        playingVerseKey={playingVerseKey}
         registerElement={registerElement}
       />
     );
   }
 
-  const textProps = { rows, playingBasmalaSurah, renderToken };
+  const textProps = { rows, playingBasmalaSurah, renderTokens };
   const text = (
     <Pressable
       accessible={false}

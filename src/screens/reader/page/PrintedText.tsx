@@ -1,5 +1,12 @@
-import { type ReactNode, useState } from 'react';
-import { type LayoutChangeEvent, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { type ReactNode, useMemo, useState } from 'react';
+import {
+  type LayoutChangeEvent,
+  type StyleProp,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type ViewStyle,
+} from 'react-native';
 
 import { type PageStyles, RTL_LAYOUT, usePageStyles } from './pageStyles';
 import { SurahHeading } from './SurahHeading';
@@ -10,14 +17,20 @@ import { spacing } from '../../../theme/tokens';
 
 const SIDE_MARGIN = spacing.lg;
 
+export interface TokenRowLayout {
+  tokens: Token[];
+  pageStyles: PageStyles;
+  style: StyleProp<ViewStyle>;
+}
+
 export interface PageTextProps {
   rows: PageRow[];
   playingBasmalaSurah: number | null;
-  renderToken: (token: Token, styles: PageStyles) => ReactNode;
+  renderTokens: (layout: TokenRowLayout, index: number) => ReactNode;
 }
 
 /** The page with its printed line breaks, fitted to the space that it is given. */
-export function PrintedText({ rows, playingBasmalaSurah, renderToken }: PageTextProps) {
+export function PrintedText({ rows, playingBasmalaSurah, renderTokens }: PageTextProps) {
   const screenWidth = useWindowDimensions().width;
   // On most phones the width sets the size, so the first layout is already the final one.
   const [fontSize, setFontSize] = useState(() =>
@@ -25,6 +38,10 @@ export function PrintedText({ rows, playingBasmalaSurah, renderToken }: PageText
   );
   const pageStyles = usePageStyles(fontSize);
   const textWidth = fontSize * TEXT_WIDTH_EM;
+  const rowStyles = useMemo(
+    () => rows.map((row) => getRowStyle(row, pageStyles, textWidth)),
+    [rows, pageStyles, textWidth],
+  );
 
   function fitFontSize({ nativeEvent: { layout } }: LayoutChangeEvent) {
     // A screen that the navigator has detached reports an empty layout.
@@ -32,30 +49,16 @@ export function PrintedText({ rows, playingBasmalaSurah, renderToken }: PageText
   }
 
   function renderRow(row: PageRow, index: number) {
-    if (row.kind !== 'text') {
-      return (
-        <SurahHeading
-          key={index}
-          row={row}
-          playingBasmalaSurah={playingBasmalaSurah}
-          pageStyles={pageStyles}
-          style={pageStyles.printedRow}
-        />
-      );
-    }
+    const style = rowStyles[index];
+    if (row.kind === 'text') return renderTokens({ tokens: row.tokens, pageStyles, style }, index);
     return (
-      <View
+      <SurahHeading
         key={index}
-        testID="mushaf-line"
-        style={[
-          pageStyles.printedRow,
-          row.isCentered ? pageStyles.centeredLine : pageStyles.justifiedLine,
-          styles.line,
-          { width: textWidth / row.scale, transform: [{ scaleX: row.scale }] },
-        ]}
-      >
-        {row.tokens.map((token) => renderToken(token, pageStyles))}
-      </View>
+        row={row}
+        playingBasmalaSurah={playingBasmalaSurah}
+        pageStyles={pageStyles}
+        style={style}
+      />
     );
   }
 
@@ -64,6 +67,20 @@ export function PrintedText({ rows, playingBasmalaSurah, renderToken }: PageText
       <View style={[styles.rows, RTL_LAYOUT, { width: textWidth }]}>{rows.map(renderRow)}</View>
     </View>
   );
+}
+
+function getRowStyle(
+  row: PageRow,
+  pageStyles: PageStyles,
+  textWidth: number,
+): StyleProp<ViewStyle> {
+  if (row.kind !== 'text') return pageStyles.printedRow;
+  return [
+    pageStyles.printedRow,
+    row.isCentered ? pageStyles.centeredLine : pageStyles.justifiedLine,
+    styles.line,
+    { width: textWidth / row.scale, transform: [{ scaleX: row.scale }] },
+  ];
 }
 
 const styles = StyleSheet.create({

@@ -14,7 +14,7 @@ const MAX_HEADING_FONT_SIZE = 30;
 export function ReflowedText({
   rows,
   playingBasmalaSurah,
-  renderToken,
+  renderTokens,
   fontSize,
 }: PageTextProps & { fontSize: number }) {
   const pageStyles = usePageStyles(fontSize);
@@ -24,9 +24,7 @@ export function ReflowedText({
     <View testID="mushaf-page" style={[styles.page, RTL_LAYOUT]}>
       {joinedRows.map((row, index) =>
         row.kind === 'text' ? (
-          <View key={index} style={[pageStyles.centeredLine, pageStyles.paragraph]}>
-            {row.tokens.map((token) => renderToken(token, pageStyles))}
-          </View>
+          renderTokens({ tokens: row.tokens, pageStyles, style: pageStyles.paragraph }, index)
         ) : (
           <SurahHeading
             key={index}

@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { View, type ViewStyle } from 'react-native';
+import { type StyleProp, View, type ViewStyle } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 
 import { MushafText } from './MushafText';
@@ -19,7 +19,7 @@ interface SurahHeadingProps {
   playingBasmalaSurah: number | null;
   pageStyles: PageStyles;
   /** Sets the row's height. */
-  style: ViewStyle;
+  style: StyleProp<ViewStyle>;
 }
 
 /** A surah's framed name, or its basmala. */
