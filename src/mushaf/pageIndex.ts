@@ -12,12 +12,19 @@ export function getSurah(surahNumber: number): Surah {
   return surah;
 }
 
+const portionsByPage = new Map<number, MarkedPage>();
+
 /** Returns the whole of `page`: every surah that has an ayah on it. */
 export function getPagePortion(page: number): MarkedPage {
-  const surahNumbers = surahs
+  const portion = portionsByPage.get(page) ?? { page, surahNumbers: listPageSurahs(page) };
+  portionsByPage.set(page, portion);
+  return portion;
+}
+
+function listPageSurahs(page: number): number[] {
+  return surahs
     .filter(({ firstPage, lastPage }) => firstPage <= page && page <= lastPage)
     .map((surah) => surah.number);
-  return { page, surahNumbers };
 }
 
 /** Returns the surah's part of each page that it appears on. */
