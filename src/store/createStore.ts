@@ -41,5 +41,7 @@ export function createStore(
       })
         .prepend(listeners.middleware)
         .concat(queryApi.middleware, serverQueryApi.middleware),
+    // By default, a query's result would wait for the next frame before it starts to render.
+    enhancers: (getDefaultEnhancers) => getDefaultEnhancers({ autoBatch: { type: 'tick' } }),
   });
 }
