@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Pressable, ScrollView, View } from 'react-native';
 import Modal from 'react-native-modal';
@@ -9,6 +9,7 @@ import { IconButton } from './IconButton';
 import { useIsReduceMotionEnabled } from './ReduceMotionProvider';
 import { Title } from './Title';
 import { useIsScreenBlurred } from './useIsScreenBlurred';
+import { useLatch } from './useLatch';
 import { useModalLock } from './useModalLock';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { radii, sizes, spacing } from '../theme/tokens';
@@ -29,8 +30,7 @@ export interface BottomSheetProps {
 /** A modal sheet. `children` mount each time it opens, and scroll if they do not fit. */
 export function BottomSheet(props: BottomSheetProps) {
   // A screen has many sheets, so each costs nothing until it first opens.
-  const [hasOpened, setHasOpened] = useState(props.isVisible);
-  if (props.isVisible && !hasOpened) setHasOpened(true);
+  const hasOpened = useLatch(props.isVisible);
   return hasOpened ? <SheetModal {...props} /> : null;
 }
 

@@ -1,5 +1,7 @@
-import { type ComponentType, useMemo, useState } from 'react';
+import { type ComponentType, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
+
+import { useLatch } from '../../components/useLatch';
 
 interface TabPanelProps {
   isSelected: boolean;
@@ -11,9 +13,8 @@ interface TabPanelProps {
  * It hides by opacity, because `display: 'none'` would make a list measure its rows again.
  */
 export function TabPanel({ isSelected, component: Content }: TabPanelProps) {
-  const [isMounted, setIsMounted] = useState(isSelected);
+  const isMounted = useLatch(isSelected);
   const content = useMemo(() => <Content />, [Content]);
-  if (isSelected && !isMounted) setIsMounted(true);
 
   return (
     <View

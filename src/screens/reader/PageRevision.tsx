@@ -1,6 +1,8 @@
 import { StackActions } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 import { Dock } from './dock/Dock';
 import { CueBar } from './page/CueBar';
@@ -17,6 +19,7 @@ import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { useAsyncAction } from '../../components/useAsyncAction';
 import { useSheetItem } from '../../components/useSheetItem';
 import { useLeaveGuard } from '../../navigation/useLeaveGuard';
+import { useServices } from '../../services/ServicesContext';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { radii } from '../../theme/tokens';
 
@@ -24,6 +27,7 @@ import { radii } from '../../theme/tokens';
 export function PageRevision({ page }: { page: number }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { wakeLock } = useServices();
   const { layout, surahNumbers } = usePageLayout(page);
   const timer = useRevisionTimer();
   const recording = useRecording(page);
@@ -37,15 +41,24 @@ export function PageRevision({ page }: { page: number }) {
   const { mistakes } = selfTest;
   const guard = useLeaveGuard(timer.isRunning || mistakes.length > 0);
 
-  const finish = useAsyncAction(async () => {
-    const { startedAt, isRunning: wasTimerRunning } = timer;
-    const durationSec = timer.getDurationSec();
+  useEffect(() => wakeLock.acquire(), [wakeLock]);
+
+  const finishAction = useAsyncAction(async () => {
+    const wasTimerRunning = timer.isRunning;
+    const timing = timer.getTiming();
     timer.stop();
     reciter.pause();
     const recordingId = await recording.stopAndSave();
-    const revision = { page, startedAt, durationSec, mistakes, recordingId };
+    const revision = { page, ...timing, mistakes, recordingId };
     ratingSheet.open({ revision, wasTimerRunning });
   });
+
+  // Their identities are stable, so the dock does not render again for each revealed word.
+  const dockHandlers = {
+    onToggleTimer: useLatestCallback(timer.isRunning ? timer.stop : timer.start),
+    onToggleText: useLatestCallback(handleToggleText),
+    onFinish: useLatestCallback(finishAction.run),
+  };
 
   function cancelRating() {
     ratingSheet.sheetProps.onClose();
@@ -74,10 +87,9 @@ export function PageRevision({ page }: { page: number }) {
         />
         <Dock
           page={page}
-          timer={timer}
+          stopwatch={timer.stopwatch}
           isTextHidden={selfTest.isTextHidden}
-          onToggleText={handleToggleText}
-          onFinish={() => void finish.run()}
+          {...dockHandlers}
         />
       </View>
       {toolSheet.item && (

@@ -1,17 +1,20 @@
-import { useEffect } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { Activity } from 'react';
 
 import { PageRevision } from './PageRevision';
 import { Screen } from '../../components/Screen';
+import { useLatch } from '../../components/useLatch';
 import type { RootScreenProps } from '../../navigation/routes';
-import { useServices } from '../../services/ServicesContext';
 
 export function ReaderScreen({ route }: RootScreenProps<'Reader'>) {
   const { page } = route.params;
-  const { wakeLock } = useServices();
-  useEffect(() => wakeLock.acquire(), [wakeLock]);
+  const hasOpened = useLatch(useIsFocused());
+  // While it is preloaded, the page renders at a low priority and runs no effect.
   return (
-    <Screen>
-      <PageRevision key={page} page={page} />
-    </Screen>
+    <Activity mode={hasOpened ? 'visible' : 'hidden'}>
+      <Screen>
+        <PageRevision key={page} page={page} />
+      </Screen>
+    </Activity>
   );
 }

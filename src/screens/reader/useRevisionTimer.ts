@@ -10,16 +10,17 @@ import {
 } from '../../domain/reader/stopwatch';
 import { useServices } from '../../services/ServicesContext';
 
-export type RevisionTimer = ReturnType<typeof useRevisionTimer>;
-
 /** The user's timer, and the foreground time that is the duration if the timer is never started. */
 export function useRevisionTimer() {
   const { clock } = useServices();
-  const [startedAt] = useState(() => clock.now());
   const [stopwatch, setStopwatch] = useState(UNUSED_STOPWATCH);
-  const foregroundTimeRef = useRef(startStopwatch(UNUSED_STOPWATCH, startedAt));
+  const startedAtRef = useRef(0);
+  const foregroundTimeRef = useRef(UNUSED_STOPWATCH);
 
   useEffect(() => {
+    // A preloaded reader renders long before it opens.
+    startedAtRef.current = clock.now();
+    foregroundTimeRef.current = startStopwatch(UNUSED_STOPWATCH, startedAtRef.current);
     const subscription = AppState.addEventListener('change', (status) => {
       const updateStopwatch = status === 'active' ? startStopwatch : stopStopwatch;
       foregroundTimeRef.current = updateStopwatch(foregroundTimeRef.current, clock.now());
@@ -28,11 +29,13 @@ export function useRevisionTimer() {
   }, [clock]);
 
   return {
-    startedAt,
     stopwatch,
     isRunning: isStopwatchRunning(stopwatch),
     start: () => setStopwatch(startStopwatch(stopwatch, clock.now())),
     stop: () => setStopwatch(stopStopwatch(stopwatch, clock.now())),
-    getDurationSec: () => getRevisionDurationSec(stopwatch, foregroundTimeRef.current, clock.now()),
+    getTiming: () => ({
+      startedAt: startedAtRef.current,
+      durationSec: getRevisionDurationSec(stopwatch, foregroundTimeRef.current, clock.now()),
+    }),
   };
 }

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { TodayRing } from './TodayRing';
+import { usePreloadedReader } from './usePreloadedReader';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { useRootNavigation } from '../../navigation/routes';
@@ -34,6 +35,7 @@ function NextPage({ page }: { page: number }) {
   const isCompact = useIsCompact();
   const count = useAppSelector(selectRemainingPages).length;
   const averageDurationSec = useAppSelector(selectRecentAverageDurationSec);
+  usePreloadedReader(page);
   return (
     <>
       <AppText variant="heading">{t('today.remaining', { count })}</AppText>

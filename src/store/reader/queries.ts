@@ -15,7 +15,7 @@ export function loadPastMistakes(page: number): AppThunk<Promise<Mistake[]>> {
   };
 }
 
-export const { usePastMistakesQuery } = queryApi.injectEndpoints({
+export const { usePastMistakesQuery, usePrefetch } = queryApi.injectEndpoints({
   endpoints: (build) => ({
     pastMistakes: build.query<Mistake[], number>({
       query: loadPastMistakes,

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -5,23 +6,31 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DockButton } from './DockButton';
 import { TimerButton } from './TimerButton';
 import { Button } from '../../../components/Button';
+import type { Stopwatch } from '../../../domain/reader/stopwatch';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { radii, spacing } from '../../../theme/tokens';
 import { ListenButton } from '../reciter/ListenButton';
 import { PlayerBar } from '../reciter/PlayerBar';
 import { RecordButton } from '../recording/RecordButton';
 import { RecordingNotice } from '../recording/RecordingNotice';
-import type { RevisionTimer } from '../useRevisionTimer';
 
 interface DockProps {
   page: number;
-  timer: RevisionTimer;
+  stopwatch: Stopwatch;
   isTextHidden: boolean;
+  onToggleTimer: () => void;
   onToggleText: () => void;
   onFinish: () => void;
 }
 
-export function Dock({ page, timer, isTextHidden, onToggleText, onFinish }: DockProps) {
+export const Dock = memo(function Dock({
+  page,
+  stopwatch,
+  isTextHidden,
+  onToggleTimer,
+  onToggleText,
+  onFinish,
+}: DockProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -30,7 +39,7 @@ export function Dock({ page, timer, isTextHidden, onToggleText, onFinish }: Dock
       <PlayerBar page={page} />
       <RecordingNotice />
       <View style={styles.buttons}>
-        <TimerButton stopwatch={timer.stopwatch} onStart={timer.start} onStop={timer.stop} />
+        <TimerButton stopwatch={stopwatch} onPress={onToggleTimer} />
         <RecordButton page={page} />
         <ListenButton page={page} />
         <DockButton
@@ -43,7 +52,7 @@ export function Dock({ page, timer, isTextHidden, onToggleText, onFinish }: Dock
       </View>
     </View>
   );
-}
+});
 
 const useStyles = createThemedStyles((colors) => ({
   dock: {

@@ -15,12 +15,11 @@ const TICK_INTERVAL_MS = 250;
 
 interface TimerButtonProps {
   stopwatch: Stopwatch;
-  onStart: () => void;
-  onStop: () => void;
+  onPress: () => void;
 }
 
 /** Ticks by itself, so that the page does not render with it. */
-export function TimerButton({ stopwatch, onStart, onStop }: TimerButtonProps) {
+export function TimerButton({ stopwatch, onPress }: TimerButtonProps) {
   const { t } = useTranslation();
   const { clock } = useServices();
   const [now, setNow] = useState(() => clock.now());
@@ -39,7 +38,7 @@ export function TimerButton({ stopwatch, onStart, onStop }: TimerButtonProps) {
       caption={isStopwatchUsed(stopwatch) ? elapsedTime : t('reader.dock.timer')}
       icon={isRunning ? 'timer' : 'timer-outline'}
       color={isRunning ? 'accent' : 'text'}
-      onPress={isRunning ? onStop : onStart}
+      onPress={onPress}
     />
   );
 }
