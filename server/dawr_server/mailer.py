@@ -2,11 +2,10 @@ import smtplib
 import ssl
 from dataclasses import dataclass
 from email.message import EmailMessage
-from email.utils import formatdate, make_msgid
-from typing import Literal, Protocol
+from email.utils import formataddr, formatdate, make_msgid
+from typing import Protocol
 
-from pydantic import NameEmail, SecretStr
-from pydantic_settings import BaseSettings, SettingsConfigDict
+from dawr_server.production_settings import SmtpSettings
 
 SMTP_TIMEOUT_SECONDS = 15
 
@@ -24,17 +23,6 @@ class MailDeliveryError(Exception):
 
 class Mailer(Protocol):
     def send_mail(self, mail: Mail) -> None: ...
-
-
-class SmtpSettings(BaseSettings):
-    model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
-
-    smtp_host: str
-    smtp_port: int = 587
-    smtp_security: Literal["starttls", "tls"] = "starttls"
-    smtp_username: str | None = None
-    smtp_password: SecretStr = SecretStr("")
-    smtp_sender: NameEmail
 
 
 class SmtpMailer:
@@ -70,7 +58,7 @@ class SmtpMailer:
     def _build_message(self, mail: Mail) -> EmailMessage:
         sender = self._settings.smtp_sender
         message = EmailMessage()
-        message["From"] = str(sender)
+        message["From"] = formataddr((sender.name, sender.email))
         message["To"] = mail.recipient
         message["Subject"] = mail.subject
         message["Date"] = formatdate(usegmt=True)

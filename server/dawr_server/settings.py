@@ -1,21 +1,29 @@
 """Configuration, read from environment variables of the same names in upper case."""
 
+import re
 from pathlib import Path
 from typing import Annotated, cast
 
 import limits
 from flask import current_app
-from pydantic import AfterValidator, Field, NonNegativeInt, PositiveInt, SecretStr, field_validator
+from pydantic import AfterValidator, Field, NonNegativeInt, PositiveInt, SecretStr, model_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 MEBIBYTE = 1024 * 1024
-MIN_DISTINCT_KEY_CHARACTERS = 10
 
 
 def require_absolute_path(path: Path) -> Path:
     if not path.is_absolute():
         raise ValueError("must be an absolute path")
     return path
+
+
+def validate_database_url(url: str) -> str:
+    if not re.match(r"postgres(ql)?(\+psycopg)?://", url):
+        raise ValueError("must start with postgresql://")
+    if url.count("@") > 1:
+        raise ValueError("must have %40 for each @ in the user name and password")
+    return url
 
 
 def validate_rate_limit(rate_limit: str) -> str:
@@ -25,15 +33,28 @@ def validate_rate_limit(rate_limit: str) -> str:
 
 
 AbsolutePath = Annotated[Path, AfterValidator(require_absolute_path)]
+DatabaseUrl = Annotated[str, AfterValidator(validate_database_url)]
 RateLimit = Annotated[str, AfterValidator(validate_rate_limit)]
 
 
-class Settings(BaseSettings):
-    model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
+class EnvironmentSettings(BaseSettings):
+    model_config = SettingsConfigDict(hide_input_in_errors=True)
 
+    @model_validator(mode="before")
+    @classmethod
+    def strip_values(cls, values: dict[str, object]) -> dict[str, object]:
+        """Remove surrounding white space, such as a CRLF file's CR. A blank value is unset."""
+        stripped_values = {
+            name: value.strip() if isinstance(value, str) else value
+            for name, value in values.items()
+        }
+        return {name: value for name, value in stripped_values.items() if value != ""}
+
+
+class Settings(EnvironmentSettings):
     secret_key: SecretStr = Field(min_length=32)
     data_directory: AbsolutePath
-    database_url: str | None = Field(default=None, pattern=r"^postgres(ql)?(\+psycopg)?://")
+    database_url: DatabaseUrl | None = None
     redis_url: str | None = None
     trusted_proxy_count: NonNegativeInt = 0
     max_sockets_per_worker: NonNegativeInt = 200
@@ -52,17 +73,6 @@ class Settings(BaseSettings):
     coach_model_name: str | None = None
     coach_model_api_key: SecretStr | None = None
     coach_context_tokens: int = Field(default=4096, ge=4096)
-
-
-class ProductionSettings(Settings):
-    redis_url: str = Field(pattern=r"^rediss?://")
-
-    @field_validator("secret_key")
-    @classmethod
-    def require_random_key(cls, secret_key: SecretStr) -> SecretStr:
-        if len(set(secret_key.get_secret_value())) < MIN_DISTINCT_KEY_CHARACTERS:
-            raise ValueError("must be random, such as the output of `openssl rand -hex 32`")
-        return secret_key
 
 
 def get_settings() -> Settings:

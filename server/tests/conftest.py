@@ -5,6 +5,7 @@ import pytest
 
 from dawr_server.app import create_app
 from dawr_server.database import db
+from dawr_server.production_settings import ProductionSettings
 from dawr_server.services import Services
 from dawr_server.settings import Settings
 from dawr_server.task_queue import get_celery
@@ -18,7 +19,7 @@ from tests.support.sign_in import create_signed_in_client
 @pytest.fixture(autouse=True)
 def clear_settings_environment(monkeypatch):
     """Keep a developer's DATABASE_URL, REDIS_URL and other settings out of the tests."""
-    for field_name in Settings.model_fields:
+    for field_name in ProductionSettings.model_fields:
         monkeypatch.delenv(field_name.upper(), raising=False)
 
 

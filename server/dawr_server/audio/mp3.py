@@ -46,18 +46,19 @@ class JoinedAudio:
 def probe_mp3(path: Path) -> Mp3File:
     # An absolute path cannot be read as an option or as a protocol name.
     path = path.absolute()
-    options = "-v warning -f mp3 -select_streams a:0 -of json -show_entries"
-    command = ["ffprobe", *options.split(), "stream=sample_rate,channels:packet=size", str(path)]
+    entries = "stream=codec_name,sample_rate,channels:packet=size"
+    options = f"-v warning -f mp3 -select_streams a:0 -of json -show_entries {entries}"
+    command = ["ffprobe", *options.split(), str(path)]
     result = subprocess.run(command, capture_output=True, text=True, errors="replace", check=False)
     report = json.loads(result.stdout) if result.returncode == 0 else {}
     sizes = [int(packet["size"]) for packet in report.get("packets", [])]
-    if not sizes or report["streams"][0]["channels"] == 0:
+    stream = report["streams"][0] if sizes else {}
+    if stream.get("codec_name") != "mp3" or stream["channels"] == 0:
         raise InvalidMp3Error("not readable as MP3")
     if _TRUNCATION_WARNING in result.stderr:
         raise InvalidMp3Error("truncated")
     if max(sizes) > _MAX_PACKET_BYTES:
         raise InvalidMp3Error("damaged frames")
-    stream = report["streams"][0]
     return Mp3File(
         path=path,
         sample_rate=int(stream["sample_rate"]),

@@ -3,6 +3,7 @@ from typing import Literal
 from sqlalchemy import select
 
 from dawr_server.api import create_blueprint
+from dawr_server.auth.models import User
 from dawr_server.database import db
 from dawr_server.schemas import ApiModel
 
@@ -15,6 +16,6 @@ class HealthResponse(ApiModel):
 
 @blueprint.get("/health", responses={200: HealthResponse})
 def get_health() -> HealthResponse:
-    """Report that the server can reach its database."""
-    db.session.execute(select(1))
+    """Report that the server can read its database's tables."""
+    db.session.execute(select(User.id).limit(1))
     return HealthResponse(status="ok")

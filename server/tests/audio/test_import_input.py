@@ -6,6 +6,7 @@ CORRUPTIONS = {
     "empty": (lambda tone: b"", "not readable as MP3"),
     "error page": (lambda tone: b"<html>404 Not Found</html>", "not readable as MP3"),
     "renamed WAV": (lambda tone: encode_tone(options="-f wav"), "not readable as MP3"),
+    "renamed MP2": (lambda tone: encode_tone(options="-f mp2"), "not readable as MP3"),
     "partial download": (lambda tone: tone[: len(tone) // 2], "truncated"),
     "zeroed block": (lambda tone: tone[:1500] + bytes(2000) + tone[3500:], "damaged frames"),
 }

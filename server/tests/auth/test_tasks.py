@@ -1,6 +1,8 @@
 from datetime import timedelta
+from unittest.mock import patch
 
 from sqlalchemy import func, select
+from sqlalchemy.exc import OperationalError
 
 from dawr_server.auth.models import SignInCode
 from dawr_server.auth.tasks import delete_expired_codes, send_code_mail
@@ -25,6 +27,15 @@ def test_delayed_task_does_not_mail_a_replaced_code(client, mailer):
     send_code_mail.delay(DEFAULT_EMAIL, replaced_code, "en").get()
 
     assert mailer.get_last_code(DEFAULT_EMAIL) == current_code
+
+
+def test_code_is_mailed_after_a_lost_database_connection(app, mailer):
+    error = OperationalError("SELECT", {}, ConnectionResetError())
+
+    with patch("dawr_server.auth.codes.is_code_current", side_effect=[error, True]):
+        send_code_mail.delay(DEFAULT_EMAIL, "123456", "en")
+
+    assert mailer.get_last_code(DEFAULT_EMAIL) == "123456"
 
 
 def test_periodic_task_deletes_only_expired_codes(app, client, mailer, clock):
