@@ -45,7 +45,7 @@ export const today = {
     subtitle: 'كل صفحة تراجعها تُحسب لك',
     search: {
       label: 'البحث في محفوظك',
-      placeholder: 'رقم الصفحة أو اسم السورة',
+      placeholder: 'رقم صفحة أو اسم سورة',
       emptyTitle: 'لم نجد هذه الصفحة',
       emptyMessage: 'لا تظهر هنا إلا الصفحات التي تحفظها.',
     },

@@ -67,7 +67,7 @@ export const prayer = {
     title: 'Location',
     set: 'Set location',
     notSet: 'Not set',
-    stripHint: 'for prayer times and Qibla',
+    stripHint: 'for prayer times',
     emptyTitle: 'Where do you pray?',
     rationale:
       'Prayer times and the Qibla depend on where you are. Dawr works them out on this phone and never sends your location anywhere.',

@@ -33,7 +33,7 @@ export const reader = {
     showsFirstWordsHint: 'Stays as a cue when the text is hidden',
     opensNextPage: 'Open the next page after rating',
     largeText: 'Large text',
-    largeTextHint: 'Lines wrap and the page scrolls',
+    largeTextHint: 'Lines wrap and scroll',
     textSize: 'Text size',
     smallerText: 'Smaller text',
     largerText: 'Larger text',
@@ -45,10 +45,10 @@ export const reader = {
     tap: { title: 'Tap anywhere', effect: 'Reveals the next word' },
     tapMarker: {
       title: 'Tap an ayah number',
-      effect: 'Reveals up to it. With the text shown, plays that ayah',
+      effect: 'Reveals up to it, or plays it if the text is shown',
     },
-    holdWord: { title: 'Hold a word', effect: 'Marks a mistake, or removes the mark' },
-    holdMarker: { title: 'Hold an ayah number', effect: 'Finds similar wording in your pages' },
+    holdWord: { title: 'Hold a word', effect: 'Marks or unmarks a mistake' },
+    holdMarker: { title: 'Hold an ayah number', effect: 'Finds similar wording' },
     confirm: 'Got it',
   },
   similar: {
@@ -59,6 +59,8 @@ export const reader = {
     noDifferences: 'The words are spelled the same. Their vowels may differ.',
     differingWord: '{{word}}, differs',
     otherAyahs: 'Other ayahs',
-    empty: 'No other ayah you have memorized shares five words in a row with this.',
+    noMatchForAyah: 'No other ayah you have memorized shares five words in a row with this one.',
+    noMatchForPage:
+      'No ayah on this page shares five words in a row with another you have memorized.',
   },
 } as const;

@@ -21,7 +21,7 @@ export const today = {
     subtitle: 'Any page you revise counts',
     search: {
       label: 'Search your pages',
-      placeholder: 'Page number or surah name',
+      placeholder: 'Page number or surah',
       emptyTitle: 'No page found',
       emptyMessage: 'Only the pages you have memorized are listed here.',
     },

@@ -23,7 +23,10 @@ export function SimilarWording({ page, verseKeys }: SimilarWordingProps) {
     matchedVerses.length === 1 ? matchedVerses[0] : undefined,
   );
 
-  if (matchedVerses.length === 0) return <Notice message={t('reader.similar.empty')} />;
+  if (matchedVerses.length === 0) {
+    const key = verseKeys.length === 1 ? 'noMatchForAyah' : 'noMatchForPage';
+    return <Notice message={t(`reader.similar.${key}`)} />;
+  }
   if (selectedVerse) {
     return (
       <>
@@ -45,11 +48,18 @@ export function SimilarWording({ page, verseKeys }: SimilarWordingProps) {
           key={verse.verseKey}
           label={formatVerse(verse.verseKey)}
           description={t('reader.similar.matches', {
-            references: formatList(verse.matches.map(({ verseKey }) => formatVerse(verseKey))),
+            references: formatList(
+              verse.matches.map(({ verseKey }) => preventLineBreaks(formatVerse(verseKey))),
+            ),
           })}
           onPress={() => setSelectedVerse(verse)}
         />
       ))}
     </ListSection>
   );
+}
+
+/** Makes each space a no-break space, and follows each hyphen with a word joiner. */
+function preventLineBreaks(text: string): string {
+  return text.replaceAll(' ', '\u00a0').replaceAll('-', '-\u2060');
 }
