@@ -1,6 +1,12 @@
 import type { Page } from '@playwright/test';
 
-import { getButton, openApp, updateDevSettings, waitForSheetToClose } from '../support/app';
+import {
+  getButton,
+  openApp,
+  openTab,
+  updateDevSettings,
+  waitForSheetToClose,
+} from '../support/app';
 import {
   chooseOption,
   chooseRange,
