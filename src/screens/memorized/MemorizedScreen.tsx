@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PageSheet } from './PageSheet';
@@ -19,7 +20,8 @@ export function MemorizedScreen() {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const juzNumbers = useAppSelector(selectMemorizedJuzNumbers);
-  const pages = useAppSelector(selectStrengthMapPages);
+  // The tab opens with its summary, and the many cells follow.
+  const pages = useDeferredValue(useAppSelector(selectStrengthMapPages), []);
   const strengths = useAppSelector(selectStrengthsByPage);
   const pageSheet = useSheetItem<number>();
   const openEditor = () => navigation.navigate('EditPages', { juz: Math.min(...juzNumbers) });
