@@ -16,15 +16,39 @@ import { saveRevision } from '../../../store/reader/thunks';
 
 export type UnratedRevision = Omit<FinishedRevision, 'rating'>;
 
-interface RatingSheetProps extends ItemSheetProps {
+interface RatingFormProps {
   revision: UnratedRevision;
   onSaved: (nextPage: number | null) => void;
 }
 
-export function RatingSheet({ revision, onSaved, ...sheetProps }: RatingSheetProps) {
+export function RatingSheet({
+  revision,
+  onSaved,
+  ...sheetProps
+}: RatingFormProps & ItemSheetProps) {
+  const { t } = useTranslation();
+  const { page, durationSec, mistakes, recordingId } = revision;
+  return (
+    <BottomSheet
+      {...sheetProps}
+      title={t('reader.rating.title', { page })}
+      subtitle={joinDetails(
+        formatDuration(durationSec),
+        mistakes.length > 0 && t('reader.rating.mistakeCount', { count: mistakes.length }),
+        recordingId !== null && t('reader.rating.recordingSaved'),
+      )}
+    >
+      <RatingForm revision={revision} onSaved={onSaved} />
+      <OptionSwitch option="opensNextPage" label={t('reader.options.opensNextPage')} />
+    </BottomSheet>
+  );
+}
+
+/** It is separate from the sheet, so that a save in progress does not render the modal. */
+function RatingForm({ revision, onSaved }: RatingFormProps) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const { page, durationSec, mistakes, recordingId } = revision;
+  const { page } = revision;
   // The ratings can still be tapped while the sheet closes.
   const isSavedRef = useRef(false);
 
@@ -47,18 +71,9 @@ export function RatingSheet({ revision, onSaved, ...sheetProps }: RatingSheetPro
   });
 
   return (
-    <BottomSheet
-      {...sheetProps}
-      title={t('reader.rating.title', { page })}
-      subtitle={joinDetails(
-        formatDuration(durationSec),
-        mistakes.length > 0 && t('reader.rating.mistakeCount', { count: mistakes.length }),
-        recordingId !== null && t('reader.rating.recordingSaved'),
-      )}
-    >
+    <>
       {saveAction.hasFailed && <Notice variant="error" message={t('common.saveFailed')} />}
       <RatingPicker onSelect={saveAction.run} />
-      <OptionSwitch option="opensNextPage" label={t('reader.options.opensNextPage')} />
-    </BottomSheet>
+    </>
   );
 }
