@@ -39,7 +39,7 @@ export const deviceNotifier: Notifier = {
     });
   },
 
-  cancelAll: Notifications.cancelAllScheduledNotificationsAsync,
+  cancelAll: () => Notifications.cancelAllScheduledNotificationsAsync(),
 
   subscribeToTaps(listener) {
     const subscription = Notifications.addNotificationResponseReceivedListener(listener);

@@ -1,6 +1,6 @@
 import { openDatabaseAsync } from 'expo-sqlite';
 
-export type SqlValue = string | number | null;
+type SqlValue = string | number | null;
 
 export interface SqlConnection {
   /** Runs one or more statements that take no parameters. */
