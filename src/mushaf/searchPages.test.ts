@@ -11,6 +11,7 @@ test.each([
   ['60', [60, 604]],
   [' ٢٩٣ ', [293]],
   ['page 604', [604]],
+  ['0293', [293]],
   ['kahf', [293]],
   ['falaq', []],
 ])('%p finds pages %j', (query, expectedPages) => {

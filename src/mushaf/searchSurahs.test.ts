@@ -19,6 +19,8 @@ test.each([
   ['بقره', 2],
   ['سورة الكهف', 18],
   ['آل عمران', 3],
+  ['الکہف', 18],
+  ['سورۃ البقرۃ', 2],
   ['alkahf', 18],
   ["al-ma'idah", 5],
   ['al-layl', 92],
@@ -42,6 +44,6 @@ test('a blank query matches every surah', () => {
   expect(searchSurahs('  ')).toHaveLength(114);
 });
 
-test.each(['xyz', '115', '0'])('%p matches nothing', (query) => {
+test.each(['xyz', '115', '0', 'Ясин', '?'])('%p matches nothing', (query) => {
   expect(searchSurahs(query)).toEqual([]);
 });

@@ -3,9 +3,9 @@ import { toAsciiDigits } from '../domain/digits';
 
 // Applied in order to lower-case NFD text, so that common spellings of a name become equal.
 const REPLACEMENTS: [pattern: RegExp, replacement: string][] = [
-  [/[^a-z0-9\u0622-\u063a\u0641-\u064a\u0671\u06a9\u06cc\s-]/g, ''], // diacritics, apostrophes
+  [/[^a-z0-9\u0622-\u063a\u0641-\u064a\u0671\u06a9\u06be\u06c1\u06c3\u06cc\s-]/g, ''], // diacritics, apostrophes
   [/ٱ/g, 'ا'],
-  [/ة/g, 'ه'],
+  [/[ةۃہھ]/g, 'ه'],
   [/[ىی]/g, 'ي'],
   [/ک/g, 'ك'],
   [/^\s*(s(u|oo)ra[ht]?|سوره)[\s-]+/, ''], // the word "surah"
@@ -33,6 +33,9 @@ const searchIndex = surahs.map(({ number, name, arabicName }) => ({
 /** Returns the numbers of the matching surahs, exact matches first. A blank query matches all. */
 export function searchSurahs(query: string): number[] {
   const queryKey = normalizeName(query);
+  // Normalization removes every letter of another script.
+  if (queryKey === '' && !/^\s*$|[a-z\u0621-\u064a]/i.test(query)) return [];
+
   const exactMatches = searchIndex.filter(
     ({ number, keys }) => number === Number(queryKey) || keys.includes(queryKey),
   );
