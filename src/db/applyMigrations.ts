@@ -6,7 +6,11 @@ import type { SqlConnection } from '../services/sqlConnection';
 /** Applies the pending migrations in one transaction. `user_version` counts the applied ones. */
 export async function applyMigrations(connection: SqlConnection): Promise<void> {
   const [versionRow] = await connection.query('pragma user_version', []);
-  const pendingScripts = migrationScripts.slice(Number(versionRow?.[0]));
+  const version = Number(versionRow?.[0]);
+  if (version > migrationScripts.length) {
+    throw new Error(`user_version must be at most ${migrationScripts.length}, got ${version}`);
+  }
+  const pendingScripts = migrationScripts.slice(version);
   if (pendingScripts.length === 0) return;
 
   await runTransaction(connection, async () => {

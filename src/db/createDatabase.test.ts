@@ -35,6 +35,15 @@ test('keeps the rows of a database that is already migrated', async () => {
   expect(await reopened.read(findActiveUser)).toMatchObject({ id: 'guest' });
 });
 
+test('refuses a database from a later release', async () => {
+  const connection = await openInMemorySqlConnection();
+  await connection.execute('pragma user_version = 999');
+
+  const read = createDatabase(async () => connection).read(findActiveUser);
+
+  await expect(read).rejects.toThrow(/user_version .* got 999/);
+});
+
 test('hides the writes of a failed transaction from a concurrent read', async () => {
   const database = createDatabase(openInMemorySqlConnection);
   const transaction = database.transaction(async (db) => {
