@@ -1,4 +1,4 @@
-from typing import Any, cast
+from typing import cast
 
 from celery import Celery, Task
 from flask import Flask
@@ -16,7 +16,7 @@ PERIODIC_TASK_NAMES = (
 
 def init_task_queue(app: Flask, settings: Settings) -> None:
     class AppContextTask(Task):  # type: ignore[type-arg]  # Task is generic only in its stubs.
-        def __call__(self, *args: Any, **kwargs: Any) -> object:
+        def __call__(self, *args: object, **kwargs: object) -> object:
             with app.app_context():
                 return self.run(*args, **kwargs)
 

@@ -1,4 +1,4 @@
-import { and, count, eq, not, type SQL, sql } from 'drizzle-orm';
+import { and, count, eq, not, type SQL } from 'drizzle-orm';
 
 import { groupByTable, listTableRows, matchKeys, matchVersions, TABLE_RULES } from './tableRules';
 import type { Change, TableRules } from './types';

@@ -1,12 +1,11 @@
-import { setImmediate } from 'node:timers/promises';
-
 import type { TestDevice } from '../createTestStore';
+import { flushMicrotasks } from '../flushMicrotasks';
 
 /** Fires the pending timers, and waits for the jobs that they start on the in-memory server. */
 export async function runDueJobs({ services }: TestDevice) {
-  await waitUntilIdle();
+  await flushMicrotasks();
   services.timer.firePendingTimers();
-  await waitUntilIdle();
+  await flushMicrotasks();
 }
 
 /** Runs jobs until none schedules another. */
@@ -17,9 +16,4 @@ export async function runAllJobs(device: TestDevice) {
     timerCount = delaysMs.length;
     await runDueJobs(device);
   } while (delaysMs.length > timerCount);
-}
-
-/** The fakes do no I/O, so their work is microtasks, which all run before the next macrotask. */
-function waitUntilIdle() {
-  return setImmediate();
 }

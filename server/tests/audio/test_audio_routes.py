@@ -2,6 +2,7 @@ import pytest
 
 from dawr_server.audio.library import get_reciter_library
 from dawr_server.audio.tracks import build_timings, list_page_tracks
+from tests.support.responses import get_error
 
 AUDIO = bytes(range(100))
 
@@ -63,4 +64,4 @@ def test_a_matching_etag_gives_304(client, suffix):
 def test_an_unavailable_file_has_a_code_for_its_cause(client, suffix, path, status, code):
     response = client.get(path + suffix)
 
-    assert (response.status_code, response.json["code"]) == (status, code)
+    assert get_error(response) == (status, code)

@@ -21,7 +21,11 @@ def test_an_incomplete_set_names_its_missing_files(run_import, source_directory)
     assert result.stderr.endswith(f"Missing from {source_directory}:\n  001003.mp3\n")
 
 
-def test_all_pages_are_required_by_default_and_a_long_list_is_cut(run_import, source_directory):
+def test_at_most_50_missing_files_are_named(run_import):
+    assert run_import(pages="1-20").stderr.count(".mp3") == 50
+
+
+def test_all_pages_are_required_by_default(run_import, source_directory):
     missing_count = 6_236 - len(list(source_directory.iterdir()))
 
     assert run_import(pages=None).stderr.endswith(f"and {missing_count - 50} more\n")

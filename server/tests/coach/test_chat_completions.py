@@ -8,6 +8,7 @@ from dawr_server.coach.chat_completions import create_coach_model
 from dawr_server.coach.model import CoachModelError
 from tests.support.coach_bodies import create_coach_body
 from tests.support.mock_model_server import create_completion
+from tests.support.responses import get_error
 
 MESSAGES = [{"role": "user", "content": "Hello"}]
 
@@ -36,7 +37,7 @@ def test_a_model_failure_gives_502_with_the_cause(
 
     response = signed_in_client.post("/coach", json=create_coach_body())
 
-    assert (response.status_code, response.json["code"]) == (502, "coach_model_failed")
+    assert get_error(response) == (502, "coach_model_failed")
     assert cause in response.json["message"]
 
 

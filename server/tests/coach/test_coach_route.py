@@ -3,6 +3,7 @@ import pytest
 from dawr_server.database import db
 from tests.support.coach_bodies import create_coach_body, create_entry, create_summary
 from tests.support.mock_model_server import create_completion
+from tests.support.responses import get_error
 
 INVALID_BODIES = {
     "userId: Extra inputs": {**create_coach_body(), "userId": "1"},
@@ -42,7 +43,7 @@ def test_a_guest_is_refused_before_the_model_is_called(client, model_server):
 def test_a_server_without_a_model_gives_503(signed_in_client):
     response = signed_in_client.post("/coach", json=create_coach_body())
 
-    assert (response.status_code, response.json["code"]) == (503, "coach_not_configured")
+    assert get_error(response) == (503, "coach_not_configured")
 
 
 @pytest.mark.parametrize("expected_message", INVALID_BODIES)
@@ -56,7 +57,7 @@ def test_an_invalid_body_gives_422_with_the_cause(signed_in_client, expected_mes
 def test_a_question_larger_than_the_context_has_its_own_code(signed_in_client):
     response = signed_in_client.post("/coach", json=create_coach_body("🙂" * 1_000))
 
-    assert (response.status_code, response.json["code"]) == (422, "coach_message_too_long")
+    assert get_error(response) == (422, "coach_message_too_long")
 
 
 @pytest.mark.settings(coach_rate_limit_per_user="1 per minute")
@@ -65,7 +66,7 @@ def test_a_request_past_the_rate_limit_gives_429_with_retry_after(signed_in_clie
 
     response = signed_in_client.post("/coach", json=create_coach_body())
 
-    assert (response.status_code, response.json["code"]) == (429, "too_many_requests")
+    assert get_error(response) == (429, "too_many_requests")
     assert int(response.headers["Retry-After"]) > 0
 
 

@@ -3,6 +3,7 @@ import { countExcessCharacters, isValidQuestion } from './messages';
 test.each([
   ['an empty draft', '', false],
   ['a blank draft', ' \n', false],
+  ['a draft of only a direction mark', '\u200f ', false],
   ['2,000 characters inside white space', ` ${'a'.repeat(2000)}\n`, true],
   ['2,000 emoji', '🙂'.repeat(2000), true],
   ['2,001 characters', 'a'.repeat(2001), false],

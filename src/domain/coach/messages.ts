@@ -1,3 +1,5 @@
+import { normalizeTypedText } from '../typedText';
+
 /** In Unicode code points, as the server counts. */
 const MAX_QUESTION_LENGTH = 2000;
 const MAX_REPLY_LENGTH = 8000;
@@ -16,7 +18,7 @@ export function countExcessCharacters(draft: string): number {
 }
 
 export function isValidQuestion(draft: string): boolean {
-  return draft.trim() !== '' && countExcessCharacters(draft) === 0;
+  return normalizeTypedText(draft) !== '' && countExcessCharacters(draft) === 0;
 }
 
 export function isWithinLengthLimit({ role, text }: Pick<CoachMessage, 'role' | 'text'>): boolean {

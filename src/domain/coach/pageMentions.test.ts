@@ -5,6 +5,7 @@ test.each([
   ['PAGE 590 is weak', [590]],
   ['Start with **page 590**, then page **583**.', [590, 583]],
   ['Open page\u00a0590', [590]],
+  ['Open page \u2066590\u2069', [590]],
   ['See p. 590, page no. 12 and page #7', [590, 12, 7]],
   ['Revise pages 590, 583, and 601 today', [590, 583, 601]],
   ['Weak pages: 590 or 591', [590, 591]],

@@ -1,11 +1,11 @@
 import { createRange } from '../createRange';
-import { toAsciiDigits } from '../digits';
+import { normalizeTypedText } from '../typedText';
 
 /** A longer range names only its first and last page. */
 const MAX_EXPANDED_RANGE_LENGTH = 5;
 
-/** Markdown emphasis, Arabic diacritics and tatweel, and direction marks. */
-const IGNORED_CHARACTERS = /[*_\u064b-\u0652\u0640\u061c\u200e\u200f]/g;
+/** Markdown emphasis, Arabic diacritics and tatweel. */
+const IGNORED_CHARACTERS = /[*_\u064b-\u0652\u0640]/g;
 
 const PAGE_WORD = /\b(?:pages?|pp?\.)|صفح(?:ة|ه|ات|تان?|تين?)|(?:^|[^ء-ي])ص\.?/;
 const NUMBER_PREFIX = /numbers?|no\.|رقم|من|[:#(]/;
@@ -30,7 +30,7 @@ const MENTION_PATTERN = new RegExp(
  * A number counts only after a word for "page". It is not checked against the page count.
  */
 export function findPageMentions(text: string): number[] {
-  const normalizedText = toAsciiDigits(text)
+  const normalizedText = normalizeTypedText(text)
     .toLowerCase()
     .replace(IGNORED_CHARACTERS, '')
     .replace(/[^\S\n]+/g, ' ');

@@ -1,4 +1,4 @@
-type TextDirection = 'ltr' | 'rtl';
+import type { Direction } from '../language';
 
 // Hebrew, Arabic and their neighbours, without Arabic digits and punctuation.
 const RTL_LETTER =
@@ -12,7 +12,7 @@ const DIRECTION_MARKS = { ltr: '\u200e', rtl: '\u200f' };
  * Returns the direction of most words in `text`, or `null` if it has no letter.
  * The first letter would mislead: an English reply often opens with an Arabic greeting.
  */
-export function detectTextDirection(text: string): TextDirection | null {
+export function detectTextDirection(text: string): Direction | null {
   const directions = listWordDirections(text);
   const rtlWordCount = directions.filter((direction) => direction === 'rtl').length;
   const ltrWordCount = directions.length - rtlWordCount;
@@ -24,14 +24,14 @@ export function detectTextDirection(text: string): TextDirection | null {
  * Puts an invisible mark before each line whose first word runs against `direction`.
  * Android has no `writingDirection`, and orders each line's words by its first letter.
  */
-export function addDirectionMarks(text: string, direction: TextDirection): string {
+export function addDirectionMarks(text: string, direction: Direction): string {
   return text.replace(/.+/g, (line) => {
     const [firstDirection = direction] = listWordDirections(line);
     return firstDirection === direction ? line : DIRECTION_MARKS[direction] + line;
   });
 }
 
-function listWordDirections(text: string): TextDirection[] {
+function listWordDirections(text: string): Direction[] {
   return text.split(/\s+/).flatMap((word) => {
     if (RTL_LETTER.test(word)) return 'rtl';
     return LTR_LETTER.test(word) ? 'ltr' : [];

@@ -6,6 +6,7 @@ import { isWithinLengthLimit } from '../../domain/coach/messages';
 import { RATINGS } from '../../domain/entries';
 import type { MarkedPage } from '../../domain/memorizedPages';
 import { PAGE_COUNT } from '../../domain/mushaf/juz';
+import { MAX_ADJUSTMENT_MINUTES } from '../../domain/prayer/types';
 import {
   ASR_MADHABS,
   CALC_METHODS,
@@ -44,7 +45,7 @@ const count = createIntegerSchema(0);
 const uuid = v.pipe(v.string(), v.uuid(), v.toLowerCase());
 const page = createIntegerSchema(1, PAGE_COUNT);
 const pages = v.pipe(v.array(page), v.maxLength(PAGE_COUNT));
-const minutes = createIntegerSchema(-60, 60);
+const minutes = createIntegerSchema(-MAX_ADJUSTMENT_MINUTES, MAX_ADJUSTMENT_MINUTES);
 const versionFields = { updatedAt: instant, deletedAt: v.nullable(instant) };
 
 const settingValues: { [Key in SettingKey]: Schema<Settings[Key]> } = {
