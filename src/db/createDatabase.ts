@@ -11,7 +11,8 @@ type Task<Result> = (db: Queryable) => PromiseLike<Result>;
 
 /**
  * Tasks run one at a time, in the order of the calls, so each sees a consistent database.
- * A task must not await another `read` or `transaction`: that would deadlock.
+ * A task must not await another `read` or `transaction`: that would deadlock. Its queries must not
+ * overlap either, because on Android expo-modules-core reads its object registry without a lock.
  */
 export interface Database {
   read<Result>(task: Task<Result>): Promise<Result>;

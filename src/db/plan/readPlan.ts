@@ -26,21 +26,16 @@ export async function readPlan(
   date: LocalDate,
   today: LocalDate,
 ): Promise<ReadPlanResult> {
-  const [settings, pauses, freshDay] = await Promise.all([
-    getSettings(scope),
-    listPauses(scope),
-    findLatestFreshDay(scope, date),
-  ]);
+  const settings = await getSettings(scope);
   const { cycleDays, continueFrom } = settings;
-  const rules = { cycleDays, continueFrom, pauses };
+  const rules = { cycleDays, continueFrom, pauses: await listPauses(scope) };
 
+  const freshDay = await findLatestFreshDay(scope, date);
   const storedDay = freshDay ?? (await findEarliestDay(scope, date));
   const firstDate = storedDay?.date ?? date;
-  const [pages, entries, staleDays] = await Promise.all([
-    listMemorizedPages(scope, firstDate, 2 * cycleDays),
-    listEntries(scope, { firstDate, lastDate: date }),
-    firstDate < date ? listDaysWithHistory(scope, firstDate, date) : [],
-  ]);
+  const pages = await listMemorizedPages(scope, firstDate, 2 * cycleDays);
+  const entries = await listEntries(scope, { firstDate, lastDate: date });
+  const staleDays = firstDate < date ? await listDaysWithHistory(scope, firstDate, date) : [];
 
   const plan = computePlan({ date, today, storedDay, staleDays, pages, entries, rules });
   const isDayStored = freshDay?.date === date && plan.latestDay === freshDay;

@@ -26,8 +26,8 @@ test('reaches entries only through an index on their page or date', async () => 
 
   expect(steps.filter((step) => step.includes('revisionEntries'))).toEqual([
     expect.stringContaining('revisionEntries_date (userId=? AND date>? AND date<?)'),
-    expect.stringContaining('revisionEntries_date (userId=? AND date>? AND date<?)'),
     expect.stringContaining('(rowid=?)'),
     expect.stringContaining('revisionEntries_page (userId=? AND page=? AND date<?)'),
+    expect.stringContaining('revisionEntries_date (userId=? AND date>? AND date<?)'),
   ]);
 });

@@ -19,18 +19,14 @@ export interface WorkingSet extends ReadPlanResult {
 }
 
 export async function readWorkingSet(scope: ReadScope, today: LocalDate): Promise<WorkingSet> {
+  const result = await readPlan(scope, today, today);
+  const entryDateRuns = await listEntryDateRuns(scope, today);
   const recentRange = getTrailingRange(addDays(today, -1), RECENT_DAY_COUNT);
-  const [result, entryDateRuns, watermark, recentAverageDurationSec] = await Promise.all([
-    readPlan(scope, today, today),
-    listEntryDateRuns(scope, today),
-    getEntryWatermark(scope, today),
-    getAverageDurationSec(scope, recentRange),
-  ]);
   return {
     ...result,
     userId: scope.userId,
-    watermark,
+    watermark: await getEntryWatermark(scope, today),
     streakBeforeToday: computeStreak(entryDateRuns, result.plan.rules.pauses, today),
-    recentAverageDurationSec,
+    recentAverageDurationSec: await getAverageDurationSec(scope, recentRange),
   };
 }
