@@ -1,5 +1,5 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { type Dispatch, type SetStateAction, useCallback, useRef, useState } from 'react';
+import { type Dispatch, memo, type SetStateAction, useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -25,7 +25,11 @@ interface PageSelectorProps {
 }
 
 /** The Juz and Surah tabs in which the user marks memorized pages. */
-export function PageSelector({ selection, setSelection, initialJuz }: PageSelectorProps) {
+export const PageSelector = memo(function PageSelector({
+  selection,
+  setSelection,
+  initialJuz,
+}: PageSelectorProps) {
   const { t } = useTranslation();
   const [selectedTab, setSelectedTab] = useState<'juz' | 'surah'>('juz');
   const gridRef = useRef<FlashListRef<GridRow>>(null);
@@ -87,7 +91,7 @@ export function PageSelector({ selection, setSelection, initialJuz }: PageSelect
       </Sheet>
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   shortcuts: {
