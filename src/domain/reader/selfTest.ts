@@ -23,12 +23,15 @@ export function isTokenHidden(selfTest: SelfTest, token: Token, options: CueOpti
   return token.pageWordIndex >= selfTest.revealedCount;
 }
 
-/** Returns a test that hides the same `tokens`, and whose values change only if one is revealed. */
-export function narrowSelfTest(test: SelfTest, tokens: readonly Token[]): SelfTest {
+/** The result hides the same `tokens`, but its values change only if one of them is revealed. */
+export function narrowSelfTest(selfTest: SelfTest, tokens: readonly Token[]): SelfTest {
   const lastRevealedToken = tokens
-    .filter((token) => token.pageWordIndex < test.revealedCount)
+    .filter((token) => token.pageWordIndex < selfTest.revealedCount)
     .at(-1);
-  return { ...test, revealedCount: lastRevealedToken ? lastRevealedToken.pageWordIndex + 1 : 0 };
+  return {
+    ...selfTest,
+    revealedCount: lastRevealedToken ? lastRevealedToken.pageWordIndex + 1 : 0,
+  };
 }
 
 export function toggleText(selfTest: SelfTest): SelfTest {

@@ -32,7 +32,8 @@ export function useSelfTest(words: Token[], { openTool, playVerse }: SelfTestAct
   }
 
   function handlePress(token: Token | undefined) {
-    if (selfTest.isTextHidden) setSelfTest((test) => revealOnTap(test, words, token, options));
+    if (selfTest.isTextHidden)
+      setSelfTest((current) => revealOnTap(current, words, token, options));
     else if (token?.kind === 'marker' && token.isMemorized) playVerse(token.verseKey);
   }
 
@@ -40,7 +41,7 @@ export function useSelfTest(words: Token[], { openTool, playVerse }: SelfTestAct
     if (!token?.isMemorized) return;
     haptics.playSelection();
     if (token.kind === 'marker') openTool({ name: 'similar', verseKeys: [token.verseKey] });
-    else setSelfTest((test) => toggleMistake(test, token));
+    else setSelfTest((current) => toggleMistake(current, token));
   }
 
   return { selfTest, handleToggleText, handlePress, handleLongPress };
