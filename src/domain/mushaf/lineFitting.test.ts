@@ -1,11 +1,15 @@
 import { getLineScale, getPageFontSize } from './lineFitting';
 
 test('the width sets the font size on a tall screen', () => {
-  expect(getPageFontSize({ width: 340, height: 700 })).toBe(20);
+  expect(getPageFontSize({ width: 340, height: 700 }, 15)).toBe(20);
 });
 
 test('a short screen reduces the font size until a row is 1.6 em high', () => {
-  expect(getPageFontSize({ width: 340, height: 360 })).toBe(15);
+  expect(getPageFontSize({ width: 340, height: 360 }, 15)).toBe(15);
+});
+
+test('an opening page of 8 rows is 15 em wide, also on a short screen', () => {
+  expect(getPageFontSize({ width: 360, height: 360 }, 8)).toBe(24);
 });
 
 test('a wide line is narrowed to leave 0.2 em between its words', () => {

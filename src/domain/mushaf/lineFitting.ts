@@ -1,13 +1,21 @@
-export const TEXT_WIDTH_EM = 17;
 export const MIN_WORD_GAP_EM = 0.2;
 
-const ROW_COUNT = 15;
+const TEXT_WIDTH_EM = 17;
+/** Pages 1 and 2 have fewer and shorter lines, which leaves room for larger text. */
+const OPENING_PAGE = { rowCount: 8, textWidthEm: 15 };
 const MIN_ROW_HEIGHT_EM = 1.6;
 const MAX_LINE_SCALE = 1.2;
 
-/** Returns the largest font size at which a printed page fits `width` × `height` points. */
-export function getPageFontSize({ width, height }: { width: number; height: number }): number {
-  return Math.min(width / TEXT_WIDTH_EM, height / (ROW_COUNT * MIN_ROW_HEIGHT_EM));
+export function getTextWidthEm(rowCount: number): number {
+  return rowCount === OPENING_PAGE.rowCount ? OPENING_PAGE.textWidthEm : TEXT_WIDTH_EM;
+}
+
+/** Returns the largest font size at which `rowCount` printed rows fit `width` × `height` points. */
+export function getPageFontSize(
+  { width, height }: { width: number; height: number },
+  rowCount: number,
+): number {
+  return Math.min(width / getTextWidthEm(rowCount), height / (rowCount * MIN_ROW_HEIGHT_EM));
 }
 
 /**

@@ -10,7 +10,7 @@ import {
 
 import { type PageStyles, RTL_LAYOUT, usePageStyles } from './pageStyles';
 import { SurahHeading } from './SurahHeading';
-import { getPageFontSize, TEXT_WIDTH_EM } from '../../../domain/mushaf/lineFitting';
+import { getPageFontSize, getTextWidthEm } from '../../../domain/mushaf/lineFitting';
 import type { Token } from '../../../domain/reader/tokens';
 import type { PageRow } from '../../../mushaf/pageLayout';
 import { spacing } from '../../../theme/tokens';
@@ -34,10 +34,10 @@ export function PrintedText({ rows, playingBasmalaSurah, renderTokens }: PageTex
   const screenWidth = useWindowDimensions().width;
   // On most phones the width sets the size, so the first layout is already the final one.
   const [fontSize, setFontSize] = useState(() =>
-    getPageFontSize({ width: screenWidth - 2 * SIDE_MARGIN, height: Infinity }),
+    getPageFontSize({ width: screenWidth - 2 * SIDE_MARGIN, height: Infinity }, rows.length),
   );
   const pageStyles = usePageStyles(fontSize);
-  const textWidth = fontSize * TEXT_WIDTH_EM;
+  const textWidth = fontSize * getTextWidthEm(rows.length);
   const rowStyles = useMemo(
     () => rows.map((row) => getRowStyle(row, pageStyles, textWidth)),
     [rows, pageStyles, textWidth],
@@ -45,7 +45,7 @@ export function PrintedText({ rows, playingBasmalaSurah, renderTokens }: PageTex
 
   function fitFontSize({ nativeEvent: { layout } }: LayoutChangeEvent) {
     // A screen that the navigator has detached reports an empty layout.
-    if (layout.height > 0) setFontSize(getPageFontSize(layout));
+    if (layout.height > 0) setFontSize(getPageFontSize(layout, rows.length));
   }
 
   function renderRow(row: PageRow, index: number) {
