@@ -52,6 +52,18 @@ test('a missed day is named, and has no fill', async ({ page }) => {
   await expectDayColor(getCalendarDay(page, '8 January'), themes.teal.sheetBackground);
 });
 
+test('on a small phone, a tap on a day brings its summary into view', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 548 });
+  // May 2027 has six rows.
+  await advanceDays(page, 130);
+  await openTab(page, 'Progress');
+  await expect(page.getByRole('heading', { name: '18 May' })).not.toBeInViewport({ ratio: 1 });
+
+  await getCalendarDay(page, '17 May').click();
+
+  await expect(page.getByRole('heading', { name: '17 May' })).toBeInViewport({ ratio: 1 });
+});
+
 test('a paused date shows as paused', async ({ page }) => {
   await chooseMenuAction(page, 'Pause the plan');
   await advanceDays(page, 2);

@@ -30,7 +30,7 @@ export const progress = {
     nextYear: 'السنة التالية',
     chooseMonth: 'اختر شهرًا',
     goToToday: 'العودة إلى اليوم',
-    minPageCount: '{{minCount, number}} صفحات فأكثر',
+    minPageCount: '{{minCount, number}} فأكثر',
     extraCount_zero: 'بلا زيادة',
     extraCount_one: 'صفحة إضافية',
     extraCount_two: 'صفحتان إضافيتان',
@@ -57,6 +57,7 @@ export const progress = {
     delete: 'حذف المراجعة',
     deleteTitle: 'حذف هذه المراجعة؟',
     deleteMessage: 'تبقى الصفحة في محفوظك، ويُعاد حساب تقييمها وأيام مواظبتك من دون هذه المراجعة.',
+    deleteFailed: 'تعذّر حذف المراجعة. تأكد من وجود مساحة في هاتفك ثم أعد المحاولة.',
   },
   insights: {
     empty: {

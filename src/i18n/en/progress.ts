@@ -42,6 +42,8 @@ export const progress = {
     deleteTitle: 'Delete this revision?',
     deleteMessage:
       'The page’s strength and your streak will be worked out without it. Your memorized pages stay the same.',
+    deleteFailed:
+      'That could not be deleted. Check that your phone has free space, then try again.',
   },
   insights: {
     empty: {

@@ -1,15 +1,18 @@
 import type { RevisionEntry } from '../../domain/entries';
-import { formatDuration, formatElapsedTime, formatInstant, joinDetails } from '../../i18n/format';
+import { formatDuration, formatInstant, joinDetails } from '../../i18n/format';
 import { i18n } from '../../i18n/i18n';
 
-/** Formats as `06:41 · 1:38 · 2 mistakes`. A page logged without the reader has none of these. */
-export function formatEntryDetails({ startedAt, durationSec, mistakes }: RevisionEntry): string {
+/** Formats as `06:41 · 1 min 38 s · 2 mistakes`, or `Not timed` for a logged page. */
+export function formatEntryDetails(
+  { startedAt, durationSec, mistakes }: RevisionEntry,
+  formatSeconds = formatDuration,
+): string {
   return joinDetails(
     durationSec === 0
       ? i18n.t('progress.untimed')
       : i18n.t('formats.withDuration', {
           text: formatInstant(startedAt, 'time'),
-          duration: formatElapsedTime(durationSec),
+          duration: formatSeconds(durationSec),
         }),
     mistakes.length > 0 && i18n.t('progress.mistakeCount', { count: mistakes.length }),
   );

@@ -9,11 +9,10 @@ import { RatingPicker } from '../../../components/RatingPicker';
 import { TextButton } from '../../../components/TextButton';
 import { useAsyncAction } from '../../../components/useAsyncAction';
 import type { ItemSheetProps } from '../../../components/useSheetItem';
-import type { RevisionEntry } from '../../../domain/entries';
+import type { Rating, RevisionEntry } from '../../../domain/entries';
 import { formatDate, joinDetails } from '../../../i18n/format';
 import { useAppDispatch } from '../../../store/hooks';
 import { deleteEntry, rerateEntry } from '../../../store/plan/thunks';
-import type { AppThunk } from '../../../store/types';
 import { formatEntryDetails } from '../formatEntry';
 
 /** Re-rates `entry`, or deletes it after a confirmation in the same sheet. */
@@ -21,14 +20,15 @@ export function EntrySheet({ entry, ...sheetProps }: ItemSheetProps & { entry: R
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
-  const saveAction = useAsyncAction(async (change: AppThunk<Promise<void>>) => {
-    await dispatch(change);
+  const { id, page } = entry;
+  const rerateAction = useAsyncAction(async (rating: Rating) => {
+    await dispatch(rerateEntry(id, rating));
     sheetProps.onClose();
   });
-  const { id, page } = entry;
-  const errorNotice = saveAction.hasFailed && (
-    <Notice variant="error" message={t('common.saveFailed')} />
-  );
+  const deleteAction = useAsyncAction(async () => {
+    await dispatch(deleteEntry(id));
+    sheetProps.onClose();
+  });
 
   if (isConfirmingDelete) {
     return (
@@ -37,12 +37,14 @@ export function EntrySheet({ entry, ...sheetProps }: ItemSheetProps & { entry: R
         title={t('progress.entry.deleteTitle')}
         subtitle={t('progress.entry.deleteMessage')}
       >
-        {errorNotice}
+        {deleteAction.hasFailed && (
+          <Notice variant="error" message={t('progress.entry.deleteFailed')} />
+        )}
         <Button
           label={t('common.delete')}
           variant="destructive"
-          isLoading={saveAction.isPending}
-          onPress={() => saveAction.run(deleteEntry(id))}
+          isLoading={deleteAction.isPending}
+          onPress={deleteAction.run}
         />
         <Button
           label={t('common.cancel')}
@@ -62,11 +64,8 @@ export function EntrySheet({ entry, ...sheetProps }: ItemSheetProps & { entry: R
       <AppText role="heading" variant="bodyBold">
         {t('progress.entry.changeRating')}
       </AppText>
-      <RatingPicker
-        currentRating={entry.rating}
-        onSelect={(rating) => saveAction.run(rerateEntry(id, rating))}
-      />
-      {errorNotice}
+      <RatingPicker currentRating={entry.rating} onSelect={rerateAction.run} />
+      {rerateAction.hasFailed && <Notice variant="error" message={t('common.saveFailed')} />}
       <TextButton
         label={t('progress.entry.delete')}
         icon="trash-outline"
