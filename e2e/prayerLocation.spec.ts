@@ -39,10 +39,7 @@ test.describe('the coordinate fields', () => {
 
   test('reject latitude 91 and an empty longitude', async ({ page }) => {
     await submitCoordinates(page, '91', '');
-    await expect(page.getByRole('alert')).toHaveText([
-      'Must be from −90 to 90',
-      'Enter a longitude',
-    ]);
+    await expect(page.getByRole('alert')).toHaveText(['Must be −90 to 90', 'Enter a longitude']);
   });
 
   test('are both filled by a pasted pair', async ({ page }) => {

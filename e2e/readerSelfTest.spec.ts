@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { getButton, openApp } from './support/app';
+import { getButton, getSwitch, openApp } from './support/app';
 import {
   closeSheet,
   getAyahMarker,
@@ -84,7 +84,7 @@ test('Large text shows the same words at the chosen size', async ({ page }) => {
   const printedWords = await getShownWords(page).allTextContents();
 
   await getButton(page, 'Reader options').click();
-  await page.getByRole('switch', { name: 'Large text' }).click();
+  await getSwitch(page, 'Large text').click();
   await getButton(page, 'Larger text').click();
   await closeSheet(page);
 

@@ -1,13 +1,7 @@
-import { getButton, openApp, updateDevSettings } from './support/app';
+import { getButton, getSwitch, openApp, updateDevSettings } from './support/app';
 import { expectAudioToPass, observeAudio, readAudio } from './support/audio';
 import { openReader } from './support/reader';
-import {
-  getBackupSwitch,
-  getRecordingRow,
-  openRecordings,
-  recordPage,
-  startRecording,
-} from './support/recordings';
+import { getRecordingRow, openRecordings, recordPage, startRecording } from './support/recordings';
 import { setUpJuz30 } from './support/setup';
 import { expect, test } from './support/test';
 import { openExtraPage } from './support/today';
@@ -71,7 +65,7 @@ test('a guest who marks a recording for backup is led to the sign-in form', asyn
   await recordPage(page, 600);
   await openRecordings(page);
   await getRecordingRow(page, 600).click();
-  await getBackupSwitch(page).click();
+  await getSwitch(page, 'Back up').click();
 
   await getButton(page, 'Sign in').click();
 

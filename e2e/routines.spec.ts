@@ -45,7 +45,7 @@ test('a page chosen in Settings starts tomorrow', async ({ page }) => {
   await openTab(page, 'Settings');
   await getButton(page, 'Continue from a page').click();
   await submitContinuePage(page, '595');
-  await expect(page.getByText('Tomorrow starts at page 595')).toBeVisible();
+  await expect(page.getByText('Next day starts at page 595')).toBeVisible();
 
   await advanceDays(page, 1);
   await openTab(page, 'Today');

@@ -1,5 +1,4 @@
-import { advanceSeconds, getButton, openApp, updateDevSettings } from '../support/app';
-import { localize } from '../support/localize';
+import { advanceSeconds, getButton, getSwitch, openApp, updateDevSettings } from '../support/app';
 import {
   closeSheet,
   finishPage,
@@ -56,7 +55,7 @@ test('past mistakes', async ({ page }) => {
 
 test('large text', async ({ page }) => {
   await getButton(page, 'Reader options').click();
-  await page.getByRole('switch', { name: localize('Large text') }).click();
+  await getSwitch(page, 'Large text').click();
   await captureScreen(page, 'reader-options');
   await closeSheet(page);
   await captureScreen(page, 'reader-large-text');

@@ -1,5 +1,5 @@
 import { signIn } from '../support/account';
-import { getButton, openApp, openTab, updateDevSettings } from '../support/app';
+import { getButton, getSwitch, openApp, openTab, updateDevSettings } from '../support/app';
 import { localize } from '../support/localize';
 import { SERVER_URL } from '../support/ports';
 import { closeSheet } from '../support/reader';
@@ -7,7 +7,6 @@ import { captureReadStates } from '../support/readStates';
 import {
   corruptRecordingFiles,
   deleteRecordingFiles,
-  getBackupSwitch,
   getRecordingRow,
   openRecordings,
   recordPage,
@@ -35,7 +34,7 @@ test('a guest’s recording', async ({ page }) => {
   await openRecordings(page);
   await getRecordingRow(page, 600).click();
   await captureScreen(page, 'recordings-playing');
-  await getBackupSwitch(page).click();
+  await getSwitch(page, 'Back up').click();
   await captureScreen(page, 'recordings-backup-signed-out');
   await getButton(page, 'Delete').click();
   await captureScreen(page, 'recordings-delete');
@@ -61,7 +60,7 @@ test('failed actions on a recording', async ({ page }) => {
   await captureScreen(page, 'recordings-share-failed');
   await closeSheet(page);
   await getRecordingRow(page, 600).click();
-  await getBackupSwitch(page).click();
+  await getSwitch(page, 'Back up').click();
   await captureScreen(page, 'recordings-backup-change-failed');
   await getButton(page, 'Delete').click();
   await getButton(page, 'Cancel').waitFor();
@@ -70,7 +69,7 @@ test('failed actions on a recording', async ({ page }) => {
 });
 
 test('backup states', async ({ page }) => {
-  const backupSwitch = getBackupSwitch(page);
+  const backupSwitch = getSwitch(page, 'Back up');
   for (const pageNumber of [582, 590, 600, 604]) await recordPage(page, pageNumber);
   await openTab(page, 'Settings');
   await signIn(page);

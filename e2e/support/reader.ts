@@ -1,6 +1,6 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
-import { getButton, waitForSheetToClose } from './app';
+import { getButton, getSwitch, waitForSheetToClose } from './app';
 import { localize } from './localize';
 import { getPageRow } from './today';
 import { getPageJuz } from '../../src/domain/mushaf/juz';
@@ -66,6 +66,6 @@ export async function closeSheet(page: Page) {
 
 export async function toggleReaderOption(page: Page, name: string) {
   await getButton(page, 'Reader options').click();
-  await page.getByRole('switch', { name: localize(name) }).click();
+  await getSwitch(page, name).click();
   await closeSheet(page);
 }

@@ -1,7 +1,6 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
 import { getButton, openTab } from './app';
-import { localizeExact } from './localize';
 import { finishPage } from './reader';
 import { openExtraPage } from './today';
 import { toAsciiDigits } from '../../src/domain/digits';
@@ -34,10 +33,6 @@ export async function openRecordings(page: Page) {
 
 export function getRecordingRow(page: Page, pageNumber: number): Locator {
   return getButton(page, new RegExp(`^Page ${pageNumber}, .*, \\d+:\\d\\d.*, `));
-}
-
-export function getBackupSwitch(page: Page): Locator {
-  return page.getByRole('switch', { name: localizeExact('Back up'), exact: true });
 }
 
 export async function deleteRecordingFiles(page: Page) {

@@ -114,6 +114,11 @@ const useStyles = createThemedStyles((colors) => ({
   container: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
   sheet: {
     flexShrink: 1,
+    // In the night theme, only the border sets the sheet apart. Its sides are off the screen.
+    marginHorizontal: -1,
+    borderWidth: 1,
+    borderBottomWidth: 0,
+    borderColor: colors.divider,
     borderTopStartRadius: radii.sheet,
     borderTopEndRadius: radii.sheet,
     backgroundColor: colors.sheetBackground,

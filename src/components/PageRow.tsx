@@ -50,7 +50,11 @@ export function PageRow({
     detail,
   ].filter((part) => part !== undefined);
   return (
-    <Touchable aria-label={formatList(labelParts)} onPress={() => onPress()} style={styles.row}>
+    <Touchable
+      aria-label={formatList(labelParts)}
+      onPress={() => onPress()}
+      style={[styles.row, description !== undefined && styles.tallRow]}
+    >
       <StarBadge value={page} isFilled={isDone} />
       <View style={styles.texts}>
         {/* One node per name, so that a line breaks between names and not at a hyphen. */}
@@ -78,7 +82,9 @@ export function PageRow({
       </View>
       {accessory?.element}
       {!accessory && arabicName !== undefined && (
-        <AppText variant="arabicName">{arabicName}</AppText>
+        <AppText variant="arabicName" allowFontScaling={false}>
+          {arabicName}
+        </AppText>
       )}
     </Touchable>
   );
@@ -92,6 +98,7 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingVertical: spacing.sm,
   },
+  tallRow: { paddingVertical: spacing.md },
   texts: { flex: 1, gap: spacing.xxs },
   names: { flexDirection: 'row', flexWrap: 'wrap' },
   status: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },

@@ -39,7 +39,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             style={styles.tab}
           >
             <Icon name={isSelected ? icon : `${icon}-outline`} size={23} color={color} />
-            <AppText variant="label" color={color} maxFontSizeMultiplier={1.2}>
+            <AppText variant="label" color={color} maxFontSizeMultiplier={1.1}>
               {t(labelKey)}
             </AppText>
           </Touchable>

@@ -22,16 +22,19 @@ export const JuzHeader = memo(function JuzHeader({
 }: JuzHeaderProps) {
   const { t } = useTranslation();
   const count = pages.length;
+
+  function formatMarkedCount() {
+    if (markedCount === 0) return t('common.pageCount', { count });
+    if (markedCount === count) return t('pageGrid.allPages', { count });
+    return t('pageGrid.somePages', { markedCount, count });
+  }
+
   return (
     <View style={styles.header}>
       <PortionRow
         number={juz}
         title={t('common.juz', { juz })}
-        subtitle={
-          markedCount === count
-            ? t('pageGrid.allPages', { count })
-            : t('pageGrid.somePages', { markedCount, count })
-        }
+        subtitle={formatMarkedCount()}
         state={state}
         onToggle={onToggle && (() => onToggle(pages))}
       />

@@ -35,7 +35,11 @@ export function PortionRow({
           {subtitle}
         </AppText>
       </View>
-      {arabicName !== undefined && <AppText variant="arabicName">{arabicName}</AppText>}
+      {arabicName !== undefined && (
+        <AppText variant="arabicName" allowFontScaling={false}>
+          {arabicName}
+        </AppText>
+      )}
       {onToggle && <CheckIndicator state={state} />}
     </View>
   );

@@ -85,14 +85,14 @@ export const prayer = {
     save: 'حفظ الموقع',
     lat: {
       label: 'خط العرض',
-      placeholder: 'مثل ٢٤٫٤٦٧٢',
+      placeholder: 'مثل ٢٤٫٤٧',
       empty: 'أدخل خط العرض',
       malformed: 'أدخل رقمًا مثل ٥١٫٥٠٧٤',
       outOfRange: 'بين −٩٠ و٩٠ فقط',
     },
     lng: {
       label: 'خط الطول',
-      placeholder: 'مثل ٣٩٫٦١١١',
+      placeholder: 'مثل ٣٩٫٦١',
       empty: 'أدخل خط الطول',
       malformed: 'أدخل رقمًا مثل −٠٫١٢٧٨',
       outOfRange: 'بين −١٨٠ و١٨٠ فقط',

@@ -86,10 +86,10 @@ export const routines = {
   continueFrom: {
     title: 'المتابعة من صفحة',
     pill: 'من صفحة {{page, number}}',
-    pending: 'يبدأ وِرد الغد من صفحة {{page, number}}',
+    pending: 'الوِرد التالي من صفحة {{page, number}}',
     setupSubtitle: 'في وسط ختمة؟ اختر الصفحة التي وصلت إليها.',
     setupClear: 'البدء من أول محفوظي',
-    settingsSubtitle: 'يبدأ منها وِرد الغد، ولا يُرحَّل إليه شيء',
+    settingsSubtitle: 'يبدأ منها وِردك التالي، ولا يُرحَّل إليه شيء',
     settingsClear: 'البقاء في موضعي',
     pageLabel: 'رقم الصفحة',
     hint: 'اكتب رقم صفحة، أو اختر بداية جزء',

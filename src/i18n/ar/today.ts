@@ -30,7 +30,7 @@ export const today = {
   estimate_many: 'نحو {{count, number}} دقيقة',
   estimate_other: 'نحو {{count, number}} دقيقة',
   revisePage: 'راجع صفحة {{page, number}}',
-  nothingDue: 'لا شيء عليك اليوم، بارك الله فيك',
+  nothingDue: 'لا شيء عليك اليوم، بارك\u00a0الله\u00a0فيك',
   tomorrow_zero: 'لا وِرد غدًا',
   tomorrow_one: 'وِرد الغد: صفحة واحدة',
   tomorrow_two: 'وِرد الغد: صفحتان',

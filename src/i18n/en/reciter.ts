@@ -28,7 +28,7 @@ export const reciter = {
     description: {
       page: 'Plays this page from its first ayah.',
       ayah: 'Repeats each ayah before moving to the next.',
-      range: 'Plays the ayahs you choose, even across pages.',
+      range: 'Plays chosen ayahs, even across pages.',
     },
     playCountLabel: 'Times to play',
     playCount_one: 'Once',

@@ -36,7 +36,7 @@ export const recordings = {
       failed: 'Backup failed',
     },
     signedOutMessage: 'Backup needs an account.',
-    backupOffMessage: 'Marked recordings are uploaded only while backup is on.',
+    backupOffMessage: 'Backup is turned off in Settings.',
     failedMessage: 'The upload did not finish. The recording is safe on this phone.',
     changeFailed: 'That could not be changed. Check your connection and free space.',
   },

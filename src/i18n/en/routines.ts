@@ -3,7 +3,7 @@ export const routines = {
   menu: { open: 'More actions', title: 'Your plan' },
   log: {
     title: 'Log pages',
-    subtitle: 'Recited from paper or in prayer',
+    subtitle: 'Revised outside the app',
     today: 'Today',
     yesterday: 'Yesterday',
     dueToday: 'Due today',
@@ -14,7 +14,7 @@ export const routines = {
     saved_one: '{{count, number}} page logged',
     saved_other: '{{count, number}} pages logged',
     discard: {
-      title: 'Leave without logging?',
+      title: 'Discard selection?',
       message: 'The pages you selected are logged only when you rate them.',
       confirmLabel: 'Discard selection',
       cancelLabel: 'Keep selecting',
@@ -46,7 +46,7 @@ export const routines = {
   },
   pause: {
     label: 'Pause the plan',
-    description: 'Keep your place and your streak',
+    description: 'Keep your place and streak',
     title: 'Plan paused',
     since: 'Since {{date}}',
     from: 'From {{date}}',
@@ -64,10 +64,10 @@ export const routines = {
   continueFrom: {
     title: 'Continue from a page',
     pill: 'From page {{page, number}}',
-    pending: 'Tomorrow starts at page {{page, number}}',
-    setupSubtitle: 'In the middle of a round? Pick the next page.',
+    pending: 'Next day starts at page {{page, number}}',
+    setupSubtitle: 'Partway through? Pick your next page.',
     setupClear: 'Start from my first page',
-    settingsSubtitle: 'Tomorrow starts afresh at this page',
+    settingsSubtitle: 'Your next day starts afresh at this page',
     settingsClear: 'Keep my current place',
     pageLabel: 'Page number',
     hint: 'Type a page, or pick the start of a juz',

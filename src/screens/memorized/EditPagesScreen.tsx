@@ -17,12 +17,14 @@ import { useLeaveGuard } from '../../navigation/useLeaveGuard';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectCycleDays, selectMemorizedSelection } from '../../store/progress/selectors';
 import { savePageChanges } from '../../store/progress/thunks';
+import { useIsCompact } from '../../theme/useIsCompact';
 
 const CHANGE_KINDS = ['added', 'removed', 'modified'] as const;
 
 export function EditPagesScreen({ navigation, route }: RootScreenProps<'EditPages'>) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const isCompact = useIsCompact();
   const cycleDays = useAppSelector(selectCycleDays);
   const [initialSelection] = useState(useAppSelector(selectMemorizedSelection));
   const [selection, setSelection] = useState(initialSelection);
@@ -62,7 +64,7 @@ export function EditPagesScreen({ navigation, route }: RootScreenProps<'EditPage
       />
       <SelectionFooter pageCount={selection.size} quotaText={quotaText} saveAction={saveAction}>
         {changeKinds.length > 0 && (
-          <AppText variant="caption" color="textMuted">
+          <AppText variant={isCompact ? 'label' : 'caption'} color="textMuted">
             {changeKinds.map((kind) => t(`memorized.editor.${kind}Hint`)).join('\n')}
           </AppText>
         )}

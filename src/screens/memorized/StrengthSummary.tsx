@@ -24,8 +24,8 @@ export function StrengthSummary({ onEdit }: { onEdit: () => void }) {
   const counts = useAppSelector(selectStrengthCounts);
   return (
     <Card style={styles.card}>
-      <View style={styles.row}>
-        <View accessible style={styles.totals}>
+      <View style={[styles.row, styles.wrappingRow]}>
+        <View accessible>
           <AppText variant="heading">{t('common.pageCount', { count: pageCount })}</AppText>
           <AppText variant="caption" color="textMuted">
             {t('common.pagesPerDay', { count: quota })}
@@ -40,7 +40,7 @@ export function StrengthSummary({ onEdit }: { onEdit: () => void }) {
           return <View key={strength} style={[styles.segment, { flexGrow, backgroundColor }]} />;
         })}
       </View>
-      <View style={[styles.row, styles.legend]}>
+      <View style={[styles.row, styles.wrappingRow]}>
         {STRENGTHS.map((strength) => {
           const name = t(`common.strength.${strength}`);
           const label = formatList([name, t('common.pageCount', { count: counts[strength] })]);
@@ -64,9 +64,8 @@ export function StrengthSummary({ onEdit }: { onEdit: () => void }) {
 const styles = StyleSheet.create({
   card: { gap: spacing.md, marginTop: spacing.gutter, paddingVertical: spacing.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  totals: { flex: 1 },
   bar: { flexDirection: 'row', gap: spacing.xxs },
   segment: { width: spacing.sm, height: spacing.sm, borderRadius: spacing.xs },
   name: { marginTop: spacing.xxs },
-  legend: { flexWrap: 'wrap', justifyContent: 'space-between', gap: spacing.xxs },
+  wrappingRow: { flexWrap: 'wrap', justifyContent: 'space-between', gap: spacing.xxs },
 });

@@ -21,7 +21,13 @@ export function TodayPageList() {
   return (
     <>
       <View style={styles.header}>
-        <AppText role="heading" variant="bodyBold" style={styles.title}>
+        <AppText
+          role="heading"
+          variant="bodyBold"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          style={styles.title}
+        >
           {t('today.listTitle')}
         </AppText>
         <TextButton

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
+import { Icon } from '../../components/Icon';
 import { ProgressRing } from '../../components/ProgressRing';
 import { formatNumber } from '../../i18n/format';
 import { useAppSelector } from '../../store/hooks';
@@ -13,10 +14,18 @@ export function TodayRing() {
   const { t } = useTranslation();
   const isCompact = useIsCompact();
   const { doneCount, assignedCount: count } = useAppSelector(selectTodayProgress);
+  const size = isCompact ? 96 : 122;
+  if (count === 0) {
+    return (
+      <ProgressRing size={size} progress={1} label={t('today.noPages')}>
+        <Icon name="checkmark" size={38} color="accent" />
+      </ProgressRing>
+    );
+  }
   return (
     <ProgressRing
-      size={isCompact ? 96 : 122}
-      progress={count === 0 ? 1 : doneCount / count}
+      size={size}
+      progress={doneCount / count}
       label={t('today.progress', { doneCount, count })}
     >
       <View style={styles.fraction}>

@@ -7,9 +7,15 @@ import { AppText } from '../../../components/AppText';
 import { LiveText } from '../../../components/LiveText';
 import { Notice } from '../../../components/Notice';
 import { formatBearing } from '../../../i18n/prayerFormats';
+import type { ColorName } from '../../../theme/themes';
 import { spacing } from '../../../theme/tokens';
 
 const DIAL_TO_WINDOW_HEIGHT_RATIO = 0.33;
+const EMPHASIS_COLORS: Partial<Record<CompassStatus, ColorName>> = {
+  aligned: 'strong',
+  tilted: 'text',
+  uncalibrated: 'text',
+};
 
 interface QiblaCompassProps {
   bearing: number;
@@ -21,7 +27,7 @@ export function QiblaCompass({ bearing, onRequestLocation }: QiblaCompassProps) 
   const { t } = useTranslation();
   const { height } = useWindowDimensions();
   const { heading, status, isMagneticNorth } = useQiblaCompass(bearing);
-  const isAligned = status === 'aligned';
+  const emphasisColor = EMPHASIS_COLORS[status];
   return (
     <View style={styles.compass}>
       <View>
@@ -35,8 +41,8 @@ export function QiblaCompass({ bearing, onRequestLocation }: QiblaCompassProps) 
           {t('prayer.qibla.bearingFromNorth', { bearing: formatBearing(bearing) })}
         </AppText>
         <LiveText
-          variant={isAligned ? 'captionBold' : 'caption'}
-          color={isAligned ? 'strong' : 'textMuted'}
+          variant={emphasisColor ? 'captionBold' : 'caption'}
+          color={emphasisColor ?? 'textMuted'}
           isCentered
         >
           {t(`prayer.qibla.status.${status}`)}

@@ -46,10 +46,14 @@ export function LocationPanel({ onDone }: PanelProps) {
   return (
     <>
       <View style={[styles.introduction, isFormVisible && isKeyboardVisible && styles.hidden]}>
-        <AppText variant="caption" color="textMuted" isCentered>
-          {t('prayer.location.rationale')}
-        </AppText>
-        {!isFormVisible && <CurrentLocation />}
+        {!isFormVisible && (
+          <>
+            <AppText variant="caption" color="textMuted" isCentered>
+              {t('prayer.location.rationale')}
+            </AppText>
+            <CurrentLocation />
+          </>
+        )}
         <Button
           label={t('prayer.location.locate')}
           variant={isFormVisible ? 'secondary' : 'primary'}

@@ -98,6 +98,8 @@ function AdjustmentRow({ prayerName, preview, minutes, onChange }: AdjustmentRow
         <AppText
           variant="captionBold"
           color={minutes === 0 ? 'textMuted' : 'accent'}
+          numberOfLines={1}
+          adjustsFontSizeToFit
           isCentered
           style={styles.minutes}
         >
@@ -112,5 +114,5 @@ const styles = StyleSheet.create({
   buttons: { flexDirection: 'row', gap: spacing.md },
   button: { flex: 1 },
   // Fits `+60 min`, so that the stepper's buttons do not move as the value changes.
-  minutes: { minWidth: 64 },
+  minutes: { width: 56 },
 });

@@ -51,6 +51,7 @@ function ChoicePanel<Key extends ChoiceKey>({
   });
   return (
     <>
+      {saveChoice.hasFailed && <Notice variant="error" message={t('common.saveFailed')} />}
       <ListSection>
         {choices.map(({ value, ...texts }) => (
           <RadioRow
@@ -61,7 +62,6 @@ function ChoicePanel<Key extends ChoiceKey>({
           />
         ))}
       </ListSection>
-      {saveChoice.hasFailed && <Notice variant="error" message={t('common.saveFailed')} />}
     </>
   );
 }

@@ -44,7 +44,13 @@ export const CueBar = memo(function CueBar({ page, layout, mistakes, onOpenTool 
     />
   );
   const caption = cue && (
-    <AppText variant="label" color="pageOrnament" numberOfLines={1} style={styles.caption}>
+    <AppText
+      variant="label"
+      color="pageOrnament"
+      numberOfLines={1}
+      maxFontSizeMultiplier={1.1}
+      style={styles.caption}
+    >
       {t('reader.cue', { page: page - 1 })}
     </AppText>
   );

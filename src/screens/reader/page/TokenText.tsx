@@ -2,12 +2,10 @@ import { memo } from 'react';
 import { Text } from 'react-native';
 
 import { MushafText } from './MushafText';
-import { OVERLINE_SPACE_COUNT, type PageStyles } from './pageStyles';
+import { OVERLINE_SPACE_COUNT, type PageStyles, SAJDAH_OVERLINE } from './pageStyles';
 import { parseVerseKey } from '../../../domain/mushaf/verseKey';
 import type { Token } from '../../../domain/reader/tokens';
 import { i18n } from '../../../i18n/i18n';
-
-const SAJDAH_OVERLINE = '\u06e4';
 
 export type Mark = 'mistake' | 'pastMistake';
 

@@ -18,6 +18,8 @@ export const RTL_LAYOUT = { direction: 'rtl' } as const;
 /** The advance of the space that `MushafText` adds on each side. */
 const SPACE_WIDTH_EM = 0.22;
 
+export const SAJDAH_OVERLINE = '\u06e4';
+
 /** The line above a sajdah word extends up to 0.93 em beyond the word. */
 export const OVERLINE_SPACE_COUNT = 5;
 

@@ -61,7 +61,12 @@ export function OptionGrid<Option>({
                 {icon ? (
                   <Icon name={icon} size={22} color={color} />
                 ) : (
-                  <AppText variant={isSelected ? 'bodyBold' : 'body'} color={color} isCentered>
+                  <AppText
+                    variant={isSelected ? 'bodyBold' : 'body'}
+                    color={color}
+                    numberOfLines={1}
+                    adjustsFontSizeToFit
+                  >
                     {shortLabel}
                   </AppText>
                 )}

@@ -37,7 +37,7 @@ export function PlayerSummary({ page, onPress }: { page: number; onPress: () => 
         </AppText>
         <Icon name="chevron-down" size={14} />
       </View>
-      <AppText variant="caption" color="textMuted" numberOfLines={1}>
+      <AppText variant="caption" color="textMuted" numberOfLines={1} adjustsFontSizeToFit>
         {progressText}
       </AppText>
     </Touchable>

@@ -73,6 +73,7 @@ function ReciterList({ onChanged }: { onChanged: () => void }) {
   }
   return (
     <>
+      {changeAction.hasFailed && <Notice variant="error" message={t('common.saveFailed')} />}
       <ListSection>
         {reciters.map(({ id, name }) => (
           <RadioRow
@@ -83,7 +84,6 @@ function ReciterList({ onChanged }: { onChanged: () => void }) {
           />
         ))}
       </ListSection>
-      {changeAction.hasFailed && <Notice variant="error" message={t('common.saveFailed')} />}
     </>
   );
 }

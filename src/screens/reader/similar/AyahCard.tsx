@@ -8,7 +8,12 @@ import { useMushafPage } from '../../../store/mushaf/useMushafPage';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { radii, spacing } from '../../../theme/tokens';
 import { MushafText } from '../page/MushafText';
-import { RTL_LAYOUT, usePageStyles } from '../page/pageStyles';
+import {
+  OVERLINE_SPACE_COUNT,
+  RTL_LAYOUT,
+  SAJDAH_OVERLINE,
+  usePageStyles,
+} from '../page/pageStyles';
 
 const FONT_SIZE = 22;
 
@@ -28,14 +33,20 @@ export function AyahCard({ page, verseKey, differingWordIndices }: AyahCardProps
       <AppText variant="captionBold" color="pageOrnament">
         {joinDetails(formatVerse(verseKey), t('common.page', { page }))}
       </AppText>
-      <View style={[styles.words, pageStyles.paragraph, RTL_LAYOUT]}>
+      <View style={[pageStyles.paragraph, styles.words, RTL_LAYOUT]}>
         {verse?.text.split(' ').map((word, wordIndex) => {
           const isDiffering = differingWordIndices.includes(wordIndex);
+          const isOverlined = word.includes(SAJDAH_OVERLINE);
           return (
             <MushafText
               key={wordIndex}
               aria-label={isDiffering ? t('reader.similar.differingWord', { word }) : undefined}
-              style={[pageStyles.word, isDiffering && pageStyles.mistake]}
+              spaceCount={isOverlined ? OVERLINE_SPACE_COUNT : 1}
+              style={[
+                pageStyles.word,
+                isOverlined && pageStyles.overlinedWord,
+                isDiffering && pageStyles.mistake,
+              ]}
             >
               {word}
             </MushafText>
@@ -56,5 +67,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.pagePlaceholder,
     backgroundColor: colors.pageBackground,
   },
-  words: { flexDirection: 'row', rowGap: spacing.xxs },
+  words: { justifyContent: 'flex-start', rowGap: spacing.xxs },
 }));
