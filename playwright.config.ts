@@ -39,8 +39,14 @@ export default defineConfig({
     {
       command: `poetry -C server run flask --app dev.app run --port ${SERVER_PORT}`,
       url: `${SERVER_URL}/health`,
-      // Playwright empties test-results before each run.
-      env: { DATA_DIRECTORY: path.resolve('test-results/server-data') },
+      env: {
+        // Playwright empties test-results before each run.
+        DATA_DIRECTORY: path.resolve('test-results/server-data'),
+        // A blank setting is unset, so the tests never reach a developer's own services.
+        DATABASE_URL: '',
+        REDIS_URL: '',
+        COACH_MODEL_URL: '',
+      },
       stderr: 'ignore',
       timeout: 120_000,
     },
