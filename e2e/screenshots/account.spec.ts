@@ -6,6 +6,7 @@ import { queueRecording } from '../support/backup';
 import { localize } from '../support/localize';
 import { SERVER_URL } from '../support/ports';
 import { captureBusyScreen, captureScreen } from '../support/screenshot';
+import { openServerAccount } from '../support/serverAccount';
 import { stallRequests, stubServerError } from '../support/serverErrors';
 import { setUpJuz30 } from '../support/setup';
 import { expect, test } from '../support/test';
@@ -13,7 +14,8 @@ import { expect, test } from '../support/test';
 test.beforeEach(({ page }) => openApp(page));
 
 async function openAccountSettings(page: Page) {
-  await setUpAccount(page);
+  const account = await openServerAccount(await setUpAccount(page));
+  await expect.poll(() => account.listRows('memorizedPages')).not.toEqual([]);
   await openTab(page, 'Settings');
   await expect(getSyncRow(page)).toContainText(localize('Up to date'));
 }

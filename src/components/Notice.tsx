@@ -12,7 +12,7 @@ const VARIANTS = {
   error: { icon: 'alert-circle', color: 'weak' },
 } as const;
 /** If the icon and the message would get less width than this, the action moves below them. */
-const MIN_CONTENT_WIDTH = 160;
+const MIN_CONTENT_WIDTH = 150;
 
 export interface NoticeProps {
   message: string;

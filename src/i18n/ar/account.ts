@@ -1,5 +1,6 @@
 import { isolateLtr } from '../bidi';
 
+// No full stop follows an address: in right-to-left text it would appear at the address's start.
 const EMAIL = isolateLtr('{{email}}');
 
 export const account = {
@@ -21,11 +22,11 @@ export const account = {
     submit: 'تسجيل الدخول',
     hint: 'لم تجده؟ ابحث في البريد غير الهام.',
     resend: 'إرسال رمز جديد',
-    resendIn: 'يمكنك طلب رمز جديد بعد {{time}}',
+    resendIn: 'يمكنك طلب رمز جديد بعد {{duration}}',
     resent: 'أرسلنا إليك رمزًا جديدًا.',
   },
   errors: {
-    invalidEmail: 'أدخل بريدًا مثل name@example.com.',
+    invalidEmail: 'أدخل بريدًا مثل name@example.com',
     incompleteCode: 'أدخل أرقام الرمز كلها.',
     incorrectCode: 'الرمز غير صحيح. راجع آخر رسالة وصلتك.',
     expiredCode: 'انتهت صلاحية الرمز. اطلب رمزًا جديدًا.',
@@ -42,7 +43,7 @@ export const account = {
     failedMessage: 'لم يضِع شيء، وسيُستأنف من حيث توقف.',
     cancel: 'إلغاء تسجيل الدخول',
   },
-  sessionExpired: `انتهت جلستك ولم يُحذف شيء. للمتابعة سجّل الدخول بالبريد ${EMAIL}.`,
+  sessionExpired: `انتهت جلستك ولم يُحذف شيء. للمتابعة سجّل الدخول بالبريد ${EMAIL}`,
   deletedElsewhere: {
     notice: 'حُذف حسابك، وما زال سجلّه على هذا الهاتف.',
     options: 'الخيارات',

@@ -18,7 +18,7 @@ export const account = {
     submit: 'Sign in',
     hint: 'Can’t find it? Look in your spam folder.',
     resend: 'Send a new code',
-    resendIn: 'You can ask for a new code in {{time}}',
+    resendIn: 'You can ask for a new code in {{duration}}',
     resent: 'A new code is on its way.',
   },
   errors: {

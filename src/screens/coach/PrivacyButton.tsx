@@ -22,8 +22,9 @@ export function PrivacyButton() {
         onPress={() => setIsSheetVisible(true)}
         style={styles.button}
       >
-        <AppText variant={isCompact ? 'label' : 'caption'} color="textMuted" isCentered>
-          <Icon name="lock-closed" size={12} color="textMuted" /> {t('coach.privacy')}
+        <Icon name="lock-closed" size={13} color="textMuted" />
+        <AppText variant={isCompact ? 'label' : 'caption'} color="textMuted" style={styles.label}>
+          {t('coach.privacy')}
         </AppText>
       </Touchable>
       <BottomSheet
@@ -40,9 +41,13 @@ export function PrivacyButton() {
 const styles = StyleSheet.create({
   button: {
     minHeight: sizes.button,
+    flexDirection: 'row',
+    alignItems: 'center',
     justifyContent: 'center',
+    gap: 6,
     paddingTop: spacing.md,
     paddingBottom: spacing.xs,
     paddingHorizontal: spacing.lg,
   },
+  label: { flexShrink: 1 },
 });

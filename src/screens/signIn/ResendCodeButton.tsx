@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { TextButton } from '../../components/TextButton';
-import { formatElapsedTime } from '../../i18n/format';
+import { formatDuration } from '../../i18n/format';
 import { useServices } from '../../services/ServicesContext';
 import { sizes } from '../../theme/tokens';
 
@@ -42,7 +42,7 @@ export function ResendCodeButton({ availableAt, isDisabled, onPress }: ResendCod
   return (
     <View style={styles.countdown}>
       <AppText variant="caption" color="textMuted" isCentered>
-        {t('account.code.resendIn', { time: formatElapsedTime(remainingSec) })}
+        {t('account.code.resendIn', { duration: formatDuration(remainingSec) })}
       </AppText>
     </View>
   );
