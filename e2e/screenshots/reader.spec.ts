@@ -53,6 +53,13 @@ test('past mistakes', async ({ page }) => {
   await captureScreen(page, 'reader-past-mistakes');
 });
 
+test('a failed Undo', async ({ page }) => {
+  await finishPage(page);
+  await updateDevSettings(page, { isDiskFull: true });
+  await getButton(page, 'Undo').click();
+  await captureScreen(page, 'reader-undo-failed');
+});
+
 test('large text', async ({ page }) => {
   await getButton(page, 'Reader options').click();
   await getSwitch(page, 'Large text').click();

@@ -90,6 +90,15 @@ test('a full disk', async ({ page }) => {
   await captureScreen(page, 'recorder-disk-full');
 });
 
+test('leaving with a recording that cannot be saved', async ({ page }) => {
+  await openExtraPage(page, 590);
+  await startRecording(page, 2);
+  await updateDevSettings(page, { isDiskFull: true });
+  await getButton(page, 'Back').click();
+  await expect(page.getByText(localize('Your recording is not saved yet'))).toBeVisible();
+  await captureScreen(page, 'recorder-left-unsaved');
+});
+
 test('a denied microphone', async ({ page }) => {
   await updateDevSettings(page, { deniedPermissions: ['microphone'] });
   await openExtraPage(page, 590);

@@ -8,8 +8,8 @@ test('a short screen reduces the font size until a row is 1.6 em high', () => {
   expect(getPageFontSize({ width: 340, height: 360 }, 15)).toBe(15);
 });
 
-test('an opening page of 8 rows is 15 em wide, also on a short screen', () => {
-  expect(getPageFontSize({ width: 360, height: 360 }, 8)).toBe(24);
+test('an opening page of 8 rows is 15.2 em wide, also on a short screen', () => {
+  expect(getPageFontSize({ width: 380, height: 360 }, 8)).toBe(25);
 });
 
 test('a wide line is narrowed to leave 0.2 em between its words', () => {

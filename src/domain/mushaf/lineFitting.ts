@@ -2,7 +2,7 @@ export const MIN_WORD_GAP_EM = 0.2;
 
 const TEXT_WIDTH_EM = 17;
 /** Pages 1 and 2 have fewer and shorter lines, which leaves room for larger text. */
-const OPENING_PAGE = { rowCount: 8, textWidthEm: 15 };
+const OPENING_PAGE = { rowCount: 8, textWidthEm: 15.2 };
 const MIN_ROW_HEIGHT_EM = 1.6;
 const MAX_LINE_SCALE = 1.2;
 

@@ -1,7 +1,7 @@
 export const recordings = {
   record: 'تسجيل',
   stop: 'إيقاف التسجيل',
-  enableMicrophone: 'فعّل الميكروفون من الإعدادات',
+  enableMicrophone: 'اسمح بالميكروفون من الإعدادات',
   dismiss: 'إخفاء التنبيه',
   outcome: {
     saved: 'حُفظ التسجيل، وتجده في «التقدّم».',
@@ -24,7 +24,7 @@ export const recordings = {
   },
   backup: {
     label: 'نسخ احتياطي',
-    signIn: 'تسجيل الدخول',
+    signIn: 'الدخول',
     turnOn: 'تفعيل',
     status: {
       unmarked: 'على هذا الهاتف فقط',

@@ -25,7 +25,7 @@ export const routines = {
     },
   },
   range: {
-    title: 'اختيار صفحات متتالية',
+    title: 'صفحات متتالية',
     subtitle: 'تحلّ محلّ ما اخترته من قبل',
     from: 'من صفحة',
     to: 'إلى صفحة',

@@ -115,5 +115,11 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radii.input,
     backgroundColor: colors.darkOverlay,
   },
-  texts: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: 6, marginStart: spacing.xs },
+  texts: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: 6,
+    marginHorizontal: spacing.xs,
+  },
 }));

@@ -109,7 +109,7 @@ function CurrentLocation() {
 }
 
 const styles = StyleSheet.create({
-  introduction: { gap: spacing.md },
+  introduction: { gap: spacing.md, paddingTop: spacing.xs },
   // Leaves the space above the keyboard to the form.
   hidden: { display: 'none' },
 });

@@ -49,9 +49,7 @@ export function LogPageGrid({ draft }: { draft: LogDraft }) {
               onPress={() => toggleSelection(duePages)}
               style={styles.titleRow}
             >
-              <AppText variant="bodyBold" style={styles.title}>
-                {dueTitle}
-              </AppText>
+              <AppText variant="bodyBold">{dueTitle}</AppText>
               <CheckIndicator state={dueState} />
             </Touchable>
             <PageCells pages={duePages} getPageState={getPageState} onPressPage={togglePage} />
@@ -60,7 +58,7 @@ export function LogPageGrid({ draft }: { draft: LogDraft }) {
         </>
       )}
       <View style={styles.titleRow}>
-        <AppText role="heading" variant="bodyBold" style={styles.title}>
+        <AppText role="heading" variant="bodyBold">
           {t('routines.log.allPages')}
         </AppText>
         <PillButton
@@ -96,8 +94,10 @@ const styles = StyleSheet.create({
   titleRow: {
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing.md,
+    alignContent: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
   },
-  title: { flex: 1 },
 });
