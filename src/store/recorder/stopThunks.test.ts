@@ -48,6 +48,17 @@ test('a recording stops and is saved at 30 minutes', async () => {
   expect(await readRecordings(device)).toMatchObject([{ durationSec: 1800 }]);
 });
 
+test('a recorder that stops after the limit still reports the limit', async () => {
+  const device = await recordSeconds(10);
+  const { recorder } = device.services;
+  const stopRecorder = recorder.stop.bind(recorder);
+  recorder.stop = async () => ({ ...(await stopRecorder()), durationMs: 1_801_200 });
+
+  recorder.advanceSeconds(1800);
+
+  expect(await waitForNotice(device)).toBe('limitReached');
+});
+
 test('a phone call keeps what was recorded', async () => {
   const device = await recordSeconds(42);
 

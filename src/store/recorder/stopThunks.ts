@@ -71,7 +71,8 @@ export function retryFailedSaves(): AppThunk<Promise<void>> {
 function completeCapture(started: StartedRecording): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { services: { fileStore, recorder } }) => {
     const { uri, durationMs } = await recorder.stop();
-    const durationSec = Math.floor(durationMs / 1000);
+    // The recorder's own timer can stop it slightly after the limit.
+    const durationSec = Math.min(MAX_RECORDING_DURATION_SEC, Math.floor(durationMs / 1000));
     if (durationSec >= MIN_RECORDING_DURATION_SEC) {
       dispatch(recorderActions.captureCompleted({ ...started, durationSec, uri }));
     } else {
