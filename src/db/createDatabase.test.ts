@@ -4,10 +4,10 @@ import { openInMemorySqlConnection } from '../../test/fakes/openInMemorySqlConne
 
 const addGuest = (db: Queryable) => activateGuestUser(db, { id: 'guest', createdAt: 0 });
 
-test('opens the connection before the first task', () => {
+test('opens no connection before the first task', () => {
   const openConnection = jest.fn(openInMemorySqlConnection);
   createDatabase(openConnection);
-  expect(openConnection).toHaveBeenCalled();
+  expect(openConnection).not.toHaveBeenCalled();
 });
 
 test('opens one connection for concurrent tasks', async () => {

@@ -20,23 +20,16 @@ export interface Database {
   transaction<Result>(task: Task<Result>): Promise<Result>;
 }
 
-/** Opens and migrates the database at once. A failure rejects one task, and the next tries again. */
+/** The first task opens and migrates the database. If that fails, the next task tries again. */
 export function createDatabase(openConnection: OpenSqlConnection): Database {
-  let opening: Promise<SqlConnection> | undefined = openMigratedConnection(openConnection);
-  let queueTail: Promise<unknown> = opening.catch(() => undefined);
-
-  async function getConnection(): Promise<SqlConnection> {
-    opening ??= openMigratedConnection(openConnection);
-    try {
-      return await opening;
-    } catch (error) {
-      opening = undefined;
-      throw error;
-    }
-  }
+  let connection: SqlConnection | undefined;
+  let queueTail: Promise<unknown> = Promise.resolve();
 
   function enqueueTask<Result>(task: (connection: SqlConnection) => PromiseLike<Result>) {
-    const result = queueTail.then(async () => task(await getConnection()));
+    const result = queueTail.then(async () => {
+      connection ??= await openMigratedConnection(openConnection);
+      return task(connection);
+    });
     queueTail = result.catch(() => undefined);
     return result;
   }
