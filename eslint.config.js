@@ -79,6 +79,15 @@ module.exports = defineConfig([
         },
       ],
       'no-restricted-globals': ['error', 'document', 'localStorage', 'navigator', 'window'],
+      'no-restricted-imports': [
+        'error',
+        {
+          name: 'react',
+          importNames: ['startTransition', 'useDeferredValue', 'useTransition'],
+          message:
+            'FlashList changes its state in a render, and throws if that render is discarded.',
+        },
+      ],
       'no-restricted-syntax': [
         'error',
         {

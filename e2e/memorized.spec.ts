@@ -118,3 +118,12 @@ test.describe('with an unsaved change', () => {
     await expect(getCheckbox(page, 'Page 590')).not.toBeChecked();
   });
 });
+
+test('on a slow phone, Edit pages opens straight after the tab does', async ({ page }) => {
+  const session = await page.context().newCDPSession(page);
+  await session.send('Emulation.setCPUThrottlingRate', { rate: 6 });
+
+  await openPageEditor(page);
+
+  await expect(getCheckbox(page, 'Juz 30')).toBeChecked();
+});

@@ -1,4 +1,3 @@
-import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PageSheet } from './PageSheet';
@@ -20,8 +19,7 @@ export function MemorizedScreen() {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const juzNumbers = useAppSelector(selectMemorizedJuzNumbers);
-  // The tab opens with its summary, and the many cells follow.
-  const pages = useDeferredValue(useAppSelector(selectStrengthMapPages), []);
+  const pages = useAppSelector(selectStrengthMapPages);
   const strengths = useAppSelector(selectStrengthsByPage);
   const pageSheet = useSheetItem<number>();
   const openEditor = () => navigation.navigate('EditPages', { juz: Math.min(...juzNumbers) });
