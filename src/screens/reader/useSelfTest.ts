@@ -32,9 +32,11 @@ export function useSelfTest(words: Token[], { openTool, playVerse }: SelfTestAct
   }
 
   function handlePress(token: Token | undefined) {
-    if (selfTest.isTextHidden)
+    if (selfTest.isTextHidden) {
       setSelfTest((current) => revealOnTap(current, words, token, options));
-    else if (token?.kind === 'marker' && token.isMemorized) playVerse(token.verseKey);
+    } else if (token?.kind === 'marker' && token.isMemorized) {
+      playVerse(token.verseKey);
+    }
   }
 
   function handleLongPress(token: Token | undefined) {
