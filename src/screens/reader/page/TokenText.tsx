@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { Text } from 'react-native';
 
 import { MushafText } from './MushafText';
-import { OVERLINE_SPACE_COUNT, type PageStyles, SAJDAH_OVERLINE } from './pageStyles';
+import { getWordBox, type PageStyles } from './pageStyles';
 import { parseVerseKey } from '../../../domain/mushaf/verseKey';
 import type { Token } from '../../../domain/reader/tokens';
 import { i18n } from '../../../i18n/i18n';
@@ -28,7 +28,7 @@ export const TokenText = memo(function TokenText({
   registerElement,
 }: TokenTextProps) {
   const isMarker = token.kind === 'marker';
-  const isOverlined = token.text.includes(SAJDAH_OVERLINE);
+  const box = getWordBox(token.text, styles);
   const placeholderStyle = isPlaying ? styles.playingPlaceholder : styles.placeholder;
   const stateStyle = isHidden
     ? styles.hidden
@@ -48,8 +48,8 @@ export const TokenText = memo(function TokenText({
       aria-hidden={isHidden}
       aria-disabled={!token.isMemorized}
       accessible={!isHidden}
-      spaceCount={isOverlined ? OVERLINE_SPACE_COUNT : 1}
-      style={[styles.word, isOverlined && styles.overlinedWord, stateStyle]}
+      spaceCount={box.spaceCount}
+      style={[box.style, stateStyle]}
     >
       {isHidden ? <Text style={placeholderStyle}>{token.text}</Text> : token.text}
     </MushafText>

@@ -18,10 +18,10 @@ export const RTL_LAYOUT = { direction: 'rtl' } as const;
 /** The advance of the space that `MushafText` adds on each side. */
 const SPACE_WIDTH_EM = 0.22;
 
-export const SAJDAH_OVERLINE = '\u06e4';
+const SAJDAH_OVERLINE = '\u06e4';
 
 /** The line above a sajdah word extends up to 0.93 em beyond the word. */
-export const OVERLINE_SPACE_COUNT = 5;
+const OVERLINE_SPACE_COUNT = 5;
 
 const MAX_ROW_HEIGHT_EM = 2.6;
 const PLACEHOLDER_THICKNESS = 2;
@@ -32,6 +32,13 @@ export type PageStyles = ReturnType<typeof createPageStyles>;
 export function usePageStyles(fontSize: number): PageStyles {
   const colors = useColors();
   return useMemo(() => createPageStyles(colors, fontSize), [colors, fontSize]);
+}
+
+/** Returns the `MushafText` props whose box holds all the ink of `word`. */
+export function getWordBox(word: string, styles: PageStyles) {
+  return word.includes(SAJDAH_OVERLINE)
+    ? { spaceCount: OVERLINE_SPACE_COUNT, style: [styles.word, styles.overlinedWord] }
+    : { spaceCount: 1, style: styles.word };
 }
 
 function createPageStyles(colors: ThemeColors, fontSize: number) {

@@ -8,12 +8,7 @@ import { useMushafPage } from '../../../store/mushaf/useMushafPage';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { radii, spacing } from '../../../theme/tokens';
 import { MushafText } from '../page/MushafText';
-import {
-  OVERLINE_SPACE_COUNT,
-  RTL_LAYOUT,
-  SAJDAH_OVERLINE,
-  usePageStyles,
-} from '../page/pageStyles';
+import { getWordBox, RTL_LAYOUT, usePageStyles } from '../page/pageStyles';
 
 const FONT_SIZE = 22;
 
@@ -36,17 +31,13 @@ export function AyahCard({ page, verseKey, differingWordIndices }: AyahCardProps
       <View style={[pageStyles.paragraph, styles.words, RTL_LAYOUT]}>
         {verse?.text.split(' ').map((word, wordIndex) => {
           const isDiffering = differingWordIndices.includes(wordIndex);
-          const isOverlined = word.includes(SAJDAH_OVERLINE);
+          const box = getWordBox(word, pageStyles);
           return (
             <MushafText
               key={wordIndex}
               aria-label={isDiffering ? t('reader.similar.differingWord', { word }) : undefined}
-              spaceCount={isOverlined ? OVERLINE_SPACE_COUNT : 1}
-              style={[
-                pageStyles.word,
-                isOverlined && pageStyles.overlinedWord,
-                isDiffering && pageStyles.mistake,
-              ]}
+              spaceCount={box.spaceCount}
+              style={[box.style, isDiffering && pageStyles.mistake]}
             >
               {word}
             </MushafText>
